@@ -1,0 +1,47 @@
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+import { MEDICATION_LOG_STATUSES } from '../../domain/schemas';
+import { defineSearchTextColumn } from './columns';
+import { illnessCases } from './health';
+import { definePetIdColumn } from './pets';
+
+export const medicationSchedules = sqliteTable(
+  'medicationSchedules',
+  {
+    id: text().primaryKey(),
+    petId: definePetIdColumn(),
+    caseId: text().references(() => illnessCases.id, { onDelete: 'set null' }),
+    name: text().notNull(),
+    dose: text().notNull(),
+    times: text({ mode: 'json' }).$type<string[]>().notNull(),
+    intervalDays: integer().notNull(),
+    startsOn: text().notNull(),
+    endsOn: text(),
+    searchText: defineSearchTextColumn(),
+  },
+  (table) => [
+    index('medicationSchedulesByDate').on(table.petId, table.startsOn, table.id),
+    index('medicationSchedulesByCase').on(table.caseId),
+  ],
+);
+
+export const medicationLogs = sqliteTable(
+  'medicationLogs',
+  {
+    id: text().primaryKey(),
+    scheduleId: text()
+      .notNull()
+      .references(() => medicationSchedules.id, { onDelete: 'cascade' }),
+    date: text().notNull(),
+    time: text().notNull(),
+    status: text({ enum: MEDICATION_LOG_STATUSES }).notNull(),
+    loggedAt: text().notNull(),
+    name: text().notNull(),
+    dose: text().notNull(),
+    petId: definePetIdColumn(),
+  },
+  (table) => [
+    uniqueIndex('medicationLogsByDose').on(table.scheduleId, table.date, table.time),
+    index('medicationLogsByDate').on(table.petId, table.date, table.id),
+  ],
+);

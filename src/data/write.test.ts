@@ -1,0 +1,94 @@
+import { addPet, openTestStore } from '../../test/store';
+import { findRow } from './repositories/records';
+import { commitWrite, deleteRecord, restoreDeletion, saveRecord } from './write';
+
+async function createCaseWithChildren() {
+  const store = await openTestStore();
+  const pet = await addPet(store);
+  const illnessCase = await saveRecord(store, 'illnessCases', {
+    petId: pet.id,
+    title: 'Ear infection',
+    startedOn: '2026-05-03',
+    status: 'active',
+    notes: '',
+    photoUris: [],
+  });
+  const entry = await saveRecord(store, 'illnessEntries', {
+    caseId: illnessCase.id,
+    date: '2026-05-04',
+    type: 'check',
+    text: 'Swab',
+    photoUris: ['photos/swab.jpg'],
+  });
+  const schedule = await saveRecord(store, 'medicationSchedules', {
+    petId: pet.id,
+    caseId: illnessCase.id,
+    name: 'Drops',
+    dose: '',
+    times: ['08:00'],
+    intervalDays: 1,
+    startsOn: '2026-05-03',
+  });
+  const readRow = (kind, id) => store.database.read((session) => findRow(session, kind, id));
+  return { store, pet, illnessCase, entry, schedule, readRow };
+}
+
+test('updating a pet keeps its records', async () => {
+  const { store, pet, entry, readRow } = await createCaseWithChildren();
+  await saveRecord(store, 'pets', { ...pet, name: 'Momo' });
+  expect(await readRow('illnessEntries', entry.id)).toMatchObject(entry);
+});
+
+test('deleting a pet deletes its records', async () => {
+  const { store, pet, entry, readRow } = await createCaseWithChildren();
+  await deleteRecord(store, 'pets', pet.id);
+  expect(await readRow('illnessEntries', entry.id)).toBeNull();
+});
+
+test('restoring a deleted case restores its entries', async () => {
+  const { store, illnessCase, entry, readRow } = await createCaseWithChildren();
+  await restoreDeletion(store, await deleteRecord(store, 'illnessCases', illnessCase.id));
+  expect(await readRow('illnessEntries', entry.id)).toMatchObject(entry);
+});
+
+test('deleting a case keeps its medication schedule', async () => {
+  const { store, illnessCase, schedule, readRow } = await createCaseWithChildren();
+  await deleteRecord(store, 'illnessCases', illnessCase.id);
+  expect(await readRow('medicationSchedules', schedule.id)).toMatchObject({ name: 'Drops', caseId: null });
+});
+
+test('restoring a deleted case links its medication schedule again', async () => {
+  const { store, illnessCase, schedule, readRow } = await createCaseWithChildren();
+  await restoreDeletion(store, await deleteRecord(store, 'illnessCases', illnessCase.id));
+  expect(await readRow('medicationSchedules', schedule.id)).toMatchObject({ caseId: illnessCase.id });
+});
+
+test('an invalid record rolls back the whole transaction', async () => {
+  const { store, pet, readRow } = await createCaseWithChildren();
+  const write = commitWrite(store, async (writer) => {
+    await writer.save('pets', { ...pet, name: 'Momo' });
+    await writer.save('weightEntries', { petId: pet.id, date: '2026-05-03', kg: 151 });
+  });
+  await expect(write).rejects.toThrow('weightOutOfRange');
+  expect(await readRow('pets', pet.id)).toMatchObject({ name: 'Mochi' });
+});
+
+test('a save publishes its tables and the badges that it unlocked', async () => {
+  const store = await openTestStore();
+  const listener = jest.fn();
+  store.subscribe(listener);
+  await addPet(store);
+  expect(listener).toHaveBeenCalledWith({
+    tables: ['pets', 'badgeUnlocks'],
+    unlockedBadges: [expect.objectContaining({ badgeKey: 'pet_created' })],
+  });
+});
+
+test.each(['a\0b', 'a\ud83d'])('text that SQLite cannot store is refused: %j', async (name) => {
+  await expect(addPet(await openTestStore(), { name })).rejects.toThrow('invalidCharacters');
+});
+
+test('length limits count code points', async () => {
+  const name = '🐕'.repeat(20);
+  expect(await addPet(await openTestStore(), { name })).toMatchObject({ name });
+});

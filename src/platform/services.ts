@@ -1,0 +1,33 @@
+import type { ComponentType } from 'react';
+
+import type { DatabaseDriver } from './database';
+import type { Clock, DeviceService, Haptics } from './device';
+import type { FileSystem } from './fileSystem';
+import type { LocationService } from './location';
+import type { NotificationService } from './notifications';
+import type { ImageResizer, PhotoPicker } from './photos';
+import type { DatePickerProps, TimePickerProps } from './pickers';
+import type { DocumentService, PdfPrinter, SharingService, ViewCapture } from './sharing';
+
+/** The services that the data layer needs. They also exist in Node, for scripts and benchmarks. */
+export interface StorageServices {
+  databaseDriver: DatabaseDriver;
+  fileSystem: FileSystem;
+  imageResizer: ImageResizer;
+  clock: Clock;
+}
+
+/** Every device capability that the app uses. An entry point builds them and passes them in. */
+export interface PlatformServices extends StorageServices {
+  device: DeviceService;
+  haptics: Haptics;
+  photoPicker: PhotoPicker;
+  notifications: NotificationService;
+  location: LocationService;
+  sharing: SharingService;
+  documents: DocumentService;
+  viewCapture: ViewCapture;
+  pdfPrinter: PdfPrinter;
+  DatePicker: ComponentType<DatePickerProps>;
+  TimePicker: ComponentType<TimePickerProps>;
+}
