@@ -1,6 +1,6 @@
 import { format } from 'node:util';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DEFAULT_TIME_ZONE, setTimeZone } from './time';
 
