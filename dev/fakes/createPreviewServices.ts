@@ -1,0 +1,48 @@
+import { createDatabaseDriver } from '../../src/platform/native/database';
+import type { PlatformServices } from '../../src/platform/services';
+import type { PreviewControls } from '../previewControls';
+import type { PreviewOptions } from '../previewOptions';
+import { BlobStore } from './blobStore';
+import { createDeviceService, createLocationService } from './device';
+import { addDatabaseFaults, FaultInjector } from './faults';
+import { createFileSystem } from './fileSystem';
+import { createNotifications } from './notifications';
+import { createImageResizer, createPhotoPicker } from './photos';
+import { DatePicker, TimePicker } from './pickers';
+import { createDocumentService, createPdfPrinter, createSharingService, createViewCapture } from './sharing';
+
+export async function createPreviewServices(
+  options: PreviewOptions,
+): Promise<{ services: PlatformServices; controls: PreviewControls }> {
+  const faults = new FaultInjector(options.faults);
+  const blobs = await BlobStore.open(options.storage, faults);
+  const notifications = createNotifications(options);
+
+  return {
+    services: {
+      databaseDriver: addDatabaseFaults(createDatabaseDriver(options.storage), faults),
+      fileSystem: createFileSystem(blobs),
+      imageResizer: createImageResizer(blobs),
+      clock: {
+        getNow: () => new Date(),
+        getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+      },
+      device: createDeviceService(options),
+      haptics: { playFeedback: () => undefined },
+      photoPicker: createPhotoPicker(blobs, options),
+      notifications: notifications.service,
+      location: createLocationService(options),
+      sharing: createSharingService(blobs, options),
+      documents: createDocumentService(blobs),
+      viewCapture: createViewCapture(blobs, faults),
+      pdfPrinter: createPdfPrinter(blobs),
+      DatePicker,
+      TimePicker,
+    },
+    controls: {
+      injectFault: (fault) => faults.injectFault(fault),
+      clearFault: (fault) => faults.clearFault(fault),
+      ...notifications.controls,
+    },
+  };
+}

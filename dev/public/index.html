@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      /* A phone draws neither scrollbars nor a focus outline on text inputs. */
+      * {
+        scrollbar-width: none;
+      }
+      input:focus,
+      textarea:focus {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
