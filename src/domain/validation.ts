@@ -23,6 +23,7 @@ const VALIDATION_CODES = [
   'latitudeOutOfRange',
   'longitudeOutOfRange',
   'incompleteCoordinates',
+  'invalidCoordinates',
 ] as const;
 
 export type ValidationCode = (typeof VALIDATION_CODES)[number];

@@ -1,8 +1,6 @@
-/** WGS-84 degrees. */
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+import type { Coordinates } from '../domain/geography/coordinates';
+
+export type { Coordinates };
 
 export type LocationResult =
   { status: 'located'; coordinates: Coordinates } | { status: 'denied' } | { status: 'unavailable' };
