@@ -30,6 +30,7 @@ function definePhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver.js',
     testMatch: ['**/*.test.tsx'],
+    transform: { '\\.mjs$': 'babel-jest' },
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/setupScreens.ts'],
     moduleNameMapper: {
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
@@ -42,7 +43,7 @@ const logicProject = {
   ...sharedOptions,
   displayName: 'logic',
   testMatch: ['**/*.test.ts'],
-  transform: { '\\.[jt]sx?$': 'babel-jest' },
+  transform: { '\\.([jt]sx?|mjs)$': 'babel-jest' },
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
 };
 
