@@ -5,9 +5,14 @@ import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
 import { createPreviewServices } from './fakes/createPreviewServices';
 import { readPreviewOptions } from './previewOptions';
+import { seedEmptyStorage } from './sample';
 
 async function startPreview(): Promise<void> {
-  const { services, controls } = await createPreviewServices(readPreviewOptions());
+  const options = readPreviewOptions();
+  // Faults start after seeding, which they would otherwise break.
+  const { services, controls } = await createPreviewServices({ ...options, faults: [] });
+  if (options.dataset) await seedEmptyStorage(services, options.dataset);
+  options.faults.forEach((fault) => controls.injectFault(fault));
   window.previewControls = controls;
   registerRootComponent(() => <App services={services} />);
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { FAULTS } from './previewControls';
+import { DATASET_NAMES } from './sample';
 
 const STORAGE_KEY = 'previewOptions';
 const PERMISSIONS = ['notifications', 'camera', 'location', 'library', 'exactAlarms'] as const;
@@ -20,6 +21,8 @@ const optionsSchema = z.object({
     .string()
     .regex(/^[\w-]{1,24}$/)
     .default('default'),
+  /** `dataset=sample`: records that are seeded once, into the dataset's own storage. */
+  dataset: z.enum(DATASET_NAMES).optional(),
   /** `faults=databaseOpen`: the faults that are active from the start. Not kept across a reload. */
   faults: commaSeparatedList.pipe(z.array(z.enum(FAULTS))),
 });
@@ -32,7 +35,7 @@ export function readPreviewOptions(): PreviewOptions {
     ...Object.fromEntries(new URLSearchParams(sessionStorage.getItem(STORAGE_KEY) ?? '')),
     ...Object.fromEntries(new URLSearchParams(location.search)),
   };
-  const options = optionsSchema.parse(parameters);
+  const options = optionsSchema.parse({ dataset: process.env.EXPO_PUBLIC_DATASET, ...parameters });
   sessionStorage.setItem(STORAGE_KEY, new URLSearchParams({ ...parameters, faults: '' }).toString());
-  return options;
+  return options.dataset ? { ...options, storage: `${options.storage}-${options.dataset}` } : options;
 }
