@@ -1,8 +1,8 @@
-import { createDatabaseDriver } from '../../src/platform/native/database';
 import type { PlatformServices } from '../../src/platform/services';
 import type { PreviewControls } from '../previewControls';
 import type { PreviewOptions } from '../previewOptions';
 import { BlobStore } from './blobStore';
+import { createDatabaseDriver } from './database';
 import { createDeviceService, createLocationService } from './device';
 import { addDatabaseFaults, FaultInjector } from './faults';
 import { createFileSystem } from './fileSystem';

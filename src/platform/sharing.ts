@@ -1,4 +1,4 @@
-import type { RefObject } from 'react';
+import type { ComponentRef, RefObject } from 'react';
 import type { View } from 'react-native';
 
 export type ShareResult = 'shared' | 'cancelled';
@@ -21,7 +21,7 @@ export interface ViewCapture {
   /** Device pixels per point in a capture. A view laid out at `pixels / getPixelRatio()` points captures at `pixels`. */
   getPixelRatio(): number;
   /** Renders a mounted, non-collapsable view to a temporary PNG file and returns its path. */
-  captureView(view: RefObject<View | null>): Promise<string>;
+  captureView(view: RefObject<ComponentRef<typeof View> | null>): Promise<string>;
 }
 
 export interface PdfPrinter {

@@ -1,57 +1,28 @@
-import {
-  deleteDatabaseAsync,
-  openDatabaseAsync,
-  type SQLiteDatabase,
-  type SQLiteStatement,
-} from 'expo-sqlite';
+import { Platform } from 'react-native';
 
-import type { DatabaseConnection, DatabaseDriver, SqlValue } from '../database';
+import { excludeFromBackup } from '../../../modules/backup-exclusion';
+import type { DatabaseDriver } from '../database';
+import type { FileSystem } from '../fileSystem';
+import { openConnection } from './databaseConnection';
 
-const MAX_CACHED_STATEMENTS = 64;
+const DATABASE_FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
 
-function createConnection(database: SQLiteDatabase): DatabaseConnection {
-  /** Least recently used first. Preparing and finalizing are a native round trip each. */
-  const statements = new Map<string, SQLiteStatement>();
-
-  async function evictStatement(sql: string): Promise<void> {
-    const statement = statements.get(sql);
-    statements.delete(sql);
-    // Finalizing repeats the error of the statement's last run, which its caller has already received.
-    await statement?.finalizeAsync().catch(() => undefined);
-  }
-
-  async function getStatement(sql: string): Promise<SQLiteStatement> {
-    const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
-    statements.delete(sql);
-    statements.set(sql, statement);
-    const [leastRecentSql] = statements.keys();
-    if (leastRecentSql && statements.size > MAX_CACHED_STATEMENTS) await evictStatement(leastRecentSql);
-    return statement;
-  }
-
+/**
+ * Opening a database is the first use of the data directory, so it creates the directory and excludes it from iOS
+ * backups. Android backups are turned off in the manifest.
+ */
+export function createDatabaseDriver(fileSystem: FileSystem): DatabaseDriver {
+  const { dataDirectory } = fileSystem;
   return {
-    execute: (script) => database.execAsync(script),
-    async query(sql, parameters = []) {
-      const statement = await getStatement(sql);
-      try {
-        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>([...parameters]);
-        return await result.getAllAsync();
-      } catch (error) {
-        await evictStatement(sql);
-        throw error;
-      }
+    async open(name) {
+      await fileSystem.createDirectory(dataDirectory);
+      if (Platform.OS === 'ios') await excludeFromBackup(dataDirectory);
+      return openConnection(dataDirectory, name);
     },
-    async close() {
-      for (const sql of [...statements.keys()]) await evictStatement(sql);
-      await database.closeAsync();
+    // On a phone, expo-sqlite's own deletion rejects a missing database and then leaves its journal files.
+    async remove(name) {
+      for (const suffix of DATABASE_FILE_SUFFIXES)
+        await fileSystem.remove(`${dataDirectory}/${name}${suffix}`);
     },
-  };
-}
-
-/** expo-sqlite also runs in a browser, so the preview uses this driver too. */
-export function createDatabaseDriver(directory: string): DatabaseDriver {
-  return {
-    open: async (name) => createConnection(await openDatabaseAsync(name, undefined, directory)),
-    remove: (name) => deleteDatabaseAsync(name, directory),
   };
 }

@@ -1,0 +1,16 @@
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+
+import type { Haptics } from '../device';
+
+const NOTIFICATION_TYPES = {
+  success: NotificationFeedbackType.Success,
+  warning: NotificationFeedbackType.Warning,
+  error: NotificationFeedbackType.Error,
+};
+
+export const haptics: Haptics = {
+  playFeedback(type) {
+    const feedback = type === 'selection' ? selectionAsync() : notificationAsync(NOTIFICATION_TYPES[type]);
+    feedback.catch(() => undefined);
+  },
+};

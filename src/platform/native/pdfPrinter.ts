@@ -1,0 +1,15 @@
+import { printToFileAsync } from 'expo-print';
+
+import type { PdfPrinter } from '../sharing';
+import { toPath } from './fileUri';
+
+const A4_POINTS = { width: 595, height: 842 };
+/** iOS takes the page margins from this option, and Android from the document's `@page` rule. */
+const IOS_MARGIN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
+
+export const pdfPrinter: PdfPrinter = {
+  async printToFile(html) {
+    const { uri } = await printToFileAsync({ html, ...A4_POINTS, margins: IOS_MARGIN_POINTS });
+    return toPath(uri);
+  },
+};
