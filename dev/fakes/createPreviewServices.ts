@@ -6,6 +6,7 @@ import { createDatabaseDriver } from './database';
 import { createDeviceService, createLocationService } from './device';
 import { addDatabaseFaults, FaultInjector } from './faults';
 import { createFileSystem } from './fileSystem';
+import { mapTileCache, MapView } from './map';
 import { createNotifications } from './notifications';
 import { createImageResizer, createPhotoPicker } from './photos';
 import { DatePicker, TimePicker } from './pickers';
@@ -36,6 +37,8 @@ export async function createPreviewServices(
       documents: createDocumentService(blobs),
       viewCapture: createViewCapture(blobs, faults),
       pdfPrinter: createPdfPrinter(blobs),
+      mapTileCache,
+      MapView,
       DatePicker,
       TimePicker,
     },

@@ -4,6 +4,7 @@ import type { DatabaseDriver } from './database';
 import type { Clock, DeviceService, Haptics } from './device';
 import type { FileSystem } from './fileSystem';
 import type { LocationService } from './location';
+import type { MapTileCache, MapViewProps } from './map';
 import type { NotificationService } from './notifications';
 import type { ImageResizer, PhotoPicker } from './photos';
 import type { DatePickerProps, TimePickerProps } from './pickers';
@@ -28,6 +29,8 @@ export interface PlatformServices extends StorageServices {
   documents: DocumentService;
   viewCapture: ViewCapture;
   pdfPrinter: PdfPrinter;
+  mapTileCache: MapTileCache;
+  MapView: ComponentType<MapViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   TimePicker: ComponentType<TimePickerProps>;
 }

@@ -7,6 +7,7 @@ import { createFileSystem } from './fileSystem';
 import { haptics } from './haptics';
 import { imageResizer } from './imageResizer';
 import { locationService } from './location';
+import { mapTileCache, MapView } from './map';
 import { createNotificationService } from './notifications';
 import { pdfPrinter } from './pdfPrinter';
 import { photoPicker } from './photoPicker';
@@ -30,6 +31,8 @@ export function createNativeServices(): PlatformServices {
     documents: documentService,
     viewCapture,
     pdfPrinter,
+    mapTileCache,
+    MapView,
     DatePicker,
     TimePicker,
   };

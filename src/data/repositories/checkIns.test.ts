@@ -1,0 +1,102 @@
+import { addCheckIn } from '../../../test/checkIns';
+import { addPet, openTestStore } from '../../../test/store';
+import { PAGE_SIZE } from '../query';
+import { checkInPinsQuery, checkInsQuery, cityCountQuery, visitedCitiesQuery } from './checkIns';
+
+let store;
+let petId;
+
+beforeEach(async () => {
+  store = await openTestStore();
+  petId = (await addPet(store)).id;
+});
+
+function runQuery(query, ...parameters) {
+  return store.database.read((session) => query.run(session, ...parameters));
+}
+
+async function addCheckIns(...fieldSets) {
+  for (const fields of fieldSets) await addCheckIn(store, petId, fields);
+}
+
+async function listNames(filter) {
+  return (await runQuery(checkInsQuery, { petId, ...filter }, null)).map(({ placeName }) => placeName);
+}
+
+test('a pet without check-ins has no cities', async () => {
+  expect(await runQuery(cityCountQuery, petId)).toBe(0);
+});
+
+test('the city count joins spellings and skips an empty city', async () => {
+  await addCheckIns(
+    { city: 'Hangzhou' },
+    { city: '杭州市' },
+    { city: 'ÉVORA' },
+    { city: 'évora' },
+    { city: ' ' },
+  );
+
+  expect(await runQuery(cityCountQuery, petId)).toBe(2);
+});
+
+test("the city count ignores another pet's check-ins", async () => {
+  await addCheckIn(store, (await addPet(store, { name: 'Tofu' })).id);
+
+  expect(await runQuery(cityCountQuery, petId)).toBe(0);
+});
+
+test('a visited city has its latest spelling, and the latest city comes first', async () => {
+  await addCheckIns(
+    { city: '杭州', date: '2026-03-01' },
+    { city: 'Hangzhou', date: '2026-01-01' },
+    { city: 'Ningbo', date: '2026-02-01' },
+  );
+
+  expect(await runQuery(visitedCitiesQuery, petId)).toMatchObject([
+    { name: '杭州', checkInCount: 2, lastVisitedOn: '2026-03-01' },
+    { name: 'Ningbo', checkInCount: 1 },
+  ]);
+});
+
+test('the type and favourite filters combine', async () => {
+  await addCheckIns(
+    { placeName: 'Favourite beach', placeType: 'beach', favorite: true },
+    { placeName: 'Other beach', placeType: 'beach' },
+    { placeName: 'Favourite park', favorite: true },
+  );
+
+  expect(await listNames({ placeType: 'beach', favoritesOnly: true })).toEqual(['Favourite beach']);
+});
+
+test('an area across the antimeridian matches both sides', async () => {
+  await addCheckIns(
+    { placeName: 'West', lat: 0, lng: 179 },
+    { placeName: 'East', lat: 0, lng: -179 },
+    { lat: 0, lng: 0 },
+  );
+
+  const names = await listNames({ area: { west: 179, east: 181, south: 0, north: 0 } });
+
+  expect(names.sort()).toEqual(['East', 'West']);
+});
+
+test('check-ins of one date are paged without gaps or repeats', async () => {
+  await addCheckIns(...Array(PAGE_SIZE + 2).fill({}));
+
+  const firstPage = await runQuery(checkInsQuery, { petId }, null);
+  const secondPage = await runQuery(checkInsQuery, { petId }, checkInsQuery.getCursor(firstPage.at(-1)));
+
+  expect(secondPage).toHaveLength(2);
+  expect(new Set([...firstPage, ...secondPage].map(({ id }) => id)).size).toBe(PAGE_SIZE + 2);
+});
+
+test('a pin carries the first photo, and a check-in without coordinates has no pin', async () => {
+  await addCheckIns(
+    { lat: 0, lng: 0, photoUris: ['photos/a.jpg', 'photos/b.jpg'] },
+    { lat: null, lng: null },
+  );
+
+  expect(await runQuery(checkInPinsQuery, { petId })).toMatchObject([
+    { lat: 0, lng: 0, photoUri: 'photos/a.jpg' },
+  ]);
+});

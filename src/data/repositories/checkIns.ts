@@ -1,0 +1,151 @@
+import { and, between, count, desc, eq, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+
+import type { CalendarDate } from '../../domain/dates';
+import type { Bounds } from '../../domain/geography/camera';
+import { type Coordinates, getCoordinates } from '../../domain/geography/coordinates';
+import type { PlaceType } from '../../domain/schemas';
+import type { RowOf } from '../entities';
+import { isOlderThan, orderNewestFirst, PAGE_SIZE, type PagedQuery, type Query } from '../query';
+import { checkIns } from '../tables';
+
+/** Selects a pet's check-ins. An absent condition matches all of them. */
+export interface CheckInFilter {
+  petId: string;
+  placeType?: PlaceType;
+  favoritesOnly?: boolean;
+  cityKey?: string;
+  area?: Bounds;
+}
+
+export interface CheckInPin extends Coordinates {
+  id: string;
+  placeName: string;
+  placeType: PlaceType;
+  photoUri: string | null;
+}
+
+export interface VisitedCity {
+  cityKey: string;
+  /** As the owner wrote it in the latest check-in. */
+  name: string;
+  checkInCount: number;
+  lastVisitedOn: CalendarDate;
+}
+
+function isInArea({ west, south, east, north }: Bounds): SQL | undefined {
+  return and(
+    between(checkIns.lat, south, north),
+    or(between(checkIns.lng, west, east), between(sql`${checkIns.lng} + 360`, west, east)),
+  );
+}
+
+function matchFilter({ petId, placeType, favoritesOnly, cityKey, area }: CheckInFilter): SQL | undefined {
+  return and(
+    eq(checkIns.petId, petId),
+    placeType ? eq(checkIns.placeType, placeType) : undefined,
+    favoritesOnly ? eq(checkIns.favorite, true) : undefined,
+    cityKey ? eq(checkIns.cityKey, cityKey) : undefined,
+    area ? isInArea(area) : undefined,
+  );
+}
+
+export const checkInsQuery: PagedQuery<CheckInFilter, RowOf<'checkIns'>> = {
+  name: 'checkIns',
+  tables: ['checkIns'],
+  run: (session, filter, cursor) =>
+    session
+      .select()
+      .from(checkIns)
+      .where(and(matchFilter(filter), isOlderThan(checkIns.date, checkIns.id, cursor)))
+      .orderBy(...orderNewestFirst(checkIns.date, checkIns.id))
+      .limit(PAGE_SIZE),
+  getCursor: ({ date, id }) => ({ date, id }),
+};
+
+export const checkInCountQuery: Query<CheckInFilter, number> = {
+  name: 'checkInCount',
+  tables: ['checkIns'],
+  async run(session, filter) {
+    const [row] = await session.select({ value: count() }).from(checkIns).where(matchFilter(filter));
+    return row?.value ?? 0;
+  },
+};
+
+/** Every matching check-in that has coordinates. */
+export const checkInPinsQuery: Query<CheckInFilter, CheckInPin[]> = {
+  name: 'checkInPins',
+  tables: ['checkIns'],
+  async run(session, filter) {
+    const { id, lat, lng, placeName, placeType, photoUris } = checkIns;
+    // `values` skips Drizzle's row mapping, which is slow for thousands of rows.
+    const rows = await session
+      .select({ id, lat, lng, placeName, placeType, photoUri: sql`${photoUris} ->> 0` })
+      .from(checkIns)
+      .where(and(matchFilter(filter), isNotNull(lat), isNotNull(lng)))
+      .values();
+    return (rows as [string, number, number, string, PlaceType, string | null][]).map((row) => ({
+      id: row[0],
+      lat: row[1],
+      lng: row[2],
+      placeName: row[3],
+      placeType: row[4],
+      photoUri: row[5],
+    }));
+  },
+};
+
+/** Steps through the index from one city to the next, so its cost does not grow with repeat visits. */
+const CITY_KEYS_SQL = `
+  WITH RECURSIVE visited (cityKey) AS (
+    SELECT min(cityKey) FROM checkIns WHERE petId = ?1
+    UNION ALL
+    SELECT (SELECT min(cityKey) FROM checkIns WHERE petId = ?1 AND cityKey > visited.cityKey)
+    FROM visited WHERE cityKey IS NOT NULL
+  )`;
+
+export const cityCountQuery: Query<string, number> = {
+  name: 'cityCount',
+  tables: ['checkIns'],
+  async run(session, petId) {
+    const [row] = await session.connection.query(`${CITY_KEYS_SQL} SELECT count(cityKey) FROM visited`, [
+      petId,
+    ]);
+    return Number(row?.[0]);
+  },
+};
+
+/** The pet's cities, most recently visited first. */
+export const visitedCitiesQuery: Query<string, VisitedCity[]> = {
+  name: 'visitedCities',
+  tables: ['checkIns'],
+  run(session, petId) {
+    // With one max() in a query, SQLite takes the bare column `city` from the row that holds the maximum.
+    const lastVisitedOn = sql<CalendarDate>`max(${checkIns.date})`;
+    return session
+      .select({
+        cityKey: sql<string>`${checkIns.cityKey}`,
+        name: sql<string>`trim(${checkIns.city})`,
+        checkInCount: count(),
+        lastVisitedOn,
+      })
+      .from(checkIns)
+      .where(and(eq(checkIns.petId, petId), isNotNull(checkIns.cityKey)))
+      .groupBy(checkIns.cityKey)
+      .orderBy(desc(lastVisitedOn), checkIns.cityKey);
+  },
+};
+
+/** The position of the latest matching check-in that has one. */
+export const latestCoordinatesQuery: Query<CheckInFilter, Coordinates | null> = {
+  name: 'latestCoordinates',
+  tables: ['checkIns'],
+  async run(session, filter) {
+    const [row] = await session
+      .select({ lat: checkIns.lat, lng: checkIns.lng })
+      .from(checkIns)
+      .where(and(matchFilter(filter), isNotNull(checkIns.lat), isNotNull(checkIns.lng)))
+      .orderBy(desc(checkIns.date))
+      .limit(1);
+    return row ? getCoordinates(row) : null;
+  },
+};

@@ -1,0 +1,35 @@
+import * as fc from 'fast-check';
+
+import { fitCamera, getBounds, getVisibleBounds } from './camera';
+
+const viewport = { width: 390, height: 760 };
+const padding = { top: 160, bottom: 200, horizontal: 40 };
+
+test('bounds around Auckland and Honolulu span the antimeridian instead of the rest of the world', () => {
+  const bounds = getBounds([
+    { lat: -37, lng: 175 },
+    { lat: 21, lng: -158 },
+  ]);
+
+  expect(bounds).toEqual({ west: 175, east: 202, south: -37, north: 21 });
+});
+
+test('a single position is shown at the maximum zoom', () => {
+  expect(fitCamera(getBounds([{ lat: 30, lng: 120 }]), viewport, padding, 12).zoom).toBe(12);
+});
+
+test('a fitted camera shows every position', () => {
+  const degrees = (min: number, max: number) => fc.double({ min, max, noNaN: true });
+  const positions = fc.array(fc.record({ lat: degrees(-40, 60), lng: degrees(0, 130) }), { minLength: 1 });
+
+  fc.assert(
+    fc.property(positions, (points) => {
+      const visible = getVisibleBounds(fitCamera(getBounds(points), viewport, padding, 12), viewport);
+
+      return points.every(
+        ({ lat, lng }) =>
+          lat > visible.south && lat < visible.north && lng > visible.west && lng < visible.east,
+      );
+    }),
+  );
+});
