@@ -2,7 +2,7 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="data:," />
     <style>
@@ -14,6 +14,7 @@
       body {
         overflow: hidden;
         -webkit-font-smoothing: antialiased;
+        font-synthesis: none;
       }
       #root {
         display: flex;

@@ -112,21 +112,19 @@ export function listExtremeHistory(photos: SamplePhotos): SaveEvent[] {
         amountCents: 1,
       }),
     ),
-    ...[...CITIES]
-      .reverse()
-      .map((location, index) =>
-        defineSave(date, 'checkIns', {
-          ...location,
-          id: `extreme-check-in-${index}`,
-          petId,
-          placeName: name,
-          placeType: PLACE_TYPES[index] ?? 'other',
-          date: addDays(date, -index),
-          description: createText(MAX_DESCRIPTION_LENGTH),
-          favorite: true,
-          photoUris,
-        }),
-      ),
+    ...[...CITIES].reverse().map((location, index) =>
+      defineSave(date, 'checkIns', {
+        ...location,
+        id: `extreme-check-in-${index}`,
+        petId,
+        placeName: name,
+        placeType: PLACE_TYPES[index] ?? 'other',
+        date: addDays(date, -index),
+        description: createText(MAX_DESCRIPTION_LENGTH),
+        favorite: true,
+        photoUris,
+      }),
+    ),
     ...MILESTONE_KEYS.map((milestoneKey, index) =>
       defineSave(date, 'diaryEntries', {
         id: `extreme-diary-${index}`,

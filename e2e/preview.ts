@@ -1,0 +1,102 @@
+import { test as base, expect, type Page, type TestInfo } from '@playwright/test';
+
+import { createI18n } from '../src/i18n/createI18n';
+import { auditScreen } from './audit';
+
+/** 14 June 2026, 10:00 in Chicago. */
+const FIXED_TIME = new Date('2026-06-14T15:00:00Z');
+const SETTLE_DELAY_MS = 400;
+
+/** Drives the preview. Controls are found by role and accessible name, as a screen reader finds them. */
+export class Preview {
+  readonly t;
+
+  constructor(
+    readonly page: Page,
+    private readonly testInfo: TestInfo,
+  ) {
+    this.t = createI18n(testInfo.project.use.locale === 'zh-CN' ? 'zh-Hans' : 'en').t;
+  }
+
+  /** Loads `path`. `options` are the URL options in `dev/previewOptions.ts`. */
+  async open(path = '/', options = {}) {
+    const url = new URL(path, this.testInfo.project.use.baseURL);
+    const fontScale = this.testInfo.project.metadata.fontScale ?? 1;
+    for (const [name, value] of Object.entries({ fontScale, ...options }))
+      url.searchParams.set(name, String(value));
+    await this.page.goto(url.href);
+    await this.page.getByRole('button').first().waitFor({ timeout: 90_000 });
+  }
+
+  getControl(name, role = 'button') {
+    return this.page.getByRole(role, { name, exact: typeof name === 'string' }).filter({ visible: true });
+  }
+
+  async tap(name, role = 'button') {
+    await this.getControl(name, role).first().click();
+  }
+
+  async enterText(label, text) {
+    await this.getControl(label, 'textbox').fill(text);
+  }
+
+  /** Sets a date (`YYYY-MM-DD`) or time (`HH:mm`) row through its picker. */
+  async pickValue(label, value) {
+    await this.tap(new RegExp(`^${label}, `));
+    await this.page.getByLabel(label, { exact: true }).fill(value);
+  }
+
+  async injectFault(fault) {
+    await this.page.evaluate((name) => window.previewControls.injectFault(name), fault);
+  }
+
+  /** Scrolls the content under the middle of the screen. */
+  async scrollBy(distance) {
+    const { width, height } = this.page.viewportSize();
+    await this.page.mouse.move(width / 2, height / 2);
+    await this.page.mouse.wheel(0, distance);
+  }
+
+  /** Writes `dist/screenshots/<name>.<variant>.png` and audits the screen's accessibility. */
+  async capture(name) {
+    const variant = this.testInfo.project.name.replace('screens-', '');
+    await this.page.waitForTimeout(SETTLE_DELAY_MS);
+    await this.page.waitForFunction(() =>
+      [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+    );
+    await this.page.screenshot({ path: `dist/screenshots/${name}.${variant}.png` });
+    if (variant === 'light' || variant === 'dark')
+      expect.soft(await auditScreen(this.page), name).toEqual([]);
+  }
+}
+
+async function emulateSafeAreas(page: Page) {
+  const isSmallPhone = page.viewportSize().height < 700;
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: isSmallPhone ? { top: 20 } : { top: 47, bottom: 34 },
+  });
+}
+
+/** Every test runs offline at a fixed date, and fails on an uncaught error or a console error. */
+export const test = base.extend<{ preview: Preview }>({
+  preview: async ({ page, context }, runTest, testInfo) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(String(error.stack)));
+    page.on('console', (message) => {
+      // The browser itself logs each blocked request.
+      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+        errors.push(message.text());
+    });
+    await context.route(
+      (url) => url.protocol.startsWith('http') && url.hostname !== 'localhost',
+      (route) => route.abort(),
+    );
+    await page.clock.setSystemTime(FIXED_TIME);
+    await emulateSafeAreas(page);
+    await runTest(new Preview(page, testInfo));
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };

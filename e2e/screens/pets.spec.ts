@@ -1,0 +1,32 @@
+import { test } from '../preview';
+
+test('first run and the first pet', async ({ preview }) => {
+  const { t } = preview;
+  await preview.open();
+  await preview.capture('first-run');
+  await preview.tap(t('pets.firstRun.addFirstPet'));
+  await preview.capture('pet-add');
+  await preview.tap(t('common.save'));
+  await preview.capture('pet-add-invalid');
+  await preview.enterText(t('pets.form.name'), 'Mochi');
+  await preview.injectFault('diskFull');
+  await preview.tap(t('common.save'));
+  await preview.capture('pet-add-failed');
+  await preview.tap(t('common.close'));
+  await preview.capture('pet-add-discard');
+});
+
+test('switcher', async ({ preview }) => {
+  await preview.open('/', { dataset: 'sample' });
+  await preview.tap(preview.t('common.switchPet', { name: 'Mochi' }));
+  await preview.capture('pet-switcher');
+});
+
+test('edit and delete', async ({ preview }) => {
+  await preview.open('/pets/edit?id=mochi', { dataset: 'sample', deny: 'camera' });
+  await preview.capture('pet-edit');
+  await preview.tap(preview.t('common.photos.camera'));
+  await preview.capture('pet-edit-camera-denied');
+  await preview.tap(preview.t('common.delete'));
+  await preview.capture('pet-delete');
+});

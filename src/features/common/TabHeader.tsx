@@ -1,0 +1,40 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createRequiredContext } from '../../platform/createRequiredContext';
+import { type Action, IconButton, Row, screenStyles, Text, Touchable } from '../../ui';
+import { useCurrentPet } from './contexts';
+import { PetAvatar } from './PetAvatar';
+
+/** The tabs layout provides the function that opens the pet switcher. */
+export const [PetSwitcherContext, useOpenPetSwitcher] =
+  createRequiredContext<() => void>('PetSwitcherContext');
+
+/** A tab's large title, the current pet, which opens the switcher, and the tab's Add button. */
+export function TabHeader({ title, addAction }: { title: string; addAction: Action }): ReactElement {
+  const { t } = useTranslation();
+  const pet = useCurrentPet();
+  const openPetSwitcher = useOpenPetSwitcher();
+  return (
+    <Row gap={8} style={[screenStyles.header, { pointerEvents: 'box-none' }]}>
+      <Text
+        role="heading"
+        variant="largeTitle"
+        numberOfLines={1}
+        maxScale={1.1}
+        style={{ marginRight: 'auto' }}
+      >
+        {title}
+      </Text>
+      <Touchable
+        aria-label={t('common.switchPet', { name: pet.name })}
+        onPress={openPetSwitcher}
+        style={{ padding: 2 }}
+      >
+        <PetAvatar pet={pet} size={40} />
+      </Touchable>
+      <IconButton variant="primary" icon={Plus} {...addAction} />
+    </Row>
+  );
+}

@@ -1,0 +1,14 @@
+import { getAge } from '../../domain/petAge';
+import type { Pet } from '../../domain/schemas';
+import type { Formatter } from '../../i18n/formatter';
+
+/** Joins the parts that are present: `Shiba Inu · 3 years`. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function describePet(pet: Pet, formatter: Formatter): string {
+  const { t, today } = formatter.options;
+  const age = getAge(pet, today);
+  return joinDetails(pet.breed || t(`common.species.${pet.species}`), age && formatter.formatAge(age));
+}

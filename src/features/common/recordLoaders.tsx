@@ -1,0 +1,83 @@
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+
+import type { EntityKind, RowOf } from '../../data/entities';
+import { type QueryState, useLiveQuery } from '../../data/hooks';
+import { createRowQuery } from '../../data/repositories/records';
+import { goBack, Header, Screen } from '../../ui';
+import { CurrentPetContext, useCurrentPet, usePets } from './contexts';
+import { NotFoundScreen, QueryFallback } from './states';
+
+interface LoaderProps<Kind extends EntityKind, Value> {
+  kind: Kind;
+  children(record: Value): ReactNode;
+}
+
+function PendingScreen({ query }: { query: QueryState<unknown> }): ReactElement {
+  return (
+    <Screen header={<Header />} scrolls={false}>
+      <QueryFallback queries={[query]} heights={[120, 104, 160]} />
+    </Screen>
+  );
+}
+
+/** A link can open the record of a pet other than the selected one; below this, that pet is the current one. */
+function OwnerProvider({
+  row,
+  children,
+}: {
+  row: { id: string; petId?: string };
+  children: ReactNode;
+}): ReactElement {
+  const currentPet = useCurrentPet();
+  const owner = usePets().find((pet) => pet.id === (row.petId ?? row.id));
+  return <CurrentPetContext value={owner ?? currentPet}>{children}</CurrentPetContext>;
+}
+
+/** Loads the record named by the route's `id` and keeps it up to date. The screen closes when it is deleted. */
+export function RecordDetailLoader<Kind extends EntityKind>({
+  kind,
+  children,
+}: LoaderProps<Kind, RowOf<Kind>>): ReactElement {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const query = useLiveQuery(createRowQuery(kind), id);
+  const [lastRow, setLastRow] = useState(query.data);
+  if (query.data && query.data !== lastRow) setLastRow(query.data);
+  const isFocused = useIsFocused();
+  const shouldClose = isFocused && query.data === null && Boolean(lastRow);
+
+  useEffect(() => {
+    if (shouldClose) goBack();
+  }, [shouldClose]);
+
+  if (lastRow) return <OwnerProvider row={lastRow}>{children(lastRow)}</OwnerProvider>;
+  return query.data === null ? <NotFoundScreen /> : <PendingScreen query={query} />;
+}
+
+function StoredRecordLoader<Kind extends EntityKind>({
+  kind,
+  id,
+  children,
+}: LoaderProps<Kind, RowOf<Kind>> & { id: string }): ReactElement {
+  const query = useLiveQuery(createRowQuery(kind), id);
+  const [firstRow, setFirstRow] = useState(query.data);
+  if (query.data && !firstRow) setFirstRow(query.data);
+
+  if (firstRow) return <OwnerProvider row={firstRow}>{children(firstRow)}</OwnerProvider>;
+  return query.data === null ? <NotFoundScreen /> : <PendingScreen query={query} />;
+}
+
+/** Gives a form the record named by the route's `id` as it was when opened, or null when there is no `id`. */
+export function RecordFormLoader<Kind extends EntityKind>({
+  kind,
+  children,
+}: LoaderProps<Kind, RowOf<Kind> | null>): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return id === undefined ? (
+    children(null)
+  ) : (
+    <StoredRecordLoader kind={kind} id={id}>
+      {children}
+    </StoredRecordLoader>
+  );
+}

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { QueryState } from '../../data/hooks';
+import {
+  type Action,
+  ErrorState,
+  Header,
+  type IconComponent,
+  LoadingState,
+  MessageState,
+  Screen,
+  ScrollContent,
+  SpotIllustration,
+  type Tone,
+} from '../../ui';
+import { useCurrentPet } from './contexts';
+
+interface EmptyStateProps {
+  tone: Tone;
+  icon: IconComponent;
+  title: string;
+  message: string;
+  action?: Action & { icon?: IconComponent };
+}
+
+/** An empty state, illustrated with the current pet's species. */
+export function EmptyState({ tone, icon, action, ...props }: EmptyStateProps): ReactElement {
+  const { species } = useCurrentPet();
+  return (
+    <MessageState
+      illustration={<SpotIllustration species={species} tone={tone} icon={icon} />}
+      action={action && { icon: Plus, ...action }}
+      {...props}
+    />
+  );
+}
+
+export function LoadErrorState({ onRetry }: { onRetry(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ErrorState
+      icon={RefreshCw}
+      title={t('common.errors.loadTitle')}
+      message={t('common.errors.dataIsSafe')}
+      action={{ label: t('common.tryAgain'), onPress: onRetry }}
+    />
+  );
+}
+
+interface QueryFallbackProps {
+  queries: QueryState<unknown>[];
+  /** Heights of the loading placeholder's blocks. */
+  heights: number[];
+}
+
+/** The scrolling error or loading state of a screen whose `queries` do not all have data. */
+export function QueryFallback({ queries, heights }: QueryFallbackProps): ReactElement {
+  const failedQueries = queries.filter((query) => query.isError);
+  return (
+    <ScrollContent>
+      {failedQueries.length > 0 ? (
+        <LoadErrorState onRetry={() => failedQueries.forEach((query) => query.retry())} />
+      ) : (
+        <LoadingState heights={heights} />
+      )}
+    </ScrollContent>
+  );
+}
+
+export function NotFoundScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header />}>
+      <ErrorState
+        icon={Search}
+        tone="map"
+        title={t('common.errors.notFoundTitle')}
+        message={t('common.errors.notFoundMessage')}
+        action={{ label: t('common.errors.goHome'), onPress: () => router.dismissTo('/') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../i18n/FormatterContext';
+import { Button, Icon, ListRow, RowGroup, Sheet } from '../../ui';
+import { describePet, PetAvatar, useCurrentPet, usePets, useSelectPet } from '../common';
+
+export function PetSwitcherSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const pets = usePets();
+  const currentPet = useCurrentPet();
+  const selectPet = useSelectPet();
+  return (
+    <Sheet title={t('pets.switcher.title')} onClose={onClose}>
+      <RowGroup>
+        {pets.map((pet) => (
+          <ListRow
+            key={pet.id}
+            role="radio"
+            aria-checked={pet.id === currentPet.id}
+            leading={<PetAvatar pet={pet} size={48} />}
+            title={pet.name}
+            subtitle={describePet(pet, formatter)}
+            trailing={pet.id === currentPet.id && <Icon icon={Check} color="primary" />}
+            onPress={() => {
+              onClose();
+              void selectPet(pet.id);
+            }}
+          />
+        ))}
+      </RowGroup>
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={t('pets.switcher.addPet')}
+        onPress={() => {
+          onClose();
+          router.push('/pets/edit');
+        }}
+      />
+    </Sheet>
+  );
+}

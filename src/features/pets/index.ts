@@ -1,0 +1,3 @@
+export { FirstRunScreen } from './FirstRunScreen';
+export { PetEditScreen } from './PetEditScreen';
+export { PetSwitcherSheet } from './PetSwitcherSheet';

@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  enterText,
+  failQueries,
+  pickValue,
+  press,
+  restartApp,
+  startApp,
+  startAppWithPet,
+  withStore,
+} from '../../../test/app';
+import { addPet } from '../../../test/store';
+import { createTestServices } from '../../../test/testServices';
+import { petsQuery } from '../../data/repositories/pets';
+import { saveRecord } from '../../data/write';
+
+function listPets(services) {
+  return withStore(services, (store) => store.database.read((session) => petsQuery.run(session, null)));
+}
+
+async function openNewPetForm(services = createTestServices()) {
+  await startApp(services);
+  await press('Add your first pet');
+  return services;
+}
+
+test('acceptance 1: a fresh install asks for the first pet and has no records', async () => {
+  const services = createTestServices();
+  await startApp(services);
+  expect(await screen.findByRole('button', { name: 'Add your first pet' })).toBeOnTheScreen();
+  expect(await listPets(services)).toEqual([]);
+});
+
+test('a saved pet is on Home after a restart', async () => {
+  const services = await openNewPetForm();
+  await enterText('Name', ' Mochi ');
+  await press('Save');
+  await restartApp(services);
+  expect(await screen.findByRole('button', { name: 'Switch pet. Showing Mochi' })).toBeOnTheScreen();
+});
+
+test('a pet needs a name', async () => {
+  await openNewPetForm();
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent('This is needed');
+});
+
+test('an arrival before birth is rejected', async () => {
+  await openNewPetForm();
+  await enterText('Name', 'Mochi');
+  await pickValue('Born', '2024-02-01');
+  await pickValue('Came home', '2024-01-01');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent('The arrival date cannot be before the birth date');
+});
+
+test('a future date is rejected', async () => {
+  await openNewPetForm();
+  await enterText('Name', 'Mochi');
+  await pickValue('Came home', '2026-06-15');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose today or an earlier day');
+});
+
+test('a failed save keeps the input and can be repeated', async () => {
+  const services = createTestServices();
+  const stopFailing = failQueries(services, /INSERT INTO pets/);
+  await openNewPetForm(services);
+  await enterText('Name', 'Mochi');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
+  stopFailing();
+  await press('Save');
+  expect(await listPets(services)).toMatchObject([{ name: 'Mochi' }]);
+});
+
+test('closing a changed form asks first', async () => {
+  await openNewPetForm();
+  await enterText('Name', 'Mochi');
+  await press('Close');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mochi');
+});
+
+test('discarding a changed form closes it', async () => {
+  await openNewPetForm();
+  await enterText('Name', 'Mochi');
+  await press('Close');
+  await press('Discard');
+  expect(screen.getByRole('button', { name: 'Add your first pet' })).toBeOnTheScreen();
+});
+
+test('the switcher remembers its choice across a restart', async () => {
+  const { services } = await startAppWithPet({
+    seed: (store) => addPet(store, { name: 'Tofu', species: 'cat' }),
+  });
+  await press('Switch pet. Showing Mochi');
+  await press(/Tofu/, 'radio');
+  await restartApp(services);
+  expect(await screen.findByRole('button', { name: 'Switch pet. Showing Tofu' })).toBeOnTheScreen();
+});
+
+test('the delete confirmation says how many records go with the pet', async () => {
+  await startAppWithPet({
+    pet: { id: 'mochi' },
+    url: '/pets/edit?id=mochi',
+    seed: (store) => saveRecord(store, 'weightEntries', { petId: 'mochi', date: '2026-06-01', kg: 9 }),
+  });
+  await press('Delete');
+  expect(screen.getByText(/^1 record goes with Mochi/)).toBeOnTheScreen();
+});
+
+test('deleting the last pet returns to the first run', async () => {
+  await startAppWithPet({ pet: { id: 'mochi' }, url: '/pets/edit?id=mochi' });
+  await press('Delete');
+  await press('Delete for good');
+  expect(await screen.findByRole('button', { name: 'Add your first pet' })).toBeOnTheScreen();
+});

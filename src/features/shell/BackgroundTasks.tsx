@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+
+import { useStore } from '../../data/hooks';
+import { deleteUnreferencedPhotos } from '../../data/photoCleanup';
+import { checkAllBadges } from '../../data/write';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useCurrentDate } from '../common';
+
+/** Leaves the database to the first screen's queries. */
+const CLEANUP_DELAY_MS = 5_000;
+
+/** These tasks run again at the next opportunity, so a failure needs no message. */
+function ignoreFailure(): void {}
+
+/** Work that no screen owns. */
+export function BackgroundTasks(): null {
+  const store = useStore();
+  const { device } = usePlatform();
+  const today = useCurrentDate();
+
+  useEffect(() => {
+    const checkBadges = (): void => void checkAllBadges(store).catch(ignoreFailure);
+    checkBadges();
+    return device.subscribeToForeground(checkBadges);
+  }, [store, device, today]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => deleteUnreferencedPhotos(store).catch(ignoreFailure), CLEANUP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [store]);
+
+  return null;
+}

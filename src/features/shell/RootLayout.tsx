@@ -1,0 +1,60 @@
+import { useFonts } from 'expo-font';
+import { SplashScreen, Stack } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { DialogProvider, FONT_ASSETS, OverlayHost, ToastProvider, useTheme } from '../../ui';
+import { AppStateProvider } from './AppStateProvider';
+import { BackgroundTasks } from './BackgroundTasks';
+import { PetGate } from './PetGate';
+import { StoreProvider } from './StoreProvider';
+
+void SplashScreen.preventAutoHideAsync();
+
+function RootStack(): ReactElement | null {
+  const { colors } = useTheme();
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  // The system font is better than no app when a font file fails to load.
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          contentStyle: { backgroundColor: colors.background },
+          // Forms are not native modals, which iOS would draw above the toasts and sheets.
+          animation: route.name.endsWith('/edit') ? 'fade_from_bottom' : 'default',
+        })}
+        screenLayout={({ route, children }) => <PetGate routeName={route.name}>{children}</PetGate>}
+      />
+      <BackgroundTasks />
+    </>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <StoreProvider>
+          <AppStateProvider>
+            <ToastProvider>
+              <OverlayHost>
+                <DialogProvider>
+                  <RootStack />
+                </DialogProvider>
+              </OverlayHost>
+            </ToastProvider>
+          </AppStateProvider>
+        </StoreProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+export { RootErrorBoundary } from './FailureScreen';
+export { RootLayout } from './RootLayout';
+export { TabsLayout } from './TabsLayout';

@@ -1,0 +1,20 @@
+import 'intl-pluralrules';
+
+import { createInstance, type i18n } from 'i18next';
+
+import type { Language } from '../domain/schemas';
+import * as en from './en';
+import * as zhHans from './zh-Hans';
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: 'en',
+    resources: { en: { translation: en }, 'zh-Hans': { translation: zhHans } },
+    initAsync: false,
+    // React Native renders text as text. Code that builds HTML escapes each translated string itself.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

@@ -1,0 +1,30 @@
+export const pets = {
+  firstRun: {
+    title: 'One book for a whole life together',
+    message: 'Vaccines, vet visits, trips and first times, all kept on this phone.',
+    addFirstPet: 'Add your first pet',
+  },
+  switcher: { title: 'Your pets', addPet: 'Add another pet' },
+  form: {
+    addTitle: 'Add a pet',
+    editTitle: 'Edit pet',
+    name: 'Name',
+    namePlaceholder: 'What do you call them?',
+    breed: 'Breed',
+    breedPlaceholder: 'Optional',
+    species: 'Species',
+    sex: 'Sex',
+    dates: 'Dates',
+    birthDate: 'Born',
+    arrivalDate: 'Came home',
+    arrivalHint: 'Days together count from the day they came home, even if that was years ago.',
+    removePhoto: 'Remove photo',
+  },
+  deletion: {
+    title: 'Delete {{name}}?',
+    message_zero: '{{name}} has no records yet. This cannot be undone.',
+    message_one: '{{count}} record goes with {{name}}, photos included. This cannot be undone.',
+    message_other: '{{count, number}} records go with {{name}}, photos included. This cannot be undone.',
+    confirm: 'Delete for good',
+  },
+};

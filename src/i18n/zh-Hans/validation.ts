@@ -1,0 +1,28 @@
+import type { Catalog } from '../catalog';
+
+export const validation: Catalog['validation'] = {
+  required: '这一项需要填写',
+  invalidValue: '这个值无效',
+  invalidCharacters: '含有无法保存的字符',
+  invalidDate: '这不是有效的日期',
+  invalidNumber: '请输入数字，例如 4.5',
+  invalidPhoto: '照片名称无效',
+  invalidPhone: '请输入电话号码，例如 0571 8800 1234',
+  tooLong: '最多 {{limit}} 个字',
+  tooManyPhotos: '最多 {{limit}} 张照片',
+  futureDate: '请选择今天或更早的日期',
+  arrivalBeforeBirth: '到家日期不能早于出生日期',
+  archivedBeforeStart: '请选择你们相遇之后的日期',
+  dueBeforeGiven: '下次日期必须晚于本次日期',
+  endBeforeStart: '结束日期不能早于开始日期',
+  duplicateTime: '这个时间已经添加过了',
+  intervalOutOfRange: '请输入 1 到 {{limit}} 之间的整数',
+  weightOutOfRange: '体重应在 {{limit}} 之间',
+  amountOutOfRange: '金额应大于 0 且不超过 1,000,000',
+  tooManyDecimals: '最多保留两位小数',
+  otherCurrency: '金额以 {{limit}} 记录，请先换算',
+  latitudeOutOfRange: '纬度应在 −90 到 90 之间',
+  longitudeOutOfRange: '经度应在 −180 到 180 之间',
+  incompleteCoordinates: '请同时填写纬度和经度',
+  invalidCoordinates: '请依次输入纬度和经度，例如 30.25, 120.16',
+};

@@ -1,0 +1,64 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../Button';
+import { Row } from '../layout';
+import { Text } from '../Text';
+import { useTheme } from '../theme';
+import { SCREEN_MARGIN } from '../tokens';
+import { Overlay } from './Overlay';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open while it is mounted. It is for choices and details; text input belongs on a screen. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Animated.View
+        entering={FadeIn.duration(150)}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      >
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      <Animated.View
+        entering={SlideInDown.duration(220)}
+        style={[styles.panel, { backgroundColor: colors.background }]}
+      >
+        <Row gap={12} justify="space-between" style={styles.header}>
+          <Text role="heading" variant="heading" maxScale={1.4}>
+            {title}
+          </Text>
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        </Row>
+        <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    maxHeight: '88%',
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+  },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 16, paddingBottom: 8 },
+  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+});

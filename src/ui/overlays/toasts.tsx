@@ -1,0 +1,127 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createRequiredContext } from '../../platform/createRequiredContext';
+import { usePlatform } from '../../platform/PlatformContext';
+import type { Action } from '../Button';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { useTheme } from '../theme';
+import { SCREEN_MARGIN } from '../tokens';
+import { Touchable } from '../Touchable';
+
+const SHORT_DURATION_MS = 2_500;
+const LONG_DURATION_MS = 8_000;
+/** Clears the tab bar and a form's Save button. */
+const BOTTOM_OFFSET = 80;
+
+export interface Toast {
+  message: string;
+  type?: 'success' | 'error';
+  action?: Action;
+}
+
+interface ToastControls {
+  /** Replaces the visible toast and plays the matching haptic feedback. */
+  showToast(toast: Toast): void;
+  dismissToast(): void;
+}
+
+const [ToastContext, useToast] = createRequiredContext<ToastControls>('ToastContext');
+
+export { useToast };
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const { haptics } = usePlatform();
+  const [toast, setToast] = useState<Toast | null>(null);
+  const controls = useMemo<ToastControls>(
+    () => ({
+      showToast(nextToast) {
+        haptics.playFeedback(nextToast.type ?? 'success');
+        AccessibilityInfo.announceForAccessibility(nextToast.message);
+        setToast(nextToast);
+      },
+      dismissToast: () => setToast(null),
+    }),
+    [haptics],
+  );
+
+  useEffect(() => {
+    if (toast === null) return;
+    const timer = setTimeout(
+      controls.dismissToast,
+      toast.action || toast.type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, controls]);
+
+  return (
+    <ToastContext value={controls}>
+      {children}
+      {toast && <ToastView toast={toast} onDismiss={controls.dismissToast} />}
+    </ToastContext>
+  );
+}
+
+function ToastView({
+  toast: { message, type, action },
+  onDismiss,
+}: {
+  toast: Toast;
+  onDismiss(): void;
+}): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Animated.View
+      entering={FadeInDown.duration(180)}
+      role="status"
+      style={[
+        styles.toast,
+        {
+          bottom: insets.bottom + BOTTOM_OFFSET,
+          backgroundColor: colors.text,
+          pointerEvents: action ? 'auto' : 'none',
+        },
+      ]}
+    >
+      <Icon icon={type === 'error' ? CircleAlert : CircleCheck} color="background" />
+      <Text variant="label" strong color="background" maxScale={1.5} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Text variant="label" strong color="primaryTint" maxScale={1.5} style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 16,
+    borderRadius: 18,
+  },
+  message: { flex: 1, paddingVertical: 16 },
+  action: { alignItems: 'center', justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+});
