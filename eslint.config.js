@@ -20,11 +20,11 @@ const FORBIDDEN_LAYERS = {
 function defineFeatureZone(feature) {
   const importableFeatures = COMPOSITE_FEATURES.includes(feature)
     ? FEATURES.filter((name) => !COMPOSITE_FEATURES.includes(name))
-    : [];
+    : ['common'];
   return {
     target: `./src/features/${feature}`,
     from: './src/features',
-    except: [`./${feature}`, ...['common', ...importableFeatures].map((name) => `./${name}/index.ts`)],
+    except: [`./${feature}`, ...importableFeatures.map((name) => `./${name}/index.ts`)],
   };
 }
 

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../features/common';
+export { HealthScreen as default } from '../../features/health';

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, Text } from '../../ui';
+import { Pair, Screen } from '../../ui';
+import { BadgesCard } from '../badges';
 import { TabHeader, useCurrentPet } from '../common';
+import { MonthSpendCard } from '../expenses';
+import { VaccinesCard } from '../vaccines';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -12,7 +15,8 @@ export function HomeScreen(): ReactElement {
       isTab
       header={<TabHeader title={pet.name} addAction={{ label: t('common.add'), onPress: () => undefined }} />}
     >
-      <Text>{t('common.tabs.home')}</Text>
+      <Pair first={<VaccinesCard />} second={<MonthSpendCard />} />
+      <Pair first={<></>} second={<BadgesCard />} />
     </Screen>
   );
 }

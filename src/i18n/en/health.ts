@@ -1,1 +1,4 @@
-export const health = {};
+export const health = {
+  tabs: { vaccines: 'Vaccines', medications: 'Meds', illness: 'Illness', weight: 'Weight' },
+  add: { vaccines: 'Add dose', medications: 'Add medication', illness: 'Add case', weight: 'Add weight' },
+};

@@ -1,0 +1,3 @@
+export function BadgesCard(): null {
+  return null;
+}

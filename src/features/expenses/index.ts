@@ -1,0 +1,3 @@
+export function MonthSpendCard(): null {
+  return null;
+}

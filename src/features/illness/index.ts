@@ -1,0 +1,3 @@
+export function IllnessPanel(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MedicationsPanel(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+export function VaccinesPanel(): null {
+  return null;
+}
+export function VaccinesCard(): null {
+  return null;
+}

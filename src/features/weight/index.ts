@@ -1,0 +1,3 @@
+export function WeightPanel(): null {
+  return null;
+}
