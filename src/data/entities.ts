@@ -105,12 +105,16 @@ export function getSchema<Kind extends EntityKind>(kind: Kind): z.ZodType<Record
   return RECORD_SCHEMAS[kind] as z.ZodType as z.ZodType<RecordOf<Kind>>;
 }
 
+export function listRecordFields(kind: EntityKind): string[] {
+  return Object.keys(RECORD_SCHEMAS[kind].shape);
+}
+
 export function getTable(kind: EntityKind): SQLiteTable & { id: AnySQLiteColumn } {
   return tables[kind];
 }
 
 export function listPhotoUris(kind: EntityKind, record: Record<string, unknown>): string[] {
   const { photoField } = ENTITIES[kind];
-  const value = photoField && (record[photoField] as string | string[] | null);
-  return value ? [value].flat() : [];
+  const value = photoField === undefined ? null : (record[photoField] as string | string[] | null);
+  return typeof value === 'string' ? [value] : (value ?? []);
 }

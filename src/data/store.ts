@@ -18,6 +18,8 @@ export interface Store {
   services: StorageServices;
   database: Database;
   photos: PhotoStore;
+  /** The number of imports since the store was opened. An Undo from before an import no longer applies. */
+  importCount: number;
   /** Calls `listener` after each committed write. Returns the unsubscribe function. */
   subscribe(listener: (change: DataChange) => void): () => void;
   publishChange(change: DataChange): void;
@@ -37,6 +39,7 @@ export async function openStore(services: StorageServices, defaultCurrency: stri
       services,
       database,
       photos: new PhotoStore(services, photoDirectoryName),
+      importCount: 0,
       subscribe(listener) {
         listeners.add(listener);
         return () => void listeners.delete(listener);

@@ -35,6 +35,8 @@ export type SaveInput<Kind extends EntityKind> = Omit<RecordInput<Kind>, 'id'> &
 
 /** Everything that a delete changed, which `restore` reverts. */
 export interface Deletion {
+  /** The store's `importCount` at the time of the delete. */
+  importCount: number;
   /** Parents before their children. */
   rowGroups: { kind: EntityKind; rows: Row[] }[];
   /** The schedules whose link to a deleted illness case was cleared. */
@@ -70,7 +72,10 @@ export class Writer {
   /** Deletes a record with its children. */
   async remove(kind: EntityKind, id: string): Promise<Deletion> {
     const row = await findRow(this.session, kind, id);
-    const deletion: Deletion = { rowGroups: row ? [{ kind, rows: [row] }] : [] };
+    const deletion: Deletion = {
+      importCount: this.store.importCount,
+      rowGroups: row ? [{ kind, rows: [row] }] : [],
+    };
     // Deleting a pet is confirmed instead of undone, so its records are not read into memory.
     if (kind === 'pets') ENTITY_KINDS.forEach((childKind) => this.changedTables.add(childKind));
     else deletion.rowGroups.push(...(await this.findChildRows(kind, id)));
@@ -87,7 +92,9 @@ export class Writer {
     return deletion;
   }
 
-  async restore({ rowGroups, unlinkedSchedules }: Deletion): Promise<void> {
+  /** Does nothing when an import has since replaced the data that the rows belonged to. */
+  async restore({ importCount, rowGroups, unlinkedSchedules }: Deletion): Promise<void> {
+    if (importCount !== this.store.importCount) return;
     for (const { kind, rows } of rowGroups) {
       for (let start = 0; start < rows.length; start += RESTORE_BATCH_SIZE) {
         await this.session.insert(getTable(kind)).values(rows.slice(start, start + RESTORE_BATCH_SIZE));

@@ -1,4 +1,5 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
@@ -16,5 +17,7 @@ export function normalizeName(name: string): string {
 
 /** Folds case, character width and accents. Applied to stored text and to search terms alike. */
 export function foldForSearch(text: string): string {
+  // Normalization calls into the operating system on a phone, and it leaves ASCII unchanged.
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
   return foldCase(text.normalize('NFKD').replace(COMBINING_ACCENTS, '').normalize('NFC'));
 }

@@ -1,3 +1,6 @@
+/** Where a picked file cannot be read in place, it is copied to this name in the cache directory. */
+export const PICKED_FILE_NAME = 'picked-document';
+
 export interface FileReader {
   /** Returns up to `byteCount` bytes, and an empty array at the end of the file. */
   read(byteCount: number): Promise<Uint8Array>;

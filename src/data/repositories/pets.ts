@@ -10,7 +10,7 @@ export const petsQuery: Query<null, Pet[]> = {
 };
 
 /** Badges are awarded by the app, so they are not counted among the owner's records. */
-const OWNER_RECORD_KINDS = ENTITY_KINDS.filter((kind) => kind !== 'pets' && kind !== 'badgeUnlocks');
+export const OWNER_RECORD_KINDS = ENTITY_KINDS.filter((kind) => kind !== 'pets' && kind !== 'badgeUnlocks');
 
 export const petRecordCountQuery: Query<string, number> = {
   name: 'petRecordCount',

@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { PICKED_FILE_NAME } from '../fileSystem';
 import type { DocumentService } from '../sharing';
 import { hasErrorCode } from './errorCode';
 import { toPath, toUri } from './fileUri';
@@ -13,7 +14,7 @@ async function pickFile(): Promise<string | null> {
   const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
   if (!file) return null;
   if (SEEKABLE_URI.test(file.uri)) return toPath(file.uri);
-  const copy = new File(Paths.cache, 'picked-document');
+  const copy = new File(Paths.cache, PICKED_FILE_NAME);
   await file.copy(copy, { overwrite: true });
   return toPath(copy.uri);
 }
