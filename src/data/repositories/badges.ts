@@ -1,8 +1,10 @@
 import { BADGE_RULES, type BadgeMetric, type BadgeRule } from '../../domain/badges';
-import type { CalendarDate } from '../../domain/dates';
+import { type CalendarDate, toCalendarDate } from '../../domain/dates';
 import { countDaysTogether } from '../../domain/petAge';
+import type { BadgeKey } from '../../domain/schemas';
 import type { Session } from '../database';
 import type { EntityKind } from '../entities';
+import type { Query } from '../query';
 import { findRow } from './records';
 
 interface MetricSource {
@@ -74,3 +76,48 @@ export async function findNewlyMetRules(
   }
   return metRules;
 }
+
+export interface UnlockedBadge {
+  badgeKey: BadgeKey;
+  /** The day of the unlock in the device's time zone. */
+  unlockedOn: CalendarDate;
+}
+
+/** The pet's unlocked badges, latest first. */
+export const unlockedBadgesQuery: Query<string, UnlockedBadge[]> = {
+  name: 'unlockedBadges',
+  tables: ['badgeUnlocks'],
+  async run(session, petId) {
+    const rows = await session.connection.query(
+      'SELECT badgeKey, unlockedAt FROM badgeUnlocks WHERE petId = ? ORDER BY julianday(unlockedAt) DESC, id DESC',
+      [petId],
+    );
+    return (rows as [BadgeKey, string][]).map(([badgeKey, unlockedAt]) => ({
+      badgeKey,
+      unlockedOn: toCalendarDate(new Date(unlockedAt)),
+    }));
+  },
+};
+
+export interface BadgeStatus extends BadgeRule {
+  /** Null while the badge is locked. */
+  unlockedOn: CalendarDate | null;
+  /** From 0 to `threshold`. */
+  progress: number;
+}
+
+/** Every badge in display order. Only locked badges are measured. */
+export const badgeStatusesQuery: Query<{ petId: string; today: CalendarDate }, BadgeStatus[]> = {
+  name: 'badgeStatuses',
+  tables: ['badgeUnlocks', ...new Set(Object.values(METRIC_SOURCES).map((source) => source.kind))],
+  async run(session, { petId, today }) {
+    const unlockedBadges = await unlockedBadgesQuery.run(session, petId);
+    const statuses: BadgeStatus[] = [];
+    for (const rule of BADGE_RULES) {
+      const unlockedOn = unlockedBadges.find((badge) => badge.badgeKey === rule.key)?.unlockedOn ?? null;
+      const progress = unlockedOn ? rule.threshold : await measureProgress(session, rule, petId, today);
+      statuses.push({ ...rule, unlockedOn, progress });
+    }
+    return statuses;
+  },
+};

@@ -1,3 +1,4 @@
-export function BadgesCard(): null {
-  return null;
-}
+export { BadgeCelebration } from './BadgeCelebration';
+export { BadgesCard } from './BadgesCard';
+export { BadgesScreen } from './BadgesScreen';
+export { Medal } from './Medal';

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { DialogProvider, FONT_ASSETS, OverlayHost, ToastProvider, useTheme } from '../../ui';
+import { BadgeCelebration } from '../badges';
 import { AppStateProvider } from './AppStateProvider';
 import { BackgroundTasks } from './BackgroundTasks';
 import { PetGate } from './PetGate';
@@ -35,6 +36,7 @@ function RootStack(): ReactElement | null {
         screenLayout={({ route, children }) => <PetGate routeName={route.name}>{children}</PetGate>}
       />
       <BackgroundTasks />
+      <BadgeCelebration />
     </>
   );
 }

@@ -1,0 +1,113 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useLiveQuery } from '../../data/hooks';
+import { type BadgeStatus, badgeStatusesQuery } from '../../data/repositories/badges';
+import type { BadgeKey } from '../../domain/schemas';
+import { useFormatter } from '../../i18n/FormatterContext';
+import {
+  Column,
+  Header,
+  ProgressBar,
+  RADII,
+  Row,
+  Screen,
+  ScrollContent,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../ui';
+import { QueryFallback, useCurrentDate, useCurrentPet } from '../common';
+import { BadgeSheet } from './BadgeSheet';
+import { describeProgress } from './describeProgress';
+import { Medal } from './Medal';
+
+function BadgeSummary({ badges }: { badges: BadgeStatus[] }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const unlockedCount = badges.filter((badge) => badge.unlockedOn).length;
+  return (
+    <Column gap={10} style={[styles.summary, { backgroundColor: colors.badgesTint }]}>
+      <Text variant="title">
+        {unlockedCount}
+        <Text variant="heading" color="textMuted">
+          {` ${t('badges.unlockedOfTotal', { total: badges.length })}`}
+        </Text>
+      </Text>
+      <ProgressBar
+        label={t('badges.progressLabel')}
+        fraction={unlockedCount / badges.length}
+        color="badges"
+        trackColor="surface"
+      />
+    </Column>
+  );
+}
+
+function BadgeCell({ badge, onPress }: { badge: BadgeStatus; onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { isLargeText } = useTheme();
+  const { key, unlockedOn } = badge;
+  const name = t(`badges.items.${key}.name`);
+  const caption = unlockedOn
+    ? formatter.formatDate(unlockedOn, 'medium')
+    : (describeProgress(badge, t) ?? t(`badges.items.${key}.condition`));
+  const textAlign = isLargeText ? 'left' : 'center';
+  return (
+    <Touchable
+      aria-label={t(unlockedOn ? 'badges.unlockedCell' : 'badges.lockedCell', { name, caption })}
+      onPress={onPress}
+      style={isLargeText ? styles.rowCell : styles.gridCell}
+    >
+      <Medal
+        badgeKey={key}
+        size={isLargeText ? 64 : 78}
+        isLocked={!unlockedOn}
+        progressFraction={badge.progress / badge.threshold}
+      />
+      <Column fill={isLargeText}>
+        <Text variant="label" strong align={textAlign}>
+          {name}
+        </Text>
+        <Text variant="caption" color="textMuted" align={textAlign}>
+          {caption}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+export function BadgesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const pet = useCurrentPet();
+  const query = useLiveQuery(badgeStatusesQuery, { petId: pet.id, today: useCurrentDate() });
+  const [selectedKey, setSelectedKey] = useState<BadgeKey | null>(null);
+  const selectedBadge = query.data?.find((badge) => badge.key === selectedKey);
+
+  return (
+    <Screen scrolls={false} header={<Header title={t('badges.title')} subtitle={pet.name} />}>
+      {query.data ? (
+        <ScrollContent>
+          <BadgeSummary badges={query.data} />
+          <Row wrap align="flex-start" justify="center" style={styles.grid}>
+            {query.data.map((badge) => (
+              <BadgeCell key={badge.key} badge={badge} onPress={() => setSelectedKey(badge.key)} />
+            ))}
+          </Row>
+        </ScrollContent>
+      ) : (
+        <QueryFallback queries={[query]} heights={[84, 120, 120, 120, 120]} />
+      )}
+      {selectedBadge && <BadgeSheet badge={selectedBadge} onClose={() => setSelectedKey(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: 16, borderRadius: RADII.card },
+  grid: { rowGap: 18, marginHorizontal: -8, paddingTop: 4 },
+  gridCell: { width: '33.3%', alignItems: 'center', gap: 6, paddingHorizontal: 4 },
+  rowCell: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 8 },
+});
