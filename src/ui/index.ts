@@ -1,6 +1,7 @@
 export * from './Banner';
 export * from './Button';
 export * from './Card';
+export * from './charts/LineChart';
 export * from './choices';
 export * from './fonts';
 export * from './forms/choiceFields';

@@ -1,1 +1,50 @@
-export const expenses = {};
+export const expenses = {
+  categories: {
+    food: 'Food',
+    medical: 'Medical',
+    grooming: 'Grooming',
+    supplies: 'Supplies',
+    services: 'Services',
+    other: 'Other',
+  },
+  add: 'Add expense',
+  total: 'Total',
+  noSpending: 'No spending this month',
+  deleteAction: 'Delete expense',
+  empty: {
+    title: 'No spending this month',
+    message: 'Note down food, vet visits and treats to see what life with {{name}} costs.',
+  },
+  months: {
+    previous: 'Previous month',
+    next: 'Next month',
+    choose: '{{month}}. Choose a month',
+    title: 'Choose a month',
+    year: 'Year',
+    current: 'Back to this month',
+  },
+  change: {
+    above: '{{percent}} above last year',
+    below: '{{percent}} below last year',
+    same: 'Same as last year',
+    multiple: '{{factor}} times last year',
+    sameDays: 'Against {{amount}} by {{date}}',
+    wholeMonth: 'Against {{amount}} in {{month}}',
+  },
+  comparison: {
+    title: 'Year on year',
+    showTable: 'Show figures',
+    tableTitle: '{{year}} and {{previousYear}}',
+    chart: 'Spending by month. {{year}}: {{total}}. {{previousYear}}: {{previousTotal}}.',
+    row: '{{month}}. {{year}}: {{total}}. {{previousYear}}: {{previousTotal}}.',
+  },
+  card: { title: 'Month spend', nothingYet: 'Nothing spent yet' },
+  form: {
+    editTitle: 'Edit expense',
+    amount: 'Amount',
+    category: 'Category',
+    date: 'Date',
+    note: 'Note',
+    notePlaceholder: 'What was it for?',
+  },
+};
