@@ -1,9 +1,29 @@
+import { addDays, toLocalInstant } from '../../src/domain/dates';
 import { defineSave, type SaveEvent } from './history';
 import type { SamplePhotos } from './photos';
 import { defineDoses, defineIllnessCase, defineWeights } from './records';
 
 const petId = 'mochi';
 const clinic = 'West Lake Vets';
+
+/** Of the 28 doses, one is skipped and one is not logged. */
+function listEarDropLogs(): SaveEvent[] {
+  return Array.from({ length: 14 }, (_, index) => addDays('2026-05-03', index))
+    .flatMap((date) => ['08:00', '20:00'].map((time) => ({ date, time })))
+    .filter((_, index) => index !== 19)
+    .map(({ date, time }, index) =>
+      defineSave(date, 'medicationLogs', {
+        id: `log-ear-drops-${index}`,
+        scheduleId: 'schedule-ear-drops',
+        date,
+        time,
+        status: index === 14 ? 'skipped' : 'given',
+        loggedAt: toLocalInstant(date, time).toISOString(),
+        name: 'Ear drops',
+        dose: '4 drops',
+      }),
+    );
+}
 
 export function listMochiHealth(photos: SamplePhotos): SaveEvent[] {
   return [
@@ -87,6 +107,7 @@ export function listMochiHealth(photos: SamplePhotos): SaveEvent[] {
       startsOn: '2026-05-03',
       endsOn: '2026-05-16',
     }),
+    ...listEarDropLogs(),
     ...defineIllnessCase(
       {
         id: 'case-allergy',

@@ -86,6 +86,7 @@ export function listTangyuanHistory(photos: SamplePhotos): SaveEvent[] {
       times: INSULIN_TIMES,
       intervalDays: 1,
       startsOn: '2025-02-18',
+      trackedFrom: addDays(REFERENCE_DATE, -LOGGED_DAY_COUNT),
     }),
     ...listInsulinLogs(),
     defineSave('2026-06-06', 'expenses', {

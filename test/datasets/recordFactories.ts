@@ -86,6 +86,9 @@ export const RECORD_FACTORIES: { [Kind in keyof RecordCounts]: (context: RecordC
       intervalDays: 1,
       startsOn: addDays(date, -COURSE_DAY_COUNT),
       endsOn: index === 0 ? null : addDays(date, -1),
+      effectiveFrom: null,
+      earlierPeriods: [],
+      trackedFrom: null,
     }),
     weightEntries: ({ id, petId, date, random }) => ({ id, petId, date, kg: random.getInteger(92, 99) / 10 }),
     expenses({ id, petId, date, random }) {

@@ -111,6 +111,7 @@ CREATE TABLE `medicationLogs` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `medicationLogsByDose` ON `medicationLogs` (`scheduleId`,`date`,`time`);--> statement-breakpoint
+CREATE INDEX `medicationLogsByInstant` ON `medicationLogs` (`scheduleId`,`status`,`loggedAt`);--> statement-breakpoint
 CREATE INDEX `medicationLogsByDate` ON `medicationLogs` (`petId`,`date`,`id`);--> statement-breakpoint
 CREATE TABLE `medicationSchedules` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -122,12 +123,16 @@ CREATE TABLE `medicationSchedules` (
 	`intervalDays` integer NOT NULL,
 	`startsOn` text NOT NULL,
 	`endsOn` text,
+	`effectiveFrom` text,
+	`earlierPeriods` text NOT NULL,
+	`trackedFrom` text,
 	`searchText` text NOT NULL,
 	FOREIGN KEY (`petId`) REFERENCES `pets`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`caseId`) REFERENCES `illnessCases`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
 CREATE INDEX `medicationSchedulesByDate` ON `medicationSchedules` (`petId`,`startsOn`,`id`);--> statement-breakpoint
+CREATE INDEX `medicationSchedulesByEnd` ON `medicationSchedules` (`petId`,`endsOn`,`id`);--> statement-breakpoint
 CREATE INDEX `medicationSchedulesByCase` ON `medicationSchedules` (`caseId`);--> statement-breakpoint
 CREATE TABLE `memoirs` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { MEDICATION_LOG_STATUSES } from '../../domain/schemas';
+import { type DosingPeriod, MEDICATION_LOG_STATUSES } from '../../domain/schemas';
 import { defineSearchTextColumn } from './columns';
 import { illnessCases } from './health';
 import { definePetIdColumn } from './pets';
@@ -17,10 +17,14 @@ export const medicationSchedules = sqliteTable(
     intervalDays: integer().notNull(),
     startsOn: text().notNull(),
     endsOn: text(),
+    effectiveFrom: text(),
+    earlierPeriods: text({ mode: 'json' }).$type<DosingPeriod[]>().notNull(),
+    trackedFrom: text(),
     searchText: defineSearchTextColumn(),
   },
   (table) => [
     index('medicationSchedulesByDate').on(table.petId, table.startsOn, table.id),
+    index('medicationSchedulesByEnd').on(table.petId, table.endsOn, table.id),
     index('medicationSchedulesByCase').on(table.caseId),
   ],
 );
@@ -42,6 +46,7 @@ export const medicationLogs = sqliteTable(
   },
   (table) => [
     uniqueIndex('medicationLogsByDose').on(table.scheduleId, table.date, table.time),
+    index('medicationLogsByInstant').on(table.scheduleId, table.status, table.loggedAt),
     index('medicationLogsByDate').on(table.petId, table.date, table.id),
   ],
 );

@@ -7,38 +7,70 @@ import {
   defineRequiredText,
   defineText,
   idSchema,
-  instantSchema,
   MAX_NAME_LENGTH,
   timeOfDaySchema,
 } from './fields';
 
 export const MEDICATION_LOG_STATUSES = ['given', 'skipped'] as const;
+export const MAX_DAILY_DOSE_COUNT = 24;
 
 const MAX_INTERVAL_DAYS = 365;
 const intervalIssue = encodeIssue('intervalOutOfRange', MAX_INTERVAL_DAYS);
+
+const doseSchema = defineText(MAX_NAME_LENGTH);
+const intervalDaysSchema = z.int(intervalIssue).min(1, intervalIssue).max(MAX_INTERVAL_DAYS, intervalIssue);
+const timesSchema = z
+  .array(timeOfDaySchema)
+  .min(1, encodeIssue('required'))
+  .refine((times) => new Set(times).size === times.length, encodeIssue('duplicateTime'));
+
+/** Has a dose at each of `times` on `from` and on every `intervalDays`-th day after it, up to and including `to`. */
+const dosingPeriodSchema = z.object({
+  from: calendarDateSchema,
+  to: calendarDateSchema,
+  dose: doseSchema,
+  times: timesSchema,
+  intervalDays: intervalDaysSchema,
+});
+
+export type DosingPeriod = z.output<typeof dosingPeriodSchema>;
+
+function arePeriodsOrdered(periods: DosingPeriod[]): boolean {
+  return periods.every(({ from, to }, index) => from <= to && (periods[index - 1]?.to ?? '') < from);
+}
 
 export const medicationScheduleSchema = z.object({
   id: idSchema,
   petId: idSchema,
   caseId: defineOptional(idSchema),
   name: defineRequiredText(MAX_NAME_LENGTH),
-  dose: defineText(MAX_NAME_LENGTH),
-  times: z.array(timeOfDaySchema).min(1, encodeIssue('required')).max(24),
-  intervalDays: z.int(intervalIssue).min(1, intervalIssue).max(MAX_INTERVAL_DAYS, intervalIssue),
+  dose: doseSchema,
+  times: timesSchema.max(MAX_DAILY_DOSE_COUNT),
+  intervalDays: intervalDaysSchema,
   startsOn: calendarDateSchema,
   endsOn: defineOptional(calendarDateSchema),
+  /** The first dose date of the current `dose`, `times` and `intervalDays`. Null means `startsOn`. */
+  effectiveFrom: defineOptional(calendarDateSchema),
+  /** What applied before `effectiveFrom`, oldest first. An edit appends to it, so past doses never change. */
+  earlierPeriods: z
+    .array(dosingPeriodSchema)
+    .refine(arePeriodsOrdered, encodeIssue('invalidDate'))
+    .default([]),
+  /** The date on which the schedule was entered. An unlogged dose before it is not missed. Null means `startsOn`. */
+  trackedFrom: defineOptional(calendarDateSchema),
 });
 
-/** `name` and `dose` are copied from the schedule, so that editing it leaves the history unchanged. */
+/** `scheduleId`, `date` and `time` identify the scheduled dose. `name` and `dose` are copies from that day. */
 export const medicationLogSchema = z.object({
   id: idSchema,
   scheduleId: idSchema,
   date: calendarDateSchema,
   time: timeOfDaySchema,
   status: z.enum(MEDICATION_LOG_STATUSES),
-  loggedAt: instantSchema,
+  /** When the dose was given or skipped. It has no UTC offset, so string order is chronological order. */
+  loggedAt: z.iso.datetime(encodeIssue('invalidDate')),
   name: defineRequiredText(MAX_NAME_LENGTH),
-  dose: defineText(MAX_NAME_LENGTH),
+  dose: doseSchema,
 });
 
 export type MedicationSchedule = z.output<typeof medicationScheduleSchema>;
