@@ -1,4 +1,4 @@
-import type { Href } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
 export type HealthTab = 'vaccines' | 'medications' | 'illness' | 'weight';
 
@@ -24,4 +24,10 @@ export function getHealthHref(tab: HealthTab): Href {
 
 export function getPhotoViewerHref(photoUris: string[], index: number): Href {
   return { pathname: '/photos', params: { uris: photoUris.join(','), index } };
+}
+
+/** Opens a tab from anywhere, closing the screens above the tabs. A form with changes asks first. */
+export function openTab(href: Href): void {
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
 }

@@ -9,6 +9,7 @@ import { BadgeCelebration } from '../badges';
 import { AppStateProvider } from './AppStateProvider';
 import { BackgroundTasks } from './BackgroundTasks';
 import { PetGate } from './PetGate';
+import { Reminders } from './Reminders';
 import { StoreProvider } from './StoreProvider';
 
 void SplashScreen.preventAutoHideAsync();
@@ -36,6 +37,7 @@ function RootStack(): ReactElement | null {
         screenLayout={({ route, children }) => <PetGate routeName={route.name}>{children}</PetGate>}
       />
       <BackgroundTasks />
+      <Reminders />
       <BadgeCelebration />
     </>
   );

@@ -4,3 +4,4 @@ export function VaccinesPanel(): null {
 export function VaccinesCard(): null {
   return null;
 }
+export { useVaccineResponseHandler } from './useVaccineResponseHandler';

@@ -1,0 +1,42 @@
+import type { TFunction } from 'i18next';
+
+import { reminderInputQuery } from '../../data/repositories/reminders';
+import type { Store } from '../../data/store';
+import { planReminders } from '../../domain/reminders/planReminders';
+import type { NotificationService, PermissionStatus } from '../../platform/notifications';
+import { createNotificationConfiguration, createNotificationRequest } from './notificationRequests';
+
+interface SyncOptions {
+  store: Store;
+  notifications: NotificationService;
+  t: TFunction;
+  /** Called when there are reminders and the owner has not been asked. Null when a prompt would be unexpected. */
+  requestPermission: (() => Promise<PermissionStatus>) | null;
+}
+
+/** Makes the pending notifications match the records. Calls must not overlap. */
+export async function syncReminders({
+  store,
+  notifications,
+  t,
+  requestPermission,
+}: SyncOptions): Promise<void> {
+  const input = await store.database.read((session) =>
+    reminderInputQuery.run(session, store.services.clock.getNow()),
+  );
+  const requests = planReminders(input).map((reminder) => createNotificationRequest(reminder, t));
+  const pendingIds = await notifications.listPendingIds();
+
+  // Cancelling first keeps the count under the pending limit. One failed call must not block the others.
+  const obsoleteIds = pendingIds.filter((id) => !requests.some((request) => request.id === id));
+  await Promise.allSettled(obsoleteIds.map((id) => notifications.cancel(id)));
+
+  await notifications.configure(createNotificationConfiguration(t));
+  let permission = await notifications.getPermission();
+  if (permission === 'undetermined' && requests.length > 0 && requestPermission)
+    permission = await requestPermission();
+  if (permission !== 'granted') return;
+
+  const missingRequests = requests.filter((request) => !pendingIds.includes(request.id));
+  await Promise.allSettled(missingRequests.map((request) => notifications.schedule(request)));
+}

@@ -1,0 +1,45 @@
+import { Mutex } from 'async-mutex';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStore } from '../../data/hooks';
+import { reminderInputQuery } from '../../data/repositories/reminders';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useCurrentDate } from '../common';
+import { syncReminders } from './syncReminders';
+import { useNotificationPermission } from './useNotificationPermission';
+
+/**
+ * Keeps the pending notifications equal to the plan: at start-up, after a write or an import, after a change of
+ * language, date or permission, and on each foreground, which is when a new time zone takes effect.
+ */
+export function useReminderSync(): void {
+  const { t } = useTranslation();
+  const store = useStore();
+  const { notifications, device } = usePlatform();
+  const today = useCurrentDate();
+  const { status, requestPermission } = useNotificationPermission();
+  const [mutex] = useState(() => new Mutex());
+
+  useEffect(() => {
+    function enqueueSync({ allowsPrompt }: { allowsPrompt: boolean }): void {
+      const options = { store, notifications, t, requestPermission: allowsPrompt ? requestPermission : null };
+      // The records are already saved, and the next sync repeats whatever this one failed to do.
+      mutex.runExclusive(() => syncReminders(options)).catch(() => undefined);
+    }
+
+    enqueueSync({ allowsPrompt: false });
+    const unsubscribeFromForeground = device.subscribeToForeground(() =>
+      enqueueSync({ allowsPrompt: false }),
+    );
+    const unsubscribeFromStore = store.subscribe(({ tables }) => {
+      const changedTables = tables.filter((table) => reminderInputQuery.tables.includes(table));
+      if (changedTables.length > 0)
+        enqueueSync({ allowsPrompt: changedTables.some((table) => table !== 'settings') });
+    });
+    return () => {
+      unsubscribeFromForeground();
+      unsubscribeFromStore();
+    };
+  }, [store, notifications, device, mutex, t, requestPermission, status, today]);
+}
