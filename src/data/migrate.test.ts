@@ -18,7 +18,7 @@ async function createClosedDatabase() {
   return { services: store.services, data };
 }
 
-async function useConnection(services, task) {
+async function withConnection(services, task) {
   const connection = await services.databaseDriver.open(DATABASE_NAME);
   try {
     return await task(connection);
@@ -28,11 +28,11 @@ async function useConnection(services, task) {
 }
 
 function applyNextMigration(services, script) {
-  return useConnection(services, (connection) => migrateDatabase(connection, [...scripts, script]));
+  return withConnection(services, (connection) => migrateDatabase(connection, [...scripts, script]));
 }
 
 function queryDatabase(services, sql) {
-  return useConnection(services, (connection) => connection.query(sql));
+  return withConnection(services, (connection) => connection.query(sql));
 }
 
 test.each([
@@ -86,7 +86,7 @@ describe('the migrated schema', () => {
 
   beforeAll(async () => {
     services = createTestStorageServices();
-    await useConnection(services, (connection) => migrateDatabase(connection));
+    await withConnection(services, (connection) => migrateDatabase(connection));
   });
 
   async function expectRows(sql, expectedRows) {

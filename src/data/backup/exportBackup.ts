@@ -13,14 +13,11 @@ export interface ExportOptions extends TaskOptions {
   includePhotos: boolean;
 }
 
-export interface ExportedBackup {
+export interface ExportedBackup extends WrittenBackup {
   /** In the cache directory, until the next export or launch. */
   path: string;
   fileName: string;
   byteCount: number;
-  photoCount: number;
-  /** Referenced photos that are not in the backup because their file is gone. */
-  missingPhotoCount: number;
 }
 
 /** Reads the file back with the import's reader, and compares it with what was written. */
@@ -72,13 +69,7 @@ async function createBackupFile(
   await fileSystem.moveFile(partialPath, path);
 
   const byteCount = (await fileSystem.getSize(path)) ?? 0;
-  return {
-    path,
-    fileName,
-    byteCount,
-    photoCount: written.photoCount,
-    missingPhotoCount: written.missingPhotoCount,
-  };
+  return { ...written, path, fileName, byteCount };
 }
 
 /** Writes and verifies a backup file. It gets its final name only once it is known to import. */

@@ -12,6 +12,7 @@ const PAGE_ROW_COUNT = 500;
 const RECORD_PROGRESS_SHARE = 0.1;
 
 export interface WrittenBackup {
+  exportedAt: string;
   /** Rows of every entity table. */
   rowCount: number;
   photoCount: number;
@@ -21,7 +22,7 @@ export interface WrittenBackup {
 
 /** Writes a backup with one record or photo per line. */
 class BackupWriter {
-  readonly written: WrittenBackup = { rowCount: 0, photoCount: 0, missingPhotoCount: 0 };
+  readonly written: WrittenBackup = { exportedAt: '', rowCount: 0, photoCount: 0, missingPhotoCount: 0 };
   private readonly encoder = new TextEncoder();
 
   constructor(
@@ -36,6 +37,7 @@ class BackupWriter {
 
   async writeRecords(session: Session): Promise<void> {
     const exportedAt = this.store.services.clock.getNow().toISOString();
+    this.written.exportedAt = exportedAt;
     const settings = JSON.stringify({ ...(await readSettings(session)), schemaVersion: SCHEMA_VERSION });
     await this.writeText(
       `{"schemaVersion":${SCHEMA_VERSION},\n"exportedAt":"${exportedAt}",\n"settings":${settings}`,

@@ -8,11 +8,23 @@ import { Button, Column, PetArtwork, RADII, Screen, Text, useTheme } from '../..
 
 export function FirstRunScreen(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const size = Math.min(280, useWindowDimensions().height / 3);
+  const restoreButton = (
+    <Button
+      variant="plain"
+      label={t('backup.firstRun.restore')}
+      onPress={() => router.navigate('/backup/import')}
+    />
+  );
   return (
     <Screen
-      footer={<Button label={t('pets.firstRun.addFirstPet')} onPress={() => router.push('/pets/edit')} />}
+      footer={
+        <>
+          <Button label={t('pets.firstRun.addFirstPet')} onPress={() => router.push('/pets/edit')} />
+          {!isLargeText && restoreButton}
+        </>
+      }
     >
       <Column align="center" justify="center" gap={12} style={{ flexGrow: 1 }}>
         <View
@@ -36,6 +48,10 @@ export function FirstRunScreen(): ReactElement {
           {t('pets.firstRun.message')}
         </Text>
       </Column>
+      <Text variant="caption" color="textMuted" align="center" style={{ paddingHorizontal: 20 }}>
+        {t('backup.firstRun.advice')}
+      </Text>
+      {isLargeText && restoreButton}
     </Screen>
   );
 }

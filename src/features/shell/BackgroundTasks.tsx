@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { deleteStaleBackupFiles } from '../../data/backup/cleanup';
 import { useStore } from '../../data/hooks';
 import { deleteUnreferencedPhotos } from '../../data/photoCleanup';
 import { checkAllBadges } from '../../data/write';
@@ -25,7 +26,10 @@ export function BackgroundTasks(): null {
   }, [store, device, today]);
 
   useEffect(() => {
-    const timer = setTimeout(() => deleteUnreferencedPhotos(store).catch(ignoreFailure), CLEANUP_DELAY_MS);
+    const timer = setTimeout(() => {
+      void deleteStaleBackupFiles(store);
+      deleteUnreferencedPhotos(store).catch(ignoreFailure);
+    }, CLEANUP_DELAY_MS);
     return () => clearTimeout(timer);
   }, [store]);
 
