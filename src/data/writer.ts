@@ -69,6 +69,17 @@ export class Writer {
     return record;
   }
 
+  /** Saves the stored record `id` with `changes` applied, so that fields a form does not show stay current. */
+  async update<Kind extends EntityKind>(
+    kind: Kind,
+    id: string,
+    changes: Partial<RecordOf<Kind>>,
+  ): Promise<RecordOf<Kind>> {
+    const row = await findRow(this.session, kind, id);
+    if (row === null) throw new Error(`Cannot update the missing record ${id} in ${kind}.`);
+    return this.save(kind, { ...row, ...changes } as unknown as SaveInput<Kind>);
+  }
+
   /** Deletes a record with its children. */
   async remove(kind: EntityKind, id: string): Promise<Deletion> {
     const row = await findRow(this.session, kind, id);

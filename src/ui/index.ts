@@ -3,6 +3,7 @@ export * from './Button';
 export * from './Card';
 export * from './charts/LineChart';
 export * from './choices';
+export * from './DetailRow';
 export * from './fonts';
 export * from './forms/choiceFields';
 export * from './forms/FieldFrame';

@@ -9,6 +9,7 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
 
 export function describePet(pet: Pet, formatter: Formatter): string {
   const { t, today } = formatter.options;
+  if (pet.archivedOn !== null) return t(`common.archived.${pet.archiveReason ?? 'passed_away'}`);
   const age = getAge(pet, today);
   return joinDetails(pet.breed || t(`common.species.${pet.species}`), age && formatter.formatAge(age));
 }

@@ -6,6 +6,7 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { ChoiceField, DateField, Hint, RowGroup, Section, TextField } from '../../ui';
 import { RecordForm, RecordFormLoader, useCurrentDate, useRecordForm } from '../common';
 import { AvatarField } from './AvatarField';
+import { IdentityFields } from './IdentityFields';
 import { createPetFormSchema } from './petFormSchema';
 import { useDeletePet } from './useDeletePet';
 
@@ -21,6 +22,11 @@ function PetForm({ pet }: { pet: Pet | null }): ReactElement {
     sex: pet?.sex ?? 'unknown',
     birthDate: pet?.birthDate ?? null,
     arrivalDate: pet?.arrivalDate ?? null,
+    microchipNumber: pet?.microchipNumber ?? '',
+    neutered: pet?.neutered ?? null,
+    allergies: pet?.allergies ?? '',
+    vetName: pet?.vetName ?? '',
+    vetPhone: pet?.vetPhone ?? '',
   });
 
   return (
@@ -29,12 +35,10 @@ function PetForm({ pet }: { pet: Pet | null }): ReactElement {
       title={t(pet ? 'pets.form.editTitle' : 'pets.form.addTitle')}
       pet={pet ?? undefined}
       save={async (writer, values) => {
-        const savedPet = await writer.save('pets', {
-          createdAt: clock.getNow().toISOString(),
-          ...pet,
-          ...values,
-        });
-        await writer.updateDeviceState({ selectedPetId: savedPet.id });
+        if (pet) return writer.update('pets', pet.id, values);
+        const newPet = await writer.save('pets', { ...values, createdAt: clock.getNow().toISOString() });
+        await writer.updateDeviceState({ selectedPetId: newPet.id });
+        return newPet;
       }}
       onDelete={pet ? () => deletePet(pet) : undefined}
     >
@@ -74,6 +78,7 @@ function PetForm({ pet }: { pet: Pet | null }): ReactElement {
         </RowGroup>
         <Hint>{t('pets.form.arrivalHint')}</Hint>
       </Section>
+      {pet && <IdentityFields />}
     </RecordForm>
   );
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import type { CalendarDate } from '../../domain/dates';
 import { defineOptionalTextInput, definePastDateInput, defineTextInput } from '../../domain/formFields';
+import { toDialableNumber } from '../../domain/phoneNumber';
 import { type Pet, petSchema } from '../../domain/schemas';
 import { encodeIssue } from '../../domain/validation';
 
@@ -16,6 +17,14 @@ export function createPetFormSchema(today: CalendarDate, storedPet: Pet | null) 
       sex: shape.sex,
       birthDate: definePastDateInput(today, storedPet?.birthDate).nullable(),
       arrivalDate: definePastDateInput(today, storedPet?.arrivalDate).nullable(),
+      microchipNumber: defineOptionalTextInput(shape.microchipNumber),
+      neutered: shape.neutered,
+      allergies: defineOptionalTextInput(shape.allergies),
+      vetName: defineOptionalTextInput(shape.vetName),
+      vetPhone: defineOptionalTextInput(shape.vetPhone).refine(
+        (phone) => phone === null || phone === storedPet?.vetPhone || toDialableNumber(phone) !== null,
+        encodeIssue('invalidPhone'),
+      ),
     })
     .refine(
       ({ birthDate, arrivalDate }) => {

@@ -32,6 +32,7 @@ export const common = {
   weightUnit: { kg: 'kg', jin: 'jin', lb: 'lb' },
   species: { dog: 'Dog', cat: 'Cat', other: 'Other' },
   sex: { female: 'Girl', male: 'Boy', unknown: 'Unknown' },
+  archived: { passed_away: 'In loving memory', rehomed: 'In a new home' },
   switchPet: 'Switch pet. Showing {{name}}',
   form: {
     forPet: 'For {{name}}',

@@ -30,6 +30,7 @@ export const common: Catalog['common'] = {
   weightUnit: { kg: '公斤', jin: '斤', lb: '磅' },
   species: { dog: '狗狗', cat: '猫咪', other: '其他' },
   sex: { female: '妹妹', male: '弟弟', unknown: '未知' },
+  archived: { passed_away: '永远想念', rehomed: '已在新家' },
   switchPet: '切换宠物，当前是{{name}}',
   form: {
     forPet: '为{{name}}记录',

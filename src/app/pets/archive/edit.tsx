@@ -1,0 +1,1 @@
+export { PetArchiveScreen as default } from '../../../features/pets';

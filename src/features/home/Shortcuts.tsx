@@ -1,0 +1,87 @@
+import { type Href, router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import History from 'lucide-react-native/icons/history';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getYear } from '../../domain/dates';
+import { Card, type IconComponent, IconTile, ListRow, Pair, type Tone } from '../../ui';
+import { useCurrentDate, useCurrentPet } from '../common';
+
+interface ShortcutProps {
+  href: Href;
+  icon: IconComponent;
+  tone: Tone;
+  title: string;
+  subtitle: string | undefined;
+}
+
+function Shortcut({ href, icon, tone, ...texts }: ShortcutProps): ReactElement {
+  return (
+    <Card style={{ flexGrow: 1, justifyContent: 'center', padding: 0 }}>
+      <ListRow
+        leading={<IconTile icon={icon} tone={tone} />}
+        onPress={() => router.navigate(href)}
+        {...texts}
+      />
+    </Card>
+  );
+}
+
+/** `diaryEntryCount` is undefined while it loads. */
+export function Shortcuts({ diaryEntryCount }: { diaryEntryCount: number | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const isArchived = useCurrentPet().archivedOn !== null;
+  const year = getYear(useCurrentDate());
+  const diarySubtitle =
+    diaryEntryCount === undefined ? undefined : t('home.shortcuts.diaryCount', { count: diaryEntryCount });
+  const memoirSubtitle = isArchived
+    ? t('home.shortcuts.memoirArchived')
+    : t('home.shortcuts.memoirYear', { year });
+  return (
+    <>
+      <Pair
+        first={
+          <Shortcut
+            href="/diary"
+            icon={BookOpen}
+            tone="diary"
+            title={t('home.shortcuts.diary')}
+            subtitle={diarySubtitle}
+          />
+        }
+        second={
+          <Shortcut
+            href="/memoir"
+            icon={Sparkles}
+            tone="expenses"
+            title={t('home.shortcuts.memoir')}
+            subtitle={memoirSubtitle}
+          />
+        }
+      />
+      <Pair
+        first={
+          <Shortcut
+            href="/timeline"
+            icon={History}
+            tone="map"
+            title={t('home.shortcuts.timeline')}
+            subtitle={t('home.shortcuts.timelineHint')}
+          />
+        }
+        second={
+          <Shortcut
+            href="/profile-card"
+            icon={IdCard}
+            tone="health"
+            title={t('home.shortcuts.card')}
+            subtitle={t('home.shortcuts.cardHint')}
+          />
+        }
+      />
+    </>
+  );
+}

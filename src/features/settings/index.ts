@@ -1,0 +1,3 @@
+export { AboutScreen } from './AboutScreen';
+export { LicensesScreen } from './LicensesScreen';
+export { SettingsScreen } from './SettingsScreen';
