@@ -30,3 +30,27 @@ test('edit and delete', async ({ preview }) => {
   await preview.tap(preview.t('common.delete'));
   await preview.capture('pet-delete');
 });
+
+test('profile and remembrance', async ({ preview }) => {
+  const { t } = preview;
+  await preview.open('/pets/profile?id=mochi', { dataset: 'sample' });
+  await preview.capture('pet-profile');
+  await preview.scrollBy(3000);
+  await preview.capture('pet-profile-end');
+  await preview.tap(new RegExp(`^${t('pets.archive.entry')}`));
+  await preview.capture('pet-remembrance');
+  await preview.tap(t('common.save'));
+  await preview.capture('pet-profile-archived');
+  await preview.tap(t('common.back'));
+  await preview.capture('home-archived');
+});
+
+test('profile without details', async ({ preview }) => {
+  await preview.open('/pets/profile?id=mochi', { dataset: 'emptyPet' });
+  await preview.capture('pet-profile-empty');
+});
+
+test('profile with extreme content', async ({ preview }) => {
+  await preview.open('/pets/profile?id=extreme', { dataset: 'extreme' });
+  await preview.capture('pet-profile-extreme');
+});

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Icon, IconButton, Row, screenStyles, Text, Touchable, useTheme } from '../../ui';
+import { Column, Icon, IconButton, Row, screenStyles, Text, Touchable, useTheme } from '../../ui';
 import { describePet, PetAvatar, useCurrentPet, useOpenPetSwitcher } from '../common';
 
 /** Longer names use the smaller type size. */
@@ -19,7 +19,6 @@ export function HomeHeader(): ReactElement {
   const pet = useCurrentPet();
   const openPetSwitcher = useOpenPetSwitcher();
   const isCompact = isLargeText || pet.name.length > MAX_LARGE_NAME_LENGTH;
-  const description = describePet(pet, formatter);
   return (
     <Row gap={8} style={screenStyles.header}>
       <Touchable
@@ -28,21 +27,23 @@ export function HomeHeader(): ReactElement {
       >
         <PetAvatar pet={pet} size={isLargeText ? 44 : 64} />
       </Touchable>
-      <Touchable
-        aria-label={`${t('common.switchPet', { name: pet.name })}, ${description}`}
-        onPress={openPetSwitcher}
-        style={{ flex: 1, justifyContent: 'center', paddingLeft: 4 }}
-      >
-        <Row gap={4}>
-          <Text variant={isCompact ? 'heading' : 'largeTitle'} numberOfLines={2} maxScale={1.1}>
-            {pet.name}
-          </Text>
-          <Icon icon={ChevronDown} size={18} />
-        </Row>
+      <Column fill style={{ paddingLeft: 4 }}>
+        <Touchable
+          aria-label={t('common.switchPet', { name: pet.name })}
+          onPress={openPetSwitcher}
+          style={{ justifyContent: 'flex-end' }}
+        >
+          <Row gap={4}>
+            <Text variant={isCompact ? 'heading' : 'largeTitle'} numberOfLines={2} maxScale={1.1}>
+              {pet.name}
+            </Text>
+            <Icon icon={ChevronDown} size={18} />
+          </Row>
+        </Touchable>
         <Text variant="caption" color="textMuted" numberOfLines={1} maxScale={1.2}>
-          {description}
+          {describePet(pet, formatter)}
         </Text>
-      </Touchable>
+      </Column>
       <IconButton
         icon={Search}
         label={t('home.search')}

@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Pair, Screen } from '../../ui';
+import { Column, Pair, Screen } from '../../ui';
 import { BadgesCard } from '../badges';
-import { TabHeader, useCurrentPet } from '../common';
 import { MonthSpendCard } from '../expenses';
 import { VaccinesCard } from '../vaccines';
+import { DaysTogetherCard } from './DaysTogetherCard';
+import { HomeHeader } from './HomeHeader';
+import { Shortcuts } from './Shortcuts';
 
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation();
-  const pet = useCurrentPet();
   return (
-    <Screen
-      isTab
-      header={<TabHeader title={pet.name} addAction={{ label: t('common.add'), onPress: () => undefined }} />}
-    >
-      <Pair first={<VaccinesCard />} second={<MonthSpendCard />} />
-      <Pair first={<></>} second={<BadgesCard />} />
+    <Screen isTab header={<HomeHeader />}>
+      <Column gap={12}>
+        <Pair first={<VaccinesCard />} second={<MonthSpendCard />} />
+        <Pair first={<></>} second={<BadgesCard />} />
+        <DaysTogetherCard photoUri={null} />
+        <Shortcuts diaryEntryCount={0} />
+      </Column>
     </Screen>
   );
 }

@@ -1,0 +1,14 @@
+import { test } from '../preview';
+
+for (const [name, dataset] of [
+  ['home', 'sample'],
+  ['home-empty', 'emptyPet'],
+  ['home-extreme', 'extreme'],
+]) {
+  test(name, async ({ preview }) => {
+    await preview.open('/', { dataset });
+    await preview.capture(name);
+    await preview.scrollBy(3000);
+    await preview.capture(`${name}-end`);
+  });
+}

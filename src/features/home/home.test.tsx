@@ -1,0 +1,72 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { moveToForeground, press, startAppWithPet, waitUntilIdle } from '../../../test/app';
+import { createTestServices } from '../../../test/testServices';
+
+function startOn(now, pet) {
+  return startAppWithPet({ services: createTestServices({ now }), pet });
+}
+
+function getDaysTogetherCard() {
+  return screen.getByRole('button', { name: /days? together/ });
+}
+
+test('acceptance 2: arrival on 2024-01-01 gives 10 days together on 2024-01-10', async () => {
+  await startOn('2024-01-10T12:00', { arrivalDate: '2024-01-01' });
+  expect(getDaysTogetherCard()).toHaveTextContent(/^10days together/);
+});
+
+test('a daylight-saving change does not shorten the days together', async () => {
+  await startOn('2026-03-10T00:00', { arrivalDate: '2026-03-01' });
+  expect(getDaysTogetherCard()).toHaveTextContent(/^10days together/);
+});
+
+test('days together count from the birth date when there is no arrival date', async () => {
+  await startOn('2024-01-10T12:00', { birthDate: '2024-01-06' });
+  expect(getDaysTogetherCard()).toHaveTextContent(/^5days together/);
+});
+
+test('"Add arrival date" opens the form of a pet without dates', async () => {
+  await startAppWithPet();
+  await press(/^Add arrival date/);
+  expect(screen.getByRole('heading', { name: 'Edit pet' })).toBeOnTheScreen();
+});
+
+test('days together update at midnight while the app is open', async () => {
+  const { services } = await startOn('2024-01-10T23:59:50', { arrivalDate: '2024-01-01' });
+  services.clock.setNow('2024-01-11T00:00');
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  await waitUntilIdle();
+  expect(getDaysTogetherCard()).toHaveTextContent(/^11days together/);
+});
+
+test('days together update when the app becomes active', async () => {
+  const { services } = await startOn('2024-01-10T12:00', { arrivalDate: '2024-01-01' });
+  services.clock.setNow('2024-01-20T08:00');
+  await moveToForeground(services);
+  expect(getDaysTogetherCard()).toHaveTextContent(/^20days together/);
+});
+
+test('days together end on the archive date', async () => {
+  await startOn('2026-06-14T12:00', {
+    arrivalDate: '2024-01-01',
+    archivedOn: '2024-01-10',
+    archiveReason: 'rehomed',
+  });
+  expect(getDaysTogetherCard()).toHaveTextContent(/^10days together/);
+});
+
+test.each([
+  ['Vaccines', '/health'],
+  ['Month spend', '/expenses'],
+  ['Cities', '/map'],
+  ['Badges', '/badges'],
+  ['Diary', '/diary'],
+  ['Memoir', '/memoir'],
+  ['Timeline', '/timeline'],
+  ['Profile card', '/profile-card'],
+])('%s opens %s', async (title, expectedPath) => {
+  const { app } = await startAppWithPet();
+  await press(new RegExp(`^${title}`));
+  expect(app.getPathname()).toBe(expectedPath);
+});

@@ -1,0 +1,47 @@
+import * as en from './en';
+import { resolveLocale } from './locale';
+import * as zhHans from './zh-Hans';
+
+function flattenMessages(messages, prefix = '') {
+  return Object.entries(messages).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[prefix + key, value]] : flattenMessages(value, `${prefix}${key}.`),
+  );
+}
+
+function listParameters(message) {
+  return [...new Set([...message.matchAll(/{{(\w+)/g)].map((match) => match[1]))];
+}
+
+const englishMessages = new Map(flattenMessages(en).filter(([key]) => !key.endsWith('_one')));
+const chineseMessages = new Map(flattenMessages(zhHans));
+
+test('the Chinese catalog has exactly the English keys', () => {
+  expect([...chineseMessages.keys()].sort()).toEqual([...englishMessages.keys()].sort());
+});
+
+test('a Chinese message uses only parameters that the English one receives', () => {
+  const invalidKeys = [...chineseMessages]
+    .filter(([key, message]) =>
+      listParameters(message).some(
+        (name) => name !== 'count' && !listParameters(englishMessages.get(key)).includes(name),
+      ),
+    )
+    .map(([key]) => key);
+  expect(invalidKeys).toEqual([]);
+});
+
+test('no English sentence is left untranslated', () => {
+  const untranslatedKeys = [...chineseMessages].filter(
+    ([key, message]) => message === englishMessages.get(key) && /[a-z]{2} [a-z]{2}/.test(message),
+  );
+  expect(untranslatedKeys).toEqual([]);
+});
+
+test.each([
+  ['system', 'en-US', { language: 'en', languageTag: 'en-US' }],
+  ['system', 'zh-Hans-CN', { language: 'zh-Hans', languageTag: 'zh-Hans-CN' }],
+  ['system', 'de-DE', { language: 'en', languageTag: 'en-GB' }],
+  ['zh-Hans', 'en-US', { language: 'zh-Hans', languageTag: 'zh-Hans-CN' }],
+])('preference %s on a %s device resolves to %j', (preference, deviceLanguageTag, expected) => {
+  expect(resolveLocale(preference, deviceLanguageTag)).toEqual(expected);
+});
