@@ -45,5 +45,6 @@ function createConnection(database: SQLiteDatabase): DatabaseConnection {
 
 /** expo-sqlite also runs in a browser, so the preview opens its databases with this function too. */
 export async function openConnection(directory: string, name: string): Promise<DatabaseConnection> {
-  return createConnection(await openDatabaseAsync(name, undefined, directory));
+  // By default, callers that open the same file share one connection and its transaction.
+  return createConnection(await openDatabaseAsync(name, { useNewConnection: true }, directory));
 }

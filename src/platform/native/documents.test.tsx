@@ -1,0 +1,77 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import { describeDocumentContract } from '../../../test/contracts/sharing';
+import { documentService } from './documents';
+import { createFileSystem } from './fileSystem';
+
+const files = createFileSystem();
+const LOCAL_URI = Platform.select({
+  ios: 'file:///tmp/Inbox/my%20backup.json',
+  android: 'content://com.android.externalstorage.documents/document/primary%3ADownload%2Fbackup.json',
+});
+
+async function chooseFile(uri, text) {
+  const file = new File(uri);
+  file.create({ intermediates: true, overwrite: true });
+  await file.write(text);
+  jest.spyOn(File, 'pickFileAsync').mockResolvedValueOnce({ canceled: false, result: file });
+}
+
+describeDocumentContract(async (chosenText) => {
+  if (chosenText === null)
+    jest.spyOn(File, 'pickFileAsync').mockResolvedValueOnce({ canceled: true, result: null });
+  else await chooseFile(LOCAL_URI, chosenText);
+  return { service: documentService, files };
+});
+
+it('copies a cloud provider’s file into the cache directory', async () => {
+  await chooseFile('content://com.example.cloud/document/1', 'hello');
+  const path = await documentService.pickFile();
+  expect([path, await files.readBase64(path)]).toEqual([
+    `${files.cacheDirectory}/picked-document`,
+    'aGVsbG8=',
+  ]);
+});
+
+it('offers saving to a directory on Android only', () => {
+  expect(documentService.saveToDirectory !== null).toBe(Platform.OS === 'android');
+});
+
+if (Platform.OS === 'android') {
+  describe('saveToDirectory', () => {
+    const source = new File(Paths.cache, '豆豆 backup.json');
+    const directory = new Directory('content://com.android.externalstorage.documents/tree/Backups');
+    const saveBackup = () =>
+      documentService.saveToDirectory(`${files.cacheDirectory}/豆豆 backup.json`, 'application/json');
+    const text = 'abc'.repeat(1_000_000);
+
+    beforeEach(async () => {
+      await source.write(text);
+      directory.create({ intermediates: true, overwrite: true });
+      jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);
+      // The library's mock keys files by URI and does not escape the name, as a document provider does.
+      jest.spyOn(directory, 'createFile').mockImplementation((name) => {
+        const file = new File(directory, name);
+        file.create();
+        return file;
+      });
+    });
+
+    it('copies a file of several chunks under its name', async () => {
+      expect(await saveBackup()).toBe('saved');
+      expect(new File(directory, '豆豆 backup.json').textSync() === text).toBe(true);
+    });
+
+    it('reports a cancelled picker', async () => {
+      Directory.pickDirectoryAsync.mockRejectedValue({ code: 'ERR_PICKER_CANCELLED' });
+      expect(await saveBackup()).toBe('cancelled');
+    });
+
+    it('leaves no partial file after a failure', async () => {
+      source.delete();
+      await expect(saveBackup()).rejects.toThrow();
+      expect(directory.list()).toEqual([]);
+    });
+  });
+}

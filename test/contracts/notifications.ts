@@ -1,0 +1,88 @@
+import type {
+  NotificationRequest,
+  NotificationResponse,
+  NotificationService,
+} from '../../src/platform/notifications';
+
+interface Scenario {
+  isRefused?: boolean;
+  launchResponse?: NotificationResponse;
+}
+
+interface Subject {
+  service: NotificationService;
+  respond(response: NotificationResponse): void;
+}
+
+export const REQUEST: NotificationRequest = {
+  id: 'rabies',
+  channel: 'vaccines',
+  title: 'Mochi',
+  body: 'Rabies is due today',
+  trigger: { type: 'date', timestamp: Date.UTC(2040, 0, 1) },
+  data: { petId: 'mochi' },
+};
+
+export const RESPONSE: NotificationResponse = {
+  actionId: null,
+  deliveredAt: new Date('2026-06-14T14:00:00Z'),
+  data: { petId: 'mochi' },
+};
+
+export function describeNotificationContract(createSubject: (scenario: Scenario) => Subject) {
+  describe('NotificationService contract', () => {
+    it('is undetermined before the first prompt', async () => {
+      expect(await createSubject({}).service.getPermission()).toBe('undetermined');
+    });
+
+    it.each([
+      [false, 'granted'],
+      [true, 'denied'],
+    ])('remembers the answer to the prompt (refused: %s)', async (isRefused, expected) => {
+      const { service } = createSubject({ isRefused });
+      expect([await service.requestPermission(), await service.getPermission()]).toEqual([
+        expected,
+        expected,
+      ]);
+    });
+
+    it('replaces a pending notification with the same id', async () => {
+      const { service } = createSubject({});
+      await service.schedule(REQUEST);
+      await service.schedule({ ...REQUEST, trigger: { type: 'daily', time: '08:30' } });
+      expect(await service.listPendingIds()).toEqual(['rabies']);
+    });
+
+    it('cancels only the given id', async () => {
+      const { service } = createSubject({});
+      await service.schedule(REQUEST);
+      await service.schedule({ ...REQUEST, id: 'deworming' });
+      await service.cancel('rabies');
+      expect(await service.listPendingIds()).toEqual(['deworming']);
+    });
+
+    it.each([null, 'given'])('delivers a response with the action %s', (actionId) => {
+      const { service, respond } = createSubject({});
+      const listener = jest.fn();
+      service.subscribeToResponses(listener);
+      respond({ ...RESPONSE, actionId });
+      expect(listener.mock.calls).toEqual([[{ ...RESPONSE, actionId }]]);
+    });
+
+    it('delivers the launch response to the first subscriber only', () => {
+      const { service } = createSubject({ launchResponse: RESPONSE });
+      const listener = jest.fn();
+      service.subscribeToResponses(listener)();
+      service.subscribeToResponses(listener);
+      expect(listener.mock.calls).toEqual([[RESPONSE]]);
+    });
+
+    it('delivers nothing after unsubscribing', () => {
+      const { service, respond } = createSubject({});
+      const listener = jest.fn();
+      service.subscribeToResponses(listener)();
+      respond(RESPONSE);
+      expect(listener).not.toHaveBeenCalled();
+    });
+  });
+}

@@ -1,0 +1,70 @@
+/**
+ * Replaces the Swift and Kotlin side of each library, so that its JavaScript runs unchanged. Import this before the code
+ * under test. Modules that are not listed keep jest-expo's mocks, such as expo-file-system's in-memory disk.
+ */
+import { TurboModuleRegistry } from 'react-native';
+
+import { createNotificationModules } from './notifications';
+import { sqliteModule } from './sqlite';
+
+function createDialogModule() {
+  return { open: jest.fn(), dismiss: jest.fn() };
+}
+
+export const notificationCenter = createNotificationModules();
+
+export const nativeModules = {
+  ...notificationCenter.modules,
+  BackupExclusion: { excludeFromBackup: jest.fn() },
+  ExpoSQLite: sqliteModule,
+  ExpoHaptics: { selectionAsync: jest.fn(), notificationAsync: jest.fn() },
+  ExpoImageManipulator: { manipulate: jest.fn() },
+  ExpoKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+  ExpoLocalization: { getLocales: jest.fn(), getCalendars: jest.fn() },
+  ExpoPrint: { printToFileAsync: jest.fn() },
+  ExpoMediaLibraryNext: {
+    requestPermissionsAsync: jest.fn(),
+    Asset: Object.assign(jest.fn(), { create: jest.fn() }),
+    Album: jest.fn(),
+    Query: jest.fn(),
+  },
+  ExponentImagePicker: {
+    requestCameraPermissionsAsync: jest.fn(),
+    launchCameraAsync: jest.fn(),
+    launchImageLibraryAsync: jest.fn(),
+    getPendingResultAsync: jest.fn(),
+  },
+  LocationModuleNext: { requestForegroundPermissions: jest.fn(), getPosition: jest.fn() },
+  RNCDatePicker: createDialogModule(),
+  RNCTimePicker: createDialogModule(),
+  RNCMaterialDatePicker: createDialogModule(),
+  RNCMaterialTimePicker: createDialogModule(),
+  RNShare: { getConstants: () => ({}), isBase64File: async () => false, open: jest.fn() },
+  RNViewShot: { captureRef: jest.fn() },
+};
+
+export const reloadApp = jest.fn();
+
+function preferFake(getModule) {
+  return (name) => nativeModules[name] ?? getModule(name);
+}
+
+function mockModuleLookup(packageName: string) {
+  const original = require(packageName);
+  jest.doMock(packageName, () => ({
+    ...original,
+    isRunningInExpoGo: () => false,
+    reloadAppAsync: reloadApp,
+    requireNativeModule: preferFake(original.requireNativeModule),
+    requireOptionalNativeModule: preferFake(original.requireOptionalNativeModule),
+  }));
+}
+
+mockModuleLookup('expo-modules-core');
+mockModuleLookup('expo');
+Object.assign(TurboModuleRegistry, {
+  get: preferFake(TurboModuleRegistry.get),
+  getEnforcing: preferFake(TurboModuleRegistry.getEnforcing),
+});
+
+beforeEach(() => jest.clearAllMocks());
