@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
+import playwrightConfig from '../playwright.config';
+
 const BRAND_COLOR = '#17594F';
 const BRAND_ACCENT_COLOR = '#F4B63F';
 
@@ -35,7 +37,7 @@ const ICONS = [
 ];
 
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' });
+  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
   const page = await browser.newPage();
   for (const { name, size, viewBox, content } of ICONS) {
     await page.setViewportSize({ width: size, height: size });

@@ -16,6 +16,7 @@ export const notificationCenter = createNotificationModules();
 export const nativeModules = {
   ...notificationCenter.modules,
   BackupExclusion: { excludeFromBackup: jest.fn() },
+  ExpoGo: null,
   ExpoSQLite: sqliteModule,
   ExpoHaptics: { selectionAsync: jest.fn(), notificationAsync: jest.fn() },
   ExpoImageManipulator: { manipulate: jest.fn() },
@@ -46,22 +47,16 @@ export const nativeModules = {
 export const reloadApp = jest.fn();
 
 function preferFake(getModule) {
-  return (name) => nativeModules[name] ?? getModule(name);
+  return (name) => (name in nativeModules ? nativeModules[name] : getModule(name));
 }
 
-function mockModuleLookup(packageName: string) {
-  const original = require(packageName);
-  jest.doMock(packageName, () => ({
-    ...original,
-    isRunningInExpoGo: () => false,
-    reloadAppAsync: reloadApp,
-    requireNativeModule: preferFake(original.requireNativeModule),
-    requireOptionalNativeModule: preferFake(original.requireOptionalNativeModule),
-  }));
-}
-
-mockModuleLookup('expo-modules-core');
-mockModuleLookup('expo');
+// jest-expo has replaced this package with a plain object, which `expo` re-exports.
+const modulesCore = jest.requireMock('expo-modules-core');
+Object.assign(modulesCore, {
+  reloadAppAsync: reloadApp,
+  requireNativeModule: preferFake(modulesCore.requireNativeModule),
+  requireOptionalNativeModule: preferFake(modulesCore.requireOptionalNativeModule),
+});
 Object.assign(TurboModuleRegistry, {
   get: preferFake(TurboModuleRegistry.get),
   getEnforcing: preferFake(TurboModuleRegistry.getEnforcing),

@@ -39,6 +39,7 @@ export function createNotificationModules() {
       getLastNotificationResponse: () => state.lastResponse,
       clearLastNotificationResponse: () => void (state.lastResponse = null),
     },
+    ExpoNotificationChannelGroupManager: {},
     ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
     ExpoNotificationCategoriesModule: { setNotificationCategoryAsync: jest.fn() },
     ExpoNotificationPresenter: { dismissNotificationAsync: jest.fn() },
