@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../features/common';
+export { DiaryScreen as default } from '../../features/diary';

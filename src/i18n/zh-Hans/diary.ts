@@ -1,3 +1,55 @@
 import type { Catalog } from '../catalog';
 
-export const diary: Catalog['diary'] = {};
+export const diary: Catalog['diary'] = {
+  add: '写日记',
+  milestone: '里程碑',
+  dayNumber: '第 {{dayNumber, number}} 天',
+  ageAtTheTime: '那时 {{age}}',
+  empty: {
+    title: '{{name}}有故事要讲',
+    message: '用{{name}}的口吻，记下每一个第一次和平常的日子。',
+    archivedMessage: '想写的时候，就记下和{{name}}在一起的某一天吧。',
+    action: '写第一篇日记',
+  },
+  progress: {
+    title: '里程碑',
+    count_other: '{{count}} 个里程碑',
+    countOfTotal: '{{recordedCount}} / {{total}} 个里程碑',
+    upcoming: '还在期待',
+    upcomingList: '还在期待：{{titles}}',
+    listSeparator: '、',
+    recorded: '已写进日记',
+  },
+  form: {
+    addTitle: '新日记',
+    editTitle: '编辑日记',
+    chooseMilestone: '选择里程碑',
+    milestoneHint: '也可以随便写写某一天',
+    noMilestone: '不是里程碑',
+    recordedOn: '已记录于 {{date}}',
+    title: '标题',
+    titlePlaceholder: '捡到一根好树枝',
+    text: '{{name}}想说',
+    textPlaceholder: '今天我……',
+    date: '日期',
+    photoDate: '这张照片拍摄于 {{date}}。',
+    usePhotoDate: '使用这个日期',
+  },
+  onThisDay: {
+    title: '那年今日',
+    yearsAgo_other: '{{count}} 年前',
+  },
+  milestones: {
+    came_home: { title: '到家啦', prompt: '到了新家，我最先闻的是……' },
+    first_bath: { title: '第一次洗澡', prompt: '没人告诉我会有这么多水，我……' },
+    learned_name: { title: '听懂了名字', prompt: '我发现这个词是在叫我，是因为……' },
+    learned_shake: { title: '学会握手', prompt: '我把爪子递过去，换来了……' },
+    first_walk: { title: '第一次散步', prompt: '我在外面发现的最棒的东西是……' },
+    first_trip: { title: '第一次旅行', prompt: '我们去了离小窝很远的地方，我……' },
+    first_sea: { title: '第一次看海', prompt: '第一朵浪花冲过来的时候，我……' },
+    first_snow: { title: '第一次见到雪', prompt: '整个世界都变白了，于是我……' },
+    first_birthday: { title: '一岁生日', prompt: '我一岁了，我决定……' },
+    first_vet_visit: { title: '第一次看医生', prompt: '我特别勇敢，尤其是……' },
+    met_best_friend: { title: '遇见好朋友', prompt: '我一下就知道我们会成为朋友，因为……' },
+  },
+};

@@ -1,0 +1,1 @@
+export { DiaryEntryScreen as default } from '../../features/diary';

@@ -1,0 +1,1 @@
+export { DiaryEntryEditScreen as default } from '../../features/diary';
