@@ -3,6 +3,7 @@ import { SplashScreen, Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogProvider, FONT_ASSETS, OverlayHost, ToastProvider, useTheme } from '../../ui';
 import { BadgeCelebration } from '../badges';
@@ -46,19 +47,21 @@ function RootStack(): ReactElement | null {
 export function RootLayout(): ReactElement {
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <StoreProvider>
-          <AppStateProvider>
-            <ToastProvider>
-              <OverlayHost>
-                <DialogProvider>
-                  <RootStack />
-                </DialogProvider>
-              </OverlayHost>
-            </ToastProvider>
-          </AppStateProvider>
-        </StoreProvider>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StoreProvider>
+            <AppStateProvider>
+              <ToastProvider>
+                <OverlayHost>
+                  <DialogProvider>
+                    <RootStack />
+                  </DialogProvider>
+                </OverlayHost>
+              </ToastProvider>
+            </AppStateProvider>
+          </StoreProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

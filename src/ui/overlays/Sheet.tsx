@@ -41,7 +41,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           </Text>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </Row>
-        <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
+        <ScrollView
+          tabIndex={0}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}
+        >
           {children}
         </ScrollView>
       </Animated.View>
