@@ -161,6 +161,7 @@ export function createMedicationLogs(
       date,
       time,
       status: random.getFraction() < 0.05 ? 'skipped' : 'given',
+      isExtra: false,
       loggedAt: `${date}T${time}:00.000Z`,
       name: schedule.name,
       dose: schedule.dose,

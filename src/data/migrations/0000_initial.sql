@@ -102,6 +102,7 @@ CREATE TABLE `medicationLogs` (
 	`date` text NOT NULL,
 	`time` text NOT NULL,
 	`status` text NOT NULL,
+	`isExtra` integer NOT NULL,
 	`loggedAt` text NOT NULL,
 	`name` text NOT NULL,
 	`dose` text NOT NULL,
@@ -110,7 +111,7 @@ CREATE TABLE `medicationLogs` (
 	FOREIGN KEY (`petId`) REFERENCES `pets`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `medicationLogsByDose` ON `medicationLogs` (`scheduleId`,`date`,`time`);--> statement-breakpoint
+CREATE UNIQUE INDEX `medicationLogsByDose` ON `medicationLogs` (`scheduleId`,`date`,`time`,`isExtra`);--> statement-breakpoint
 CREATE INDEX `medicationLogsByInstant` ON `medicationLogs` (`scheduleId`,`status`,`loggedAt`);--> statement-breakpoint
 CREATE INDEX `medicationLogsByDate` ON `medicationLogs` (`petId`,`date`,`id`);--> statement-breakpoint
 CREATE TABLE `medicationSchedules` (

@@ -49,9 +49,9 @@ export const medicationScheduleSchema = z.object({
   intervalDays: intervalDaysSchema,
   startsOn: calendarDateSchema,
   endsOn: defineOptional(calendarDateSchema),
-  /** The first dose date of the current `dose`, `times` and `intervalDays`. Null means `startsOn`. */
+  /** The current `dose` and `times` apply on this date and every `intervalDays` after it. Null means `startsOn`. */
   effectiveFrom: defineOptional(calendarDateSchema),
-  /** What applied before `effectiveFrom`, oldest first. An edit appends to it, so past doses never change. */
+  /** Oldest first. They override the current values up to their last date, so an edit changes no past dose. */
   earlierPeriods: z
     .array(dosingPeriodSchema)
     .refine(arePeriodsOrdered, encodeIssue('invalidDate'))
@@ -67,6 +67,8 @@ export const medicationLogSchema = z.object({
   date: calendarDateSchema,
   time: timeOfDaySchema,
   status: z.enum(MEDICATION_LOG_STATUSES),
+  /** True for a dose given outside the schedule, as on a day that a flight has lengthened. */
+  isExtra: z.boolean().default(false),
   /** When the dose was given or skipped. It has no UTC offset, so string order is chronological order. */
   loggedAt: z.iso.datetime(encodeIssue('invalidDate')),
   name: defineRequiredText(MAX_NAME_LENGTH),

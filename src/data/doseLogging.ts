@@ -1,0 +1,90 @@
+import { and, desc, eq, gt, lt, ne } from 'drizzle-orm';
+
+import { type DoseKey, getIntervalMinutes, MILLISECONDS_PER_MINUTE } from '../domain/medications/doses';
+import { listDoses } from '../domain/medications/periods';
+import type { MedicationLog } from '../domain/schemas';
+import type { Session } from './database';
+import { findRow } from './repositories/records';
+import { medicationLogs } from './tables';
+import type { Writer } from './writer';
+
+export interface DoseLogRequest extends DoseKey, Pick<MedicationLog, 'status'> {
+  loggedAt: Date;
+  /** Replaces the dose's log. Without it, a logged dose is refused. */
+  isCorrection?: boolean;
+  /** The owner has confirmed a dose within half an interval of another. */
+  isConfirmed?: boolean;
+}
+
+/** `log` is the new log, the dose's existing log, or the log of the nearby dose. */
+export type DoseLogOutcome =
+  { type: 'logged' | 'alreadyLogged' | 'tooSoon'; log: MedicationLog } | { type: 'notScheduled' };
+
+function findLog(session: Session, key: DoseKey): Promise<MedicationLog | undefined> {
+  const { scheduleId, date, time, isExtra } = medicationLogs;
+  return session
+    .select()
+    .from(medicationLogs)
+    .where(
+      and(eq(scheduleId, key.scheduleId), eq(date, key.date), eq(time, key.time), eq(isExtra, key.isExtra)),
+    )
+    .get();
+}
+
+/** Compares UTC instants, so a clock change or a flight cannot hide a recent dose. */
+function findNearbyGivenLog(
+  session: Session,
+  request: DoseLogRequest,
+  distanceMs: number,
+  excludedId = '',
+): Promise<MedicationLog | undefined> {
+  const { id, scheduleId, status, loggedAt } = medicationLogs;
+  const timestamp = request.loggedAt.getTime();
+  return session
+    .select()
+    .from(medicationLogs)
+    .where(
+      and(
+        eq(scheduleId, request.scheduleId),
+        eq(status, 'given'),
+        gt(loggedAt, new Date(timestamp - distanceMs).toISOString()),
+        lt(loggedAt, new Date(timestamp + distanceMs).toISOString()),
+        ne(id, excludedId),
+      ),
+    )
+    .orderBy(desc(loggedAt))
+    .get();
+}
+
+/** The one way to log a dose. Its checks run in the transaction that writes the log, so no second tap can pass them. */
+export async function logDose(writer: Writer, request: DoseLogRequest): Promise<DoseLogOutcome> {
+  const { scheduleId, date, time, isExtra, status } = request;
+  const existingLog = await findLog(writer.session, request);
+  if (existingLog && !request.isCorrection) return { type: 'alreadyLogged', log: existingLog };
+
+  const schedule = await findRow(writer.session, 'medicationSchedules', scheduleId);
+  if (!schedule) return { type: 'notScheduled' };
+  const period = listDoses(schedule, { from: date, to: date }).find((dose) => dose.time === time)?.period;
+  if (!period && !isExtra && !existingLog) return { type: 'notScheduled' };
+
+  if (status === 'given' && !request.isConfirmed) {
+    const intervalMinutes = getIntervalMinutes(period ?? schedule, isExtra ? null : time);
+    const halfIntervalMs = (intervalMinutes * MILLISECONDS_PER_MINUTE) / 2;
+    const nearbyLog = await findNearbyGivenLog(writer.session, request, halfIntervalMs, existingLog?.id);
+    if (nearbyLog) return { type: 'tooSoon', log: nearbyLog };
+  }
+
+  const log = await writer.save('medicationLogs', {
+    ...(existingLog ?? {
+      scheduleId,
+      date,
+      time,
+      isExtra,
+      name: schedule.name,
+      dose: (period ?? schedule).dose,
+    }),
+    status,
+    loggedAt: request.loggedAt.toISOString(),
+  });
+  return { type: 'logged', log };
+}
