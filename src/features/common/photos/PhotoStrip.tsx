@@ -10,23 +10,32 @@ import { StoredPhoto } from './StoredPhoto';
 export function PhotoStrip({
   photoUris,
   size = 72,
+  startIndex = 0,
 }: {
   photoUris: string[];
   size?: number;
+  /** Leaves out the photos before this index, which the screen shows larger. */
+  startIndex?: number;
 }): ReactElement | null {
   const { t } = useTranslation();
-  if (photoUris.length === 0) return null;
+  if (photoUris.length <= startIndex) return null;
   return (
     <Row wrap gap={8}>
-      {photoUris.map((photoUri, index) => (
-        <Touchable
-          key={index}
-          aria-label={t('common.photos.open', { number: index + 1, total: photoUris.length })}
-          onPress={() => router.push(getPhotoViewerHref(photoUris, index))}
-        >
-          <StoredPhoto photoUri={photoUri} style={{ width: size, height: size, borderRadius: RADII.tile }} />
-        </Touchable>
-      ))}
+      {photoUris.map(
+        (photoUri, index) =>
+          index >= startIndex && (
+            <Touchable
+              key={index}
+              aria-label={t('common.photos.open', { number: index + 1, total: photoUris.length })}
+              onPress={() => router.push(getPhotoViewerHref(photoUris, index))}
+            >
+              <StoredPhoto
+                photoUri={photoUri}
+                style={{ width: size, height: size, borderRadius: RADII.tile }}
+              />
+            </Touchable>
+          ),
+      )}
     </Row>
   );
 }
