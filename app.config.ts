@@ -66,6 +66,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    '@maplibre/maplibre-react-native',
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'], supportsRTL: false }],
     [
       'expo-splash-screen',

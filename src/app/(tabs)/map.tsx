@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../features/common';
+export { MapScreen as default } from '../../features/check-ins';

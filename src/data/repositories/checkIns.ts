@@ -2,7 +2,7 @@ import { and, between, count, desc, eq, isNotNull, or, type SQL, sql } from 'dri
 
 import type { CalendarDate } from '../../domain/dates';
 import type { Bounds } from '../../domain/geography/camera';
-import { type Coordinates, getCoordinates } from '../../domain/geography/coordinates';
+import type { Coordinates } from '../../domain/geography/coordinates';
 import type { PlaceType } from '../../domain/schemas';
 import type { RowOf } from '../entities';
 import { isOlderThan, orderNewestFirst, PAGE_SIZE, type PagedQuery, type Query } from '../query';
@@ -26,8 +26,10 @@ export interface CheckInPin extends Coordinates {
 
 export interface VisitedCity {
   cityKey: string;
-  /** As the owner wrote it in the latest check-in. */
+  /** The name and the position come from the latest check-in. */
   name: string;
+  lat: number | null;
+  lng: number | null;
   checkInCount: number;
   lastVisitedOn: CalendarDate;
 }
@@ -119,12 +121,14 @@ export const visitedCitiesQuery: Query<string, VisitedCity[]> = {
   name: 'visitedCities',
   tables: ['checkIns'],
   run(session, petId) {
-    // With one max() in a query, SQLite takes the bare column `city` from the row that holds the maximum.
+    // With one max() in a query, SQLite takes the bare columns from the row that holds the maximum.
     const lastVisitedOn = sql<CalendarDate>`max(${checkIns.date})`;
     return session
       .select({
         cityKey: sql<string>`${checkIns.cityKey}`,
         name: sql<string>`trim(${checkIns.city})`,
+        lat: checkIns.lat,
+        lng: checkIns.lng,
         checkInCount: count(),
         lastVisitedOn,
       })
@@ -132,20 +136,5 @@ export const visitedCitiesQuery: Query<string, VisitedCity[]> = {
       .where(and(eq(checkIns.petId, petId), isNotNull(checkIns.cityKey)))
       .groupBy(checkIns.cityKey)
       .orderBy(desc(lastVisitedOn), checkIns.cityKey);
-  },
-};
-
-/** The position of the latest matching check-in that has one. */
-export const latestCoordinatesQuery: Query<CheckInFilter, Coordinates | null> = {
-  name: 'latestCoordinates',
-  tables: ['checkIns'],
-  async run(session, filter) {
-    const [row] = await session
-      .select({ lat: checkIns.lat, lng: checkIns.lng })
-      .from(checkIns)
-      .where(and(matchFilter(filter), isNotNull(checkIns.lat), isNotNull(checkIns.lng)))
-      .orderBy(desc(checkIns.date))
-      .limit(1);
-    return row ? getCoordinates(row) : null;
   },
 };

@@ -1,0 +1,65 @@
+import { expect, test } from '../preview';
+
+async function addPhotos(preview, count) {
+  const image = { mimeType: 'image/png', buffer: await preview.page.screenshot() };
+  const fileChooser = preview.page.waitForEvent('filechooser');
+  await preview.tap('Library');
+  await (
+    await fileChooser
+  ).setFiles(Array.from({ length: count }, (_, index) => ({ ...image, name: `${index}.png` })));
+  await expect(preview.getControl(`Open photo ${count} of ${count}`)).toBeVisible();
+}
+
+function waitForMap(page) {
+  return page.locator('[data-testid=map][aria-busy=false]').waitFor();
+}
+
+test('with outside requests blocked, a check-in with photos gets a photo pin that opens it', async ({
+  preview,
+  page,
+}) => {
+  await preview.open('/map', { dataset: 'emptyPet' });
+  await preview.tap('Add check-in');
+  await preview.enterText('Place name', 'Su Causeway');
+  await preview.enterText('City', 'hangz');
+  await preview.tap('Hangzhou · Zhejiang, China');
+  await addPhotos(preview, 2);
+  await preview.tap('Save');
+
+  const pin = preview.getControl('Su Causeway, Park');
+  await expect(pin).toBeInViewport();
+  await expect(pin.locator('img')).toHaveJSProperty('naturalHeight', 640);
+  await pin.click();
+  await expect(preview.getControl('Open photo 2 of 2')).toBeVisible();
+});
+
+test('a long press opens the form with the pressed position', async ({ preview, page }) => {
+  await preview.open('/map', { dataset: 'sample' });
+  await waitForMap(page);
+  await page.mouse.click(20, 560, { delay: 800 });
+
+  await expect(preview.getControl('Coordinates', 'textbox')).toHaveValue(/^2\d\.\d+, 11\d\.\d+$/);
+});
+
+test('Show all pins returns to the first view after a cluster was opened', async ({ preview }) => {
+  await preview.open('/map', { dataset: 'sample' });
+  const firstCluster = preview.getControl(/^1\d check-ins here$/);
+  const firstBox = await firstCluster.boundingBox();
+  await firstCluster.click();
+  await expect(preview.getControl('Xianghu lawn, Park')).toBeInViewport();
+  await preview.tap('Show all pins');
+
+  await expect.poll(() => firstCluster.boundingBox()).toEqual(firstBox);
+});
+
+test('dragging the title up expands the list', async ({ preview, page }) => {
+  await preview.open('/map', { dataset: 'sample' });
+  const title = preview.getControl('26 check-ins');
+  await title.hover();
+  await page.mouse.down();
+  await page.mouse.move(150, 200, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(title).toHaveAttribute('aria-expanded', 'true');
+  await expect(page.getByTestId('check-in-row').nth(4)).toBeInViewport();
+});

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLiveQuery } from '../../data/hooks';
+import { checkInCountQuery, cityCountQuery } from '../../data/repositories/checkIns';
+import { useFormatter } from '../../i18n/FormatterContext';
+import { StatCard, type StatCardContent } from '../../ui';
+import { useCurrentPet } from '../common';
+
+export function CitiesCard(): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const pet = useCurrentPet();
+  const cityCount = useLiveQuery(cityCountQuery, pet.id);
+  const favoriteCount = useLiveQuery(checkInCountQuery, { petId: pet.id, favoritesOnly: true });
+
+  function getContent(): StatCardContent | undefined {
+    if (cityCount.isError || favoriteCount.isError)
+      return { figure: '–', lines: [t('common.errors.loadTitle')] };
+    if (cityCount.data === undefined || favoriteCount.data === undefined) return undefined;
+    const showsPrompt = cityCount.data === 0 && favoriteCount.data === 0 && pet.archivedOn === null;
+    return {
+      figure: formatter.formatNumber(cityCount.data),
+      lines: [
+        showsPrompt ? t('checkIns.card.empty') : t('checkIns.card.favorites', { count: favoriteCount.data }),
+      ],
+    };
+  }
+
+  return (
+    <StatCard
+      title={t('checkIns.card.title')}
+      icon={MapPin}
+      tone="map"
+      content={getContent()}
+      onPress={() => router.navigate('/map')}
+    />
+  );
+}

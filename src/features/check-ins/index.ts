@@ -1,0 +1,4 @@
+export { CheckInDetailScreen } from './CheckInDetailScreen';
+export { CitiesCard } from './CitiesCard';
+export { CheckInEditScreen } from './form/CheckInEditScreen';
+export { MapScreen } from './MapScreen';

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getCoordinates } from '../../../domain/geography/coordinates';
+import type { CheckIn } from '../../../domain/schemas';
+import { useFormatter } from '../../../i18n/FormatterContext';
+import { Column, Icon, IconTile, RADII, Text, Touchable, useTheme } from '../../../ui';
+import { getRecordHref, joinDetails, StoredPhoto } from '../../common';
+import { PLACE_TYPE_ICONS } from '../placeTypes';
+
+const PICTURE_SIZE = 72;
+const LARGE_TEXT_PICTURE_SIZE = 48;
+
+export function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { isLargeText } = useTheme();
+  const {
+    placeName,
+    placeType,
+    description,
+    favorite,
+    photoUris: [photoUri],
+  } = checkIn;
+  const size = isLargeText ? LARGE_TEXT_PICTURE_SIZE : PICTURE_SIZE;
+  const details = joinDetails(
+    t(`checkIns.placeTypes.${placeType}`),
+    checkIn.city.trim(),
+    formatter.formatCompactDate(checkIn.date, 'medium'),
+    getCoordinates(checkIn) === null && t('checkIns.noPosition'),
+  );
+
+  return (
+    <Touchable
+      testID="check-in-row"
+      onPress={() => router.push(getRecordHref('checkIns', checkIn.id))}
+      style={styles.row}
+    >
+      {photoUri === undefined ? (
+        <IconTile icon={PLACE_TYPE_ICONS[placeType]} tone="map" size={size} />
+      ) : (
+        <StoredPhoto photoUri={photoUri} style={{ width: size, height: size, borderRadius: RADII.tile }} />
+      )}
+      <Column fill gap={1}>
+        <Text strong numberOfLines={isLargeText ? 3 : 1}>
+          {placeName}
+        </Text>
+        <Text variant="caption" color="textMuted" numberOfLines={isLargeText ? 4 : 2}>
+          {details}
+        </Text>
+        {description !== '' && !isLargeText && (
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {description}
+          </Text>
+        )}
+      </Column>
+      {favorite && (
+        <View accessible role="img" aria-label={t('checkIns.favorite')}>
+          <Icon icon={Heart} color="diary" filled />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingBottom: 12 },
+});

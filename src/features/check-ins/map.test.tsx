@@ -1,0 +1,178 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import {
+  enterText,
+  failQueries,
+  press,
+  startApp,
+  startAppWithPet,
+  waitUntilIdle,
+  withStore,
+} from '../../../test/app';
+import { addCheckIn } from '../../../test/checkIns';
+import { DATASET_SHAPES, generateDataset, loadDataset } from '../../../test/datasets';
+import { createTestServices } from '../../../test/testServices';
+import { updateSettings } from '../../data/write';
+
+const LAKE = { placeName: 'West Lake' };
+const BEACH = {
+  placeName: 'Songlan',
+  placeType: 'beach',
+  city: 'Ningbo',
+  lat: 29.43,
+  lng: 121.96,
+  favorite: true,
+};
+
+function openMap(checkIns, options = {}) {
+  async function seed(store, pet) {
+    for (const fields of checkIns) await addCheckIn(store, pet.id, fields);
+  }
+  return startAppWithPet({ url: '/map', seed, ...options });
+}
+
+function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
+function queryButton(name) {
+  return screen.queryByRole('button', { name });
+}
+
+async function navigateTo(url) {
+  await act(() => router.navigate(url));
+  await waitUntilIdle();
+}
+
+test('acceptance 8: "Hangzhou" and " hangzhou" count as one city', async () => {
+  await openMap([{ city: 'Hangzhou' }, { city: ' hangzhou' }]);
+
+  expect(await screen.findByRole('checkbox', { name: '1 city' })).toBeOnTheScreen();
+});
+
+test('acceptance 9: the first check-in unlocks Explorer with a date, and deleting it keeps the badge', async () => {
+  await openMap([]);
+  await screen.findByText('Where has Mochi been?');
+  await navigateTo('/check-ins/edit');
+  await enterText('Place name', 'West Lake');
+  await press('Save');
+  await navigateTo('/badges');
+  expect(await findButton(/^Explorer.*14 Jun\w* 2026/)).toBeOnTheScreen();
+
+  await press('Back');
+  await press(/^West Lake/);
+  await press('Delete');
+  await screen.findByText('Where has Mochi been?');
+  await navigateTo('/badges');
+  expect(await findButton(/^Explorer.*14 Jun\w* 2026/)).toBeOnTheScreen();
+});
+
+test('a pin opens its check-in', async () => {
+  await openMap([LAKE, BEACH]);
+  await press('Songlan, Beach');
+
+  expect(screen.getByRole('heading', { name: 'Songlan' })).toBeOnTheScreen();
+});
+
+test('a check-in without coordinates opens from the list', async () => {
+  await openMap([{ ...LAKE, lat: null, lng: null }]);
+  await press(/^West Lake.*Not on the map/);
+
+  expect(screen.getByRole('button', { name: 'Add a position' })).toBeOnTheScreen();
+});
+
+test('a long press starts a check-in at that position', async () => {
+  await openMap([]);
+  await fireEvent(await screen.findByTestId('map'), 'longPress', { lat: 30.2512345, lng: 120.14 });
+
+  expect(await screen.findByLabelText('Coordinates')).toHaveDisplayValue('30.25123, 120.14');
+});
+
+test('a cluster splits into its pins', async () => {
+  await openMap([LAKE, { placeName: 'Lingyin', lng: 120.1 }, BEACH]);
+  await press('2 check-ins here');
+
+  expect(await findButton('Lingyin, Park')).toBeOnTheScreen();
+});
+
+test('a cluster of repeat visits lists them', async () => {
+  await openMap([LAKE, LAKE, BEACH]);
+  await press('2 check-ins here');
+
+  expect(await findButton('2 check-ins')).toBeExpanded();
+  expect(screen.getAllByTestId('check-in-row')).toHaveLength(2);
+});
+
+test.each([
+  ['favourite', [['1 favourite', 'checkbox']]],
+  ['type', [['All types'], ['Beach', 'radio']]],
+  ['city', [['2 cities', 'checkbox'], [/^Ningbo/]]],
+])('the %s filter narrows the pins and the list', async (_name, presses) => {
+  await openMap([LAKE, BEACH]);
+  for (const [name, role] of presses) await press(name, role);
+
+  expect(await findButton('1 check-in')).toBeOnTheScreen();
+  expect(queryButton('Songlan, Beach')).toBeOnTheScreen();
+  expect(queryButton(/West Lake/)).toBeNull();
+});
+
+test('a filter without matches can be cleared', async () => {
+  await openMap([LAKE]);
+  await press('0 favourites', 'checkbox');
+  await screen.findByText('No check-ins match');
+  await press('Clear filters');
+
+  expect(await findButton('West Lake, Park')).toBeOnTheScreen();
+});
+
+test('a favourite set on the detail screen is counted on the map', async () => {
+  await openMap([LAKE]);
+  await press('West Lake, Park');
+  await press('Add to favourites');
+  await press('Back');
+
+  expect(await screen.findByRole('checkbox', { name: '1 favourite' })).toBeOnTheScreen();
+});
+
+test('Undo brings back a deleted check-in and its pin', async () => {
+  await openMap([LAKE]);
+  await press('West Lake, Park');
+  await press('Delete');
+  await press('Undo');
+
+  expect(await findButton('West Lake, Park')).toBeOnTheScreen();
+});
+
+test('a failed load offers Try again', async () => {
+  const services = createTestServices();
+  const stopFailing = failQueries(services, /from "checkIns"/, 'disk I/O error');
+  await openMap([LAKE], { services });
+  await screen.findByText('This could not be loaded');
+  stopFailing();
+  await press('Try again');
+
+  expect(await findButton(/^West Lake.*Hangzhou/)).toBeOnTheScreen();
+  expect(await screen.findByRole('checkbox', { name: '1 city' })).toBeOnTheScreen();
+});
+
+test('with online tiles off, the map has only the bundled source', async () => {
+  await startAppWithPet({
+    url: '/map',
+    seed: (store) => updateSettings(store, { onlineTilesEnabled: false }),
+  });
+
+  expect(Object.keys((await screen.findByTestId('map')).props.mapStyle.sources)).toEqual(['land']);
+});
+
+test('5,000 check-ins mount at most 40 rows and 40 markers', async () => {
+  const services = createTestServices();
+  await withStore(services, (store) =>
+    loadDataset(store, generateDataset(DATASET_SHAPES.onePet, { today: '2026-06-14' })),
+  );
+  await startApp(services, '/map');
+  await press('5,000 check-ins');
+
+  expect(screen.getAllByTestId('check-in-row').length).toBeLessThanOrEqual(40);
+  expect(screen.getByTestId('map').children.length).toBeLessThanOrEqual(40);
+});

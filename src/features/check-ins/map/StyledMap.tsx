@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { MapViewProps } from '../../../platform/map';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { Text, useTheme } from '../../../ui';
+import { useSettings } from '../../common';
+import { useLanguage } from '../useLanguage';
+import { MAP_COLORS } from './mapColors';
+import { getMapStyle } from './mapStyle';
+
+const TRANSITION_DURATION_MS = 450;
+
+interface StyledMapProps extends Omit<MapViewProps, 'mapStyle' | 'transitionDurationMs'> {
+  /** Lifts the attribution above a panel that covers the bottom of the map. */
+  bottomInset?: number;
+}
+
+/** Fills its parent with the app's map, in the current theme and language, and credits the tiles. */
+export function StyledMap({ bottomInset = 0, ...mapProps }: StyledMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = usePlatform();
+  const { colors, colorScheme } = useTheme();
+  const { onlineTilesEnabled } = useSettings();
+  const language = useLanguage();
+  const isAnimated = !useReducedMotion() && mapProps.isInteractive;
+
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: MAP_COLORS[colorScheme].land }]}>
+      <MapView
+        {...mapProps}
+        mapStyle={getMapStyle({ colorScheme, language, onlineTilesEnabled })}
+        transitionDurationMs={isAnimated ? TRANSITION_DURATION_MS : 0}
+      />
+      {onlineTilesEnabled && (
+        <View
+          style={[styles.attribution, { bottom: bottomInset + 6, backgroundColor: `${colors.surface}D9` }]}
+        >
+          <Text color="textMuted" style={styles.attributionText}>
+            {t('checkIns.map.attribution')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  attribution: {
+    position: 'absolute',
+    left: 16,
+    paddingHorizontal: 6,
+    borderRadius: 8,
+    pointerEvents: 'none',
+  },
+  attributionText: { fontSize: 9, lineHeight: 15 },
+});
