@@ -34,13 +34,14 @@ function OwnerProvider({
   return <CurrentPetContext value={owner ?? currentPet}>{children}</CurrentPetContext>;
 }
 
-/** Loads the record named by the route's `id` and keeps it up to date. The screen closes when it is deleted. */
+/** Loads the record `id`, by default the route's, and keeps it up to date. The screen closes when it is deleted. */
 export function RecordDetailLoader<Kind extends EntityKind>({
   kind,
+  id,
   children,
-}: LoaderProps<Kind, RowOf<Kind>>): ReactElement {
-  const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  const query = useLiveQuery(createRowQuery(kind), id);
+}: LoaderProps<Kind, RowOf<Kind>> & { id?: string }): ReactElement {
+  const { id: routeId = '' } = useLocalSearchParams<{ id?: string }>();
+  const query = useLiveQuery(createRowQuery(kind), id ?? routeId);
   const [lastRow, setLastRow] = useState(query.data);
   if (query.data && query.data !== lastRow) setLastRow(query.data);
   const isFocused = useIsFocused();

@@ -1,3 +1,12 @@
-export function IllnessPanel(): null {
-  return null;
-}
+export { CaseDetailScreen } from './CaseDetailScreen';
+export { CaseEditScreen } from './CaseEditScreen';
+export {
+  describeCasePeriod,
+  describeCurrentPeriodDates,
+  describeEarlierPeriod,
+  describeKilograms,
+  describeSex,
+} from './descriptions';
+export { EntryEditScreen } from './EntryEditScreen';
+export { IllnessPanel } from './IllnessPanel';
+export { VetViewScreen } from './VetViewScreen';

@@ -16,7 +16,8 @@ interface StoredPhotoProps extends Pick<ImageProps, 'contentFit' | 'allowDownsca
   style: StyleProp<ViewStyle>;
   /** Replaces the placeholder for a missing file. */
   fallback?: ReactNode;
-  onLoad?(): void;
+  /** Receives the decoded image's size in pixels. */
+  onLoad?(size: { width: number; height: number }): void;
   onMissing?(): void;
 }
 
@@ -55,7 +56,7 @@ function PhotoFile({
           accessible={false}
           accessibilityLabel=""
           cachePolicy="memory"
-          onLoad={() => onLoad?.()}
+          onLoad={(event) => onLoad?.(event.source)}
           onError={handleError}
           style={StyleSheet.absoluteFill}
           {...imageProps}

@@ -1,0 +1,1 @@
+export { CaseEditScreen as default } from '../../features/illness';

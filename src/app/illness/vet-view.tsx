@@ -1,0 +1,1 @@
+export { VetViewScreen as default } from '../../features/illness';

@@ -1,0 +1,188 @@
+import { and, eq, getTableColumns, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import type { AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import type { CalendarDate } from '../../domain/dates';
+import type { IllnessCase, IllnessEntry, MedicationSchedule } from '../../domain/schemas';
+import { type Cursor, isOlderThan, orderNewestFirst, PAGE_SIZE, type PagedQuery, type Query } from '../query';
+import { illnessCases, illnessEntries, medicationSchedules } from '../tables';
+import { SCHEDULE_JSON } from './medications';
+
+export interface CaseSummary extends Pick<IllnessCase, 'id' | 'title' | 'startedOn' | 'status' | 'notes'> {
+  /** The date of the case's last entry when that is a recovery note, otherwise null. */
+  closingNoteOn: CalendarDate | null;
+}
+
+/** An event of the illness timeline. `sortKey` is unique, and orders the events of one day. */
+export type IllnessEvent = { date: CalendarDate; sortKey: string } & (
+  | { kind: 'case'; illnessCase: IllnessCase & CaseSummary }
+  | { kind: 'schedule'; schedule: MedicationSchedule; caseTitle: string | null }
+  | { kind: 'entry'; entry: IllnessEntry; caseTitle: string }
+);
+
+/** One case, or all of a pet's cases when `caseId` is null. */
+export interface CaseScope {
+  petId: string;
+  caseId: string | null;
+}
+
+/** On one day, a case starts before its medication does, and the entries follow. */
+const SORT_KEY_PREFIXES = { case: '1', schedule: '2', entry: '3' };
+
+const CASE_SUMMARY_COLUMNS = {
+  id: illnessCases.id,
+  title: illnessCases.title,
+  startedOn: illnessCases.startedOn,
+  status: illnessCases.status,
+  notes: illnessCases.notes,
+  closingNoteOn: sql<CalendarDate | null>`(
+    SELECT date FROM illnessEntries
+    WHERE caseId = illnessCases.id AND type = 'recovery'
+      AND date = (SELECT max(date) FROM illnessEntries WHERE caseId = illnessCases.id)
+  )`,
+};
+
+const NEWEST_CASE_FIRST = orderNewestFirst(illnessCases.startedOn, illnessCases.id);
+
+/** Active cases, then chronic ones. */
+export const ongoingCasesQuery: Query<string, CaseSummary[]> = {
+  name: 'ongoingCases',
+  tables: ['illnessCases', 'illnessEntries'],
+  run: (session, petId) =>
+    session
+      .select(CASE_SUMMARY_COLUMNS)
+      .from(illnessCases)
+      .where(and(eq(illnessCases.petId, petId), inArray(illnessCases.status, ['active', 'chronic'])))
+      .orderBy(illnessCases.status, ...NEWEST_CASE_FIRST),
+};
+
+export const recoveredCasesQuery: PagedQuery<string, CaseSummary> = {
+  name: 'recoveredCases',
+  tables: ['illnessCases', 'illnessEntries'],
+  run: (session, petId, cursor) =>
+    session
+      .select(CASE_SUMMARY_COLUMNS)
+      .from(illnessCases)
+      .where(
+        and(
+          eq(illnessCases.petId, petId),
+          eq(illnessCases.status, 'recovered'),
+          isOlderThan(illnessCases.startedOn, illnessCases.id, cursor),
+        ),
+      )
+      .orderBy(...NEWEST_CASE_FIRST)
+      .limit(PAGE_SIZE),
+  getCursor: ({ startedOn, id }) => ({ date: startedOn, id }),
+};
+
+export const caseSummaryQuery: Query<string, CaseSummary | null> = {
+  name: 'caseSummary',
+  tables: ['illnessCases', 'illnessEntries'],
+  async run(session, caseId) {
+    const [summary] = await session
+      .select(CASE_SUMMARY_COLUMNS)
+      .from(illnessCases)
+      .where(eq(illnessCases.id, caseId));
+    return summary ?? null;
+  },
+};
+
+/** The keyset condition of one source of events. The separate date bound lets SQLite seek in the index. */
+function isAfterCursor(
+  kind: IllnessEvent['kind'],
+  dateColumn: AnySQLiteColumn,
+  idColumn: AnySQLiteColumn,
+  cursor: Cursor | null,
+): SQL | undefined {
+  if (cursor === null) return undefined;
+  return and(
+    lte(dateColumn, cursor.date),
+    sql`(${dateColumn}, ${SORT_KEY_PREFIXES[kind]} || ${idColumn}) < (${cursor.date}, ${cursor.id})`,
+  );
+}
+
+function compareNewestFirst(first: IllnessEvent, second: IllnessEvent): number {
+  return first.date + first.sortKey < second.date + second.sortKey ? 1 : -1;
+}
+
+/** The starts of cases and medication schedules, and the entries, newest first. */
+export const illnessTimelineQuery: PagedQuery<CaseScope, IllnessEvent> = {
+  name: 'illnessTimeline',
+  tables: ['illnessCases', 'illnessEntries', 'medicationSchedules'],
+  async run(session, { petId, caseId }, cursor) {
+    const cases = await session
+      .select({ ...getTableColumns(illnessCases), ...CASE_SUMMARY_COLUMNS })
+      .from(illnessCases)
+      .where(
+        and(
+          caseId === null ? eq(illnessCases.petId, petId) : eq(illnessCases.id, caseId),
+          isAfterCursor('case', illnessCases.startedOn, illnessCases.id, cursor),
+        ),
+      )
+      .orderBy(...NEWEST_CASE_FIRST)
+      .limit(PAGE_SIZE);
+    const schedules = await session
+      .select({ ...getTableColumns(medicationSchedules), caseTitle: illnessCases.title })
+      .from(medicationSchedules)
+      .leftJoin(illnessCases, eq(illnessCases.id, medicationSchedules.caseId))
+      .where(
+        and(
+          caseId === null ? eq(medicationSchedules.petId, petId) : eq(medicationSchedules.caseId, caseId),
+          isAfterCursor('schedule', medicationSchedules.startsOn, medicationSchedules.id, cursor),
+        ),
+      )
+      .orderBy(...orderNewestFirst(medicationSchedules.startsOn, medicationSchedules.id))
+      .limit(PAGE_SIZE);
+    const entries = await session
+      .select({ ...getTableColumns(illnessEntries), caseTitle: illnessCases.title })
+      .from(illnessEntries)
+      .innerJoin(illnessCases, eq(illnessCases.id, illnessEntries.caseId))
+      .where(
+        and(
+          caseId === null ? eq(illnessEntries.petId, petId) : eq(illnessEntries.caseId, caseId),
+          isAfterCursor('entry', illnessEntries.date, illnessEntries.id, cursor),
+        ),
+      )
+      .orderBy(...orderNewestFirst(illnessEntries.date, illnessEntries.id))
+      .limit(PAGE_SIZE);
+
+    const events: IllnessEvent[] = [
+      ...cases.map((illnessCase) => ({
+        kind: 'case' as const,
+        date: illnessCase.startedOn,
+        sortKey: SORT_KEY_PREFIXES.case + illnessCase.id,
+        illnessCase,
+      })),
+      ...schedules.map(({ caseTitle, ...schedule }) => ({
+        kind: 'schedule' as const,
+        date: schedule.startsOn,
+        sortKey: SORT_KEY_PREFIXES.schedule + schedule.id,
+        schedule,
+        caseTitle,
+      })),
+      ...entries.map(({ caseTitle, ...entry }) => ({
+        kind: 'entry' as const,
+        date: entry.date,
+        sortKey: SORT_KEY_PREFIXES.entry + entry.id,
+        entry,
+        caseTitle,
+      })),
+    ];
+    return events.sort(compareNewestFirst).slice(0, PAGE_SIZE);
+  },
+  getCursor: ({ date, sortKey }) => ({ date, id: sortKey }),
+};
+
+/** The schedules that have started and have not ended. An archived pet has none. */
+export const currentSchedulesQuery: Query<{ petId: string; today: CalendarDate }, MedicationSchedule[]> = {
+  name: 'currentSchedules',
+  tables: ['pets', 'medicationSchedules'],
+  async run(session, { petId, today }) {
+    const rows = await session.connection.query(
+      `SELECT ${SCHEDULE_JSON} FROM medicationSchedules AS schedule JOIN pets ON pets.id = schedule.petId
+       WHERE petId = ?1 AND startsOn <= ?2 AND coalesce(endsOn, ?2) >= ?2 AND archivedOn IS NULL
+       ORDER BY startsOn DESC, schedule.id DESC`,
+      [petId, today],
+    );
+    return rows.map(([scheduleJson]) => JSON.parse(scheduleJson as string));
+  },
+};
