@@ -1,4 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  withAndroidColors,
+  withAndroidColorsNight,
+  withAndroidStyles,
+} from 'expo/config-plugins';
 
 import englishTexts from './assets/locales/en.json';
 import { version } from './package.json';
@@ -108,19 +114,26 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    [
-      '@react-native-community/datetimepicker',
-      {
-        android: {
-          datePicker: { colorAccent: ACCENT_COLORS },
-          timePicker: {
-            headerBackground: { light: BRAND_COLOR, dark: BRAND_COLOR },
-            numbersSelectorColor: ACCENT_COLORS,
-          },
-        },
-      },
-    ],
   ],
 };
 
-export default config;
+/** Android's date and time dialogs and its text cursor take their colour from the theme's `colorAccent`. */
+function withAndroidAccentColor(baseConfig: ExpoConfig): ExpoConfig {
+  const { Colors, Styles } = AndroidConfig;
+  const name = 'colorAccent';
+  const lightConfig = withAndroidColors(baseConfig, (mod) => ({
+    ...mod,
+    modResults: Colors.assignColorValue(mod.modResults, { name, value: ACCENT_COLORS.light }),
+  }));
+  const darkConfig = withAndroidColorsNight(lightConfig, (mod) => ({
+    ...mod,
+    modResults: Colors.assignColorValue(mod.modResults, { name, value: ACCENT_COLORS.dark }),
+  }));
+  const style = { add: true, parent: Styles.getAppThemeGroup(), name, value: `@color/${name}` };
+  return withAndroidStyles(darkConfig, (mod) => ({
+    ...mod,
+    modResults: Styles.assignStylesValue(mod.modResults, style),
+  }));
+}
+
+export default withAndroidAccentColor(config);
