@@ -22,7 +22,7 @@ export type VaccineState = 'overdue' | 'dueSoon' | 'ok';
 /** The latest dose of one vaccine, which alone decides its state and reminders. */
 export interface CurrentDose extends Pick<
   VaccineDose,
-  'id' | 'petId' | 'presetKey' | 'customName' | 'givenOn' | 'nextDueOn'
+  'id' | 'petId' | 'presetKey' | 'customName' | 'givenOn' | 'nextDueOn' | 'dueDateEdited'
 > {
   vaccineKey: string;
   trackingStopped: boolean;

@@ -12,4 +12,5 @@ export * from './recordLoaders';
 export * from './routes';
 export * from './states';
 export * from './TabHeader';
+export * from './useNotificationPermission';
 export * from './writeHooks';

@@ -7,6 +7,7 @@ import { Screen, SCREEN_MARGIN, SegmentedControl } from '../../ui';
 import { type HealthTab, TabHeader, useCurrentPet } from '../common';
 import { IllnessPanel } from '../illness';
 import { MedicationsPanel } from '../medications';
+import { NotificationPermissionBanner } from '../reminders';
 import { VaccinesPanel } from '../vaccines';
 import { WeightPanel } from '../weight';
 
@@ -37,7 +38,7 @@ export function HealthScreen(): ReactElement {
         />
       }
     >
-      <View style={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 }}>
+      <View style={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12, gap: 12 }}>
         <SegmentedControl
           asTabs
           label={t('common.tabs.health')}
@@ -45,6 +46,7 @@ export function HealthScreen(): ReactElement {
           value={tab}
           onChange={(value) => router.setParams({ tab: value })}
         />
+        {(tab === 'vaccines' || tab === 'medications') && <NotificationPermissionBanner />}
       </View>
       <Panel key={pet.id} />
     </Screen>

@@ -3,24 +3,38 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../platform/PlatformContext';
-import { Banner } from '../../ui';
-import { useCurrentPet } from '../common';
-import { useNotificationPermission } from './useNotificationPermission';
+import { Banner, Button, useTheme } from '../../ui';
+import { useCurrentPet, useNotificationPermission } from '../common';
 
 /** Renders nothing unless the permission is denied. An archived pet has no reminders to miss. */
 export function NotificationPermissionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { device } = usePlatform();
   const { archivedOn } = useCurrentPet();
+  const { isLargeText } = useTheme();
   const { status } = useNotificationPermission();
   if (status !== 'denied' || archivedOn !== null) return null;
+
+  const openSettings = (): void => void device.openSystemSettings();
+  // The banner does not scroll, and with large text it would leave no room for the list below it.
+  if (isLargeText)
+    return (
+      <Button
+        compact
+        variant="danger"
+        icon={BellOff}
+        label={t('reminders.denied.title')}
+        accessibilityLabel={`${t('reminders.denied.title')}. ${t('common.openSettings')}`}
+        onPress={openSettings}
+      />
+    );
   return (
     <Banner
       tone="warning"
       icon={BellOff}
       title={t('reminders.denied.title')}
       message={t('reminders.denied.message')}
-      actions={[{ label: t('common.openSettings'), onPress: () => void device.openSystemSettings() }]}
+      actions={[{ label: t('common.openSettings'), onPress: openSettings }]}
     />
   );
 }

@@ -1,4 +1,4 @@
+export { useNotificationPermission } from '../common';
 export { NotificationPermissionBanner } from './NotificationPermissionBanner';
-export { useNotificationPermission } from './useNotificationPermission';
 export { useNotificationResponses } from './useNotificationResponses';
 export { useReminderSync } from './useReminderSync';

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from '../../data/hooks';
 import { reminderInputQuery } from '../../data/repositories/reminders';
 import { usePlatform } from '../../platform/PlatformContext';
-import { useCurrentDate } from '../common';
+import { useCurrentDate, useNotificationPermission } from '../common';
 import { syncReminders } from './syncReminders';
-import { useNotificationPermission } from './useNotificationPermission';
 
 /**
  * Keeps the pending notifications equal to the plan: at start-up, after a write or an import, after a change of

@@ -1,7 +1,7 @@
-export function VaccinesPanel(): null {
-  return null;
-}
-export function VaccinesCard(): null {
-  return null;
-}
-export { useVaccineResponseHandler } from './useVaccineResponseHandler';
+export { DueVaccineRow } from './DueVaccineRow';
+export { DoseEditScreen } from './form/DoseEditScreen';
+export { useDueVaccines } from './useDueVaccines';
+export { useOpenVaccines } from './useOpenVaccines';
+export { VaccineHistoryScreen } from './VaccineHistoryScreen';
+export { VaccinesCard } from './VaccinesCard';
+export { VaccinesPanel } from './VaccinesPanel';

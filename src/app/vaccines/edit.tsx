@@ -1,0 +1,1 @@
+export { DoseEditScreen as default } from '../../features/vaccines';

@@ -1,0 +1,1 @@
+export { VaccineHistoryScreen as default } from '../../features/vaccines';
