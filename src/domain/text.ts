@@ -1,4 +1,6 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+/** The iOS keyboard types these where Android's types `'`. */
+const CURLY_APOSTROPHES = /[‘’]/g;
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 
 export function countCodePoints(text: string): number {
@@ -15,9 +17,12 @@ export function normalizeName(name: string): string {
   return foldCase(name.normalize('NFKC')).trim().replace(/\s+/g, ' ');
 }
 
-/** Folds case, character width and accents. Applied to stored text and to search terms alike. */
+/** Folds case, character width, accents and apostrophes. Applied to stored text and to search terms alike. */
 export function foldForSearch(text: string): string {
   // Normalization calls into the operating system on a phone, and it leaves ASCII unchanged.
   if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
-  return foldCase(text.normalize('NFKD').replace(COMBINING_ACCENTS, '').normalize('NFC'));
+  return foldCase(text.normalize('NFKD').replace(COMBINING_ACCENTS, '').normalize('NFC')).replace(
+    CURLY_APOSTROPHES,
+    "'",
+  );
 }

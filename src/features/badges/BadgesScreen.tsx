@@ -1,10 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useLiveQuery } from '../../data/hooks';
 import { type BadgeStatus, badgeStatusesQuery } from '../../data/repositories/badges';
-import type { BadgeKey } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
 import {
   Column,
@@ -79,11 +79,13 @@ function BadgeCell({ badge, onPress }: { badge: BadgeStatus; onPress(): void }):
   );
 }
 
+/** With `?badge=<key>`, that badge's sheet is open at first. */
 export function BadgesScreen(): ReactElement {
   const { t } = useTranslation();
   const pet = useCurrentPet();
   const query = useLiveQuery(badgeStatusesQuery, { petId: pet.id, today: useCurrentDate() });
-  const [selectedKey, setSelectedKey] = useState<BadgeKey | null>(null);
+  const parameters = useLocalSearchParams<{ badge?: string }>();
+  const [selectedKey, setSelectedKey] = useState(parameters.badge ?? null);
   const selectedBadge = query.data?.find((badge) => badge.key === selectedKey);
 
   return (

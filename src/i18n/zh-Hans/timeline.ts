@@ -1,3 +1,53 @@
 import type { Catalog } from '../catalog';
 
-export const timeline: Catalog['timeline'] = {};
+export const timeline: Catalog['timeline'] = {
+  title: '时间线',
+  age: '{{age}}',
+  jumpToYear: '跳到某一年',
+  untilYear: '{{year}} 年及以前 · {{name}}',
+  backToToday: '回到今天',
+  memoirTitle: '{{year}} 年回忆录',
+  filterLabel: '记录类型',
+  search: { label: '搜索记录', clear: '清除搜索' },
+  filters: {
+    all: '全部',
+    diary: '日记',
+    places: '足迹',
+    vaccines: '疫苗',
+    illness: '病历',
+    medication: '用药',
+    weight: '体重',
+    expenses: '花费',
+    badges: '徽章',
+  },
+  kinds: {
+    diaryEntries: '日记',
+    checkIns: '打卡',
+    illnessCases: '病历',
+    illnessEntries: '病历',
+    vaccineDoses: '疫苗',
+    medicationSchedules: '用药',
+    weightEntries: '体重',
+    expenses: '花费',
+    badgeUnlocks: '徽章',
+    memoirs: '回忆录',
+    pets: '档案',
+  },
+  events: {
+    born: '{{name}}出生了',
+    joined: '{{name}}成为了家人',
+    birthday: '{{name}} {{age}} 岁了',
+    passed_away: '和{{name}}道别',
+    rehomed: '{{name}}去了新家',
+  },
+  empty: {
+    title: '这里还没有记录',
+    message: '为{{name}}记下的每一件事，都会出现在这条时间线上。',
+    action: '查看全部',
+  },
+  noMatch: {
+    title: '没有找到',
+    message: '到处都闻过了，没有相符的记录。试试更短的词，或换个说法。',
+    action: '搜索全部记录',
+  },
+};

@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BADGE_KEYS, MILESTONE_KEYS } from '../../domain/schemas';
+import { createSnippet, splitByMatches } from '../../domain/search';
+import type { TimelineRow } from '../../domain/timeline';
+import { useFormatter } from '../../i18n/FormatterContext';
+import { Column, IconTile, RADII, Text, Touchable, useTheme } from '../../ui';
+import { Medal } from '../badges';
+import { joinDetails, StoredPhoto, useCurrentPet } from '../common';
+import { MILESTONE_ICONS } from '../diary';
+import { describeRow, getRowHref } from './describeRow';
+import { KIND_STYLES } from './kinds';
+import type { Labels } from './labels';
+
+function RowIcon({ row: { kind, labelKey } }: { row: TimelineRow }): ReactElement {
+  const badgeKey = BADGE_KEYS.find((key) => key === labelKey);
+  if (badgeKey) return <Medal badgeKey={badgeKey} size={40} />;
+  const milestoneKey = MILESTONE_KEYS.find((key) => key === labelKey);
+  const { icon, tone } = KIND_STYLES[kind];
+  return <IconTile icon={milestoneKey ? MILESTONE_ICONS[milestoneKey] : icon} tone={tone} />;
+}
+
+interface RecordRowProps {
+  row: TimelineRow;
+  labels: Labels;
+  /** The folded search words to highlight. */
+  words: string[];
+}
+
+export function RecordRow({ row, labels, words }: RecordRowProps): ReactElement {
+  const formatter = useFormatter();
+  const pet = useCurrentPet();
+  const { colors, isLargeText } = useTheme();
+  const { title, details, figure } = describeRow(row, labels, formatter);
+  const snippet = createSnippet(row.text ?? '', words);
+  const lineCount = isLargeText ? 4 : 2;
+  const figureText = figure !== undefined && (
+    <Text strong style={styles.figure}>
+      {figure}
+    </Text>
+  );
+
+  function highlightMatches(text: string, variant: 'body' | 'label' | 'caption'): ReactNode {
+    return splitByMatches(text, words).map((segment, index) =>
+      segment.isMatch ? (
+        <Text
+          key={index}
+          variant={variant}
+          strong
+          color="expenses"
+          style={{ backgroundColor: colors.expensesTint }}
+        >
+          {segment.text}
+        </Text>
+      ) : (
+        segment.text
+      ),
+    );
+  }
+
+  return (
+    <Touchable onPress={() => router.push(getRowHref(row, pet))} style={styles.row}>
+      {!isLargeText && <RowIcon row={row} />}
+      <Column fill gap={1}>
+        <Text strong numberOfLines={lineCount}>
+          {highlightMatches(title, 'body')}
+        </Text>
+        {isLargeText && figureText}
+        <Text variant="caption" color="textMuted" numberOfLines={lineCount}>
+          {highlightMatches(
+            joinDetails(formatter.formatDate(row.date, 'mediumWithoutYear'), ...details),
+            'caption',
+          )}
+        </Text>
+        {snippet !== '' && (
+          <Text variant="label" numberOfLines={lineCount} style={styles.snippet}>
+            {highlightMatches(snippet, 'label')}
+          </Text>
+        )}
+      </Column>
+      {!isLargeText && figureText}
+      {!isLargeText && row.photoUri !== null && <StoredPhoto photoUri={row.photoUri} style={styles.photo} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, padding: 14 },
+  snippet: { marginTop: 3 },
+  figure: { flexShrink: 0 },
+  photo: { width: 64, height: 64, borderRadius: RADII.tile },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLiveQuery } from '../../data/hooks';
+import { timelineYearsQuery } from '../../data/repositories/timeline';
+import { getYear } from '../../domain/dates';
+import { ChipGroup, LoadingState, Sheet } from '../../ui';
+import { LoadErrorState, useCurrentDate, useCurrentPet } from '../common';
+
+interface YearSheetProps {
+  /** Null stands for the current year, which has no upper limit. */
+  year: number | null;
+  onChange(year: number | null): void;
+  onClose(): void;
+}
+
+export function YearSheet({ year, onChange, onClose }: YearSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useCurrentDate();
+  const { data: years, isError, retry } = useLiveQuery(timelineYearsQuery, { pet: useCurrentPet(), today });
+  const fallback = isError ? <LoadErrorState onRetry={retry} /> : <LoadingState heights={[44]} />;
+  return (
+    <Sheet title={t('timeline.jumpToYear')} onClose={onClose}>
+      {years ? (
+        <ChipGroup
+          label={t('timeline.jumpToYear')}
+          options={years.map((option) => ({
+            value: option === getYear(today) ? null : option,
+            label: String(option),
+          }))}
+          value={year}
+          onChange={(nextYear) => {
+            onChange(nextYear);
+            onClose();
+          }}
+        />
+      ) : (
+        fallback
+      )}
+    </Sheet>
+  );
+}
