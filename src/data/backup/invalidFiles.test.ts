@@ -185,6 +185,11 @@ test.each([
     (backup) => backup.photos.push(backup.photos[0]),
     { code: 'duplicatePhoto', location: { index: 1 } },
   ],
+  [
+    'an instant that is past the year 9999 in UTC',
+    (backup) => (backup.pets[0].createdAt = '9999-12-31T23:00:00-05:00'),
+    { field: 'createdAt' },
+  ],
   ['a newer version', (backup) => (backup.schemaVersion = 2), { code: 'newerVersion' }],
 ])('a file with %s is refused', async (_name, edit, expected) => {
   expect(await findProblem(store, editExample(edit))).toMatchObject(expected);

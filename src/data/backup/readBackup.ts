@@ -109,7 +109,8 @@ class BackupReader {
     if (token.type === 'value') return this.handleValue(key, token.element);
     if (!isListKey(key) && !REQUIRED_KEYS.includes(key)) return;
     if (token.type === 'listStart') {
-      if (!isListKey(key)) throw new InvalidBackupError({ code: 'invalidValue', location: { key } });
+      if (!isListKey(key))
+        throw new InvalidBackupError({ code: 'invalidValue', location: { key }, value: '[…]' });
     } else if (this.seenKeys.has(key)) {
       throw new InvalidBackupError({ code: 'duplicateKey', location: { key } });
     }

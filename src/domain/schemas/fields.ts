@@ -10,6 +10,7 @@ export const MIN_DATE = '1900-01-01';
 
 /** iOS truncates bound text at U+0000, and SQLite replaces a lone surrogate with U+FFFD. */
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
+const OFFSET_WITHOUT_COLON = /([+-]\d\d)(\d\d)$/;
 const PHOTO_URI = /^photos\/[A-Za-z0-9_-]{1,200}\.jpg$/;
 
 /** Text that may be empty. `maxLength` counts Unicode code points. */
@@ -38,7 +39,13 @@ export const idSchema = defineText(200).min(1, encodeIssue('required'));
 export const calendarDateSchema = z.iso
   .date(encodeIssue('invalidDate'))
   .refine((date) => date >= MIN_DATE, encodeIssue('invalidDate'));
-export const instantSchema = z.iso.datetime({ offset: true, error: encodeIssue('invalidDate') });
+/** Accepts any UTC offset, a space for `T` and an offset without a colon. The result is in UTC, so it sorts as text. */
+export const instantSchema = z
+  .string()
+  .overwrite((text) => text.replace(' ', 'T').replace(OFFSET_WITHOUT_COLON, '$1:$2'))
+  .check(z.iso.datetime({ offset: true, error: encodeIssue('invalidDate') }))
+  .transform((instant) => (instant.endsWith('Z') ? instant : new Date(instant).toISOString()))
+  .refine((instant) => instant >= MIN_DATE, encodeIssue('invalidDate'));
 export const timeOfDaySchema = z.iso.time({ precision: -1 });
 export const photoUriSchema = z.string().regex(PHOTO_URI, encodeIssue('invalidPhoto'));
 export const photoUrisSchema = z

@@ -7,6 +7,7 @@ import {
   defineRequiredText,
   defineText,
   idSchema,
+  instantSchema,
   MAX_NAME_LENGTH,
   timeOfDaySchema,
 } from './fields';
@@ -55,7 +56,8 @@ export const medicationScheduleSchema = z.object({
   earlierPeriods: z
     .array(dosingPeriodSchema)
     .refine(arePeriodsOrdered, encodeIssue('invalidDate'))
-    .default([]),
+    .nullish()
+    .transform((periods) => periods ?? []),
   /** The date on which the schedule was entered. An unlogged dose before it is not missed. Null means `startsOn`. */
   trackedFrom: defineOptional(calendarDateSchema),
 });
@@ -68,9 +70,12 @@ export const medicationLogSchema = z.object({
   time: timeOfDaySchema,
   status: z.enum(MEDICATION_LOG_STATUSES),
   /** True for a dose given outside the schedule, as on a day that a flight has lengthened. */
-  isExtra: z.boolean().default(false),
-  /** When the dose was given or skipped. It has no UTC offset, so string order is chronological order. */
-  loggedAt: z.iso.datetime(encodeIssue('invalidDate')),
+  isExtra: z
+    .boolean()
+    .nullish()
+    .transform((isExtra) => isExtra ?? false),
+  /** When the dose was given or skipped. */
+  loggedAt: instantSchema,
   name: defineRequiredText(MAX_NAME_LENGTH),
   dose: doseSchema,
 });

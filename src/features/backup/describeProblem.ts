@@ -28,10 +28,11 @@ function describeCause(
   const key = code === 'invalidValue' && field !== '' ? 'invalidField' : code;
   const cause = t(`backup.problems.${key}`, { field, value: truncateText(value), limit });
   if (issue === undefined || issue.code === 'invalidValue') return cause;
-  return t('backup.problems.withRule', {
-    cause,
-    rule: t(`validation.${issue.code}`, { limit: issue.limit }),
-  });
+  const rule =
+    issue.code === 'invalidDate'
+      ? t('backup.problems.dateRule')
+      : t(`validation.${issue.code}`, { limit: issue.limit });
+  return t('backup.problems.withRule', { cause, rule });
 }
 
 /** Returns one line that names why a file was refused, and the record where there is one. */
