@@ -2,12 +2,13 @@
 export const PICKED_FILE_NAME = 'picked-document';
 
 export interface FileReader {
-  /** Returns up to `byteCount` bytes, and an empty array at the end of the file. */
+  /** Returns up to `byteCount` bytes, and an empty array at the end of the file. The next call may reuse it. */
   read(byteCount: number): Promise<Uint8Array>;
   close(): Promise<void>;
 }
 
 export interface FileWriter {
+  /** The caller may reuse `bytes` once the promise settles. */
   write(bytes: Uint8Array): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,19 +1,36 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, existsSync } from 'node:fs';
-import {
-  copyFile,
-  mkdir,
-  open,
-  readdir,
-  readFile,
-  rename,
-  rm,
-  stat,
-  statfs,
-  writeFile,
-} from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { copyFile, mkdir, open, readdir, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 
 import type { FileSystem } from '../../src/platform/fileSystem';
+
+/**
+ * A phone frees the bytes of a native operation when it ends, but Node keeps a buffer until it is collected.
+ * Reusing buffers keeps that garbage out of the benchmark's memory figure.
+ */
+const spareBuffers: Buffer[] = [];
+
+async function borrowBuffer<Result>(
+  byteCount: number,
+  task: (buffer: Buffer) => Promise<Result>,
+): Promise<Result> {
+  const spareBuffer = spareBuffers.pop();
+  const buffer =
+    spareBuffer && spareBuffer.length >= byteCount ? spareBuffer : Buffer.allocUnsafeSlow(byteCount);
+  return task(buffer).finally(() => spareBuffers.push(buffer));
+}
+
+async function readFileBytes(path: string, convert: (bytes: Buffer) => string): Promise<string> {
+  const handle = await open(path, 'r');
+  try {
+    return await borrowBuffer((await handle.stat()).size, async (buffer) => {
+      const { bytesRead } = await handle.read(buffer);
+      return convert(buffer.subarray(0, bytesRead));
+    });
+  } finally {
+    await handle.close();
+  }
+}
 
 export function createNodeFileSystem(dataDirectory: string, cacheDirectory: string): FileSystem {
   return {
@@ -25,23 +42,24 @@ export function createNodeFileSystem(dataDirectory: string, cacheDirectory: stri
       const { bavail, bsize } = await statfs(dataDirectory);
       return bavail * bsize;
     },
-    async getMd5(path) {
-      const hash = createHash('md5');
-      for await (const chunk of createReadStream(path, { highWaterMark: 1 << 20 })) hash.update(chunk);
-      return hash.digest('hex');
-    },
+    getMd5: (path) => readFileBytes(path, (bytes) => createHash('md5').update(bytes).digest('hex')),
     createDirectory: async (path) => void (await mkdir(path, { recursive: true })),
     listDirectory: async (path) => (existsSync(path) ? readdir(path) : []),
     remove: (path) => rm(path, { recursive: true, force: true }),
     moveFile: rename,
     copyFile,
-    readBase64: (path) => readFile(path, 'base64'),
-    writeBase64: (path, base64) => writeFile(path, base64, 'base64'),
+    readBase64: (path) => readFileBytes(path, (bytes) => bytes.toString('base64')),
+    writeBase64: (path, base64) =>
+      borrowBuffer(base64.length, (buffer) =>
+        writeFile(path, buffer.subarray(0, buffer.write(base64, 'base64'))),
+      ),
     async openReader(path) {
       const handle = await open(path, 'r');
+      let buffer = Buffer.alloc(0);
       return {
         async read(byteCount) {
-          const { buffer, bytesRead } = await handle.read(Buffer.allocUnsafe(byteCount));
+          if (buffer.length !== byteCount) buffer = Buffer.allocUnsafeSlow(byteCount);
+          const { bytesRead } = await handle.read(buffer);
           return buffer.subarray(0, bytesRead);
         },
         close: () => handle.close(),

@@ -8,6 +8,7 @@ import { describeCollection, joinColumnNames } from './collections';
 import { SCHEMA_VERSION } from './format';
 import type { Task } from './task';
 
+const WRITE_BUFFER_BYTES = 1024 * 1024;
 const PAGE_ROW_COUNT = 500;
 const RECORD_PROGRESS_SHARE = 0.1;
 
@@ -24,6 +25,8 @@ export interface WrittenBackup {
 class BackupWriter {
   readonly written: WrittenBackup = { exportedAt: '', rowCount: 0, photoCount: 0, missingPhotoCount: 0 };
   private readonly encoder = new TextEncoder();
+  /** Reused, because a new buffer per photo raises the peak memory until it is collected. */
+  private readonly buffer = new Uint8Array(WRITE_BUFFER_BYTES);
 
   constructor(
     private readonly store: Store,
@@ -31,8 +34,12 @@ class BackupWriter {
     private readonly task: Task,
   ) {}
 
-  writeText(text: string): Promise<void> {
-    return this.file.write(this.encoder.encode(text));
+  async writeText(text: string): Promise<void> {
+    for (let offset = 0; offset < text.length;) {
+      const { read, written } = this.encoder.encodeInto(text.slice(offset), this.buffer);
+      await this.file.write(this.buffer.subarray(0, written));
+      offset += read;
+    }
   }
 
   async writeRecords(session: Session): Promise<void> {
@@ -59,8 +66,11 @@ class BackupWriter {
         continue;
       }
       const separator = this.written.photoCount === 0 ? '\n' : ',\n';
-      const [md5, base64] = [await fileSystem.getMd5(path), await fileSystem.readBase64(path)];
-      await this.writeText(`${separator}{"uri":${JSON.stringify(uri)},"md5":"${md5}","base64":"${base64}"}`);
+      const md5 = await fileSystem.getMd5(path);
+      await this.writeText(`${separator}{"uri":${JSON.stringify(uri)},"md5":"${md5}","base64":"`);
+      // Concatenating the base64 text would copy it.
+      await this.writeText(await fileSystem.readBase64(path));
+      await this.writeText('"}');
       this.written.photoCount += 1;
       this.task.reportProgress(
         RECORD_PROGRESS_SHARE + ((1 - RECORD_PROGRESS_SHARE) * index) / photoUris.length,
