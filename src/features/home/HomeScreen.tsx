@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Column, Pair, Screen } from '../../ui';
+import { ExportPrompt } from '../backup';
 import { BadgesCard } from '../badges';
 import { MonthSpendCard } from '../expenses';
 import { VaccinesCard } from '../vaccines';
@@ -16,6 +17,7 @@ export function HomeScreen(): ReactElement {
         <Pair first={<></>} second={<BadgesCard />} />
         <DaysTogetherCard photoUri={null} />
         <Shortcuts diaryEntryCount={0} />
+        <ExportPrompt />
       </Column>
     </Screen>
   );

@@ -23,6 +23,7 @@ import {
   SegmentedControl,
   SwitchRow,
 } from '../../ui';
+import { BackupSettingsSection } from '../backup';
 import { useSettings } from '../common';
 import { CurrencyRow } from './CurrencyRow';
 import { useUpdateSettings } from './useUpdateSettings';
@@ -79,6 +80,7 @@ export function SettingsScreen(): ReactElement {
       >
         <Hint>{t('settings.reminders.leadHint')}</Hint>
       </SettingChoice>
+      <BackupSettingsSection />
       <SettingChoice
         name="theme"
         title={t('settings.theme.title')}
