@@ -8,7 +8,7 @@ import type { TableName } from '../entities';
 import { PAGE_SIZE, type PagedQuery, type Query } from '../query';
 
 /** The columns of `schedule` as one JSON text, which is much faster to read than Drizzle's row mapping. */
-const SCHEDULE_JSON = `json_object(
+export const SCHEDULE_JSON = `json_object(
   'id', schedule.id, 'petId', schedule.petId, 'caseId', schedule.caseId, 'name', schedule.name,
   'dose', schedule.dose, 'times', json(schedule.times), 'intervalDays', schedule.intervalDays,
   'startsOn', schedule.startsOn, 'endsOn', schedule.endsOn, 'effectiveFrom', schedule.effectiveFrom,
