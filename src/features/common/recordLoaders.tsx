@@ -1,5 +1,5 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 
 import type { EntityKind, RowOf } from '../../data/entities';
 import { type QueryState, useLiveQuery } from '../../data/hooks';
@@ -68,6 +68,14 @@ function StoredRecordLoader<Kind extends EntityKind>({
   return query.data === null ? <NotFoundScreen /> : <PendingScreen query={query} />;
 }
 
+/** A tapped notification can select another pet while a form is open. A new record stays with the initial one. */
+function InitialPetProvider({ children }: { children: ReactNode }): ReactElement {
+  const selectedPet = use(CurrentPetContext);
+  const [initialPetId] = useState(selectedPet?.id);
+  const initialPet = usePets().find((pet) => pet.id === initialPetId);
+  return <CurrentPetContext value={initialPet ?? selectedPet}>{children}</CurrentPetContext>;
+}
+
 /** Gives a form the record named by the route's `id` as it was when opened, or null when there is no `id`. */
 export function RecordFormLoader<Kind extends EntityKind>({
   kind,
@@ -75,7 +83,7 @@ export function RecordFormLoader<Kind extends EntityKind>({
 }: LoaderProps<Kind, RowOf<Kind> | null>): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   return id === undefined ? (
-    children(null)
+    <InitialPetProvider>{children(null)}</InitialPetProvider>
   ) : (
     <StoredRecordLoader kind={kind} id={id}>
       {children}

@@ -53,7 +53,7 @@ export function DoseFields({
           ...[...presetKeys].map((value) => ({ value, label: t(`vaccines.presets.${value}`) })),
           { value: null, label: t('vaccines.form.other') },
         ]}
-        onChanged={handleVaccineChange}
+        onChanged={(presetKey) => presetKey !== values.presetKey && handleVaccineChange()}
       />
       {values.presetKey === null && (
         <RowGroup>

@@ -1,0 +1,384 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  enterText,
+  failQueries,
+  moveToForeground,
+  pickValue,
+  press,
+  restartApp,
+  startAppWithPet,
+  waitUntilIdle,
+  withStore,
+} from '../../../test/app';
+import { addPet } from '../../../test/store';
+import { createTestServices } from '../../../test/testServices';
+import { DEFAULT_TIME_ZONE, setTimeZone } from '../../../test/time';
+import { addDose, addDoseDueOn } from '../../../test/vaccines';
+import { currentDosesQuery } from '../../data/repositories/vaccines';
+import { toLocalInstant } from '../../domain/dates';
+
+const FORM_URL = '/vaccines/edit';
+const HISTORY_URL = '/vaccines/history?vaccineKey=rabies';
+
+function listCurrentDoses(services, pet) {
+  return withStore(services, (store) =>
+    store.database.read((session) => currentDosesQuery.run(session, pet.id)),
+  );
+}
+
+function listReminderInstants(services) {
+  return [...services.notifications.pending.values()].map(({ trigger }) => new Date(trigger.timestamp));
+}
+
+function createServicesWithPermission(permission) {
+  const services = createTestServices();
+  services.notifications.permission = permission;
+  return services;
+}
+
+function getDueDateRow() {
+  return screen.getByRole('button', { name: /^Next due, / });
+}
+
+function seedOverdueDose(store, pet) {
+  return addDoseDueOn(store, pet, '2026-06-13');
+}
+
+function seedUpcomingDose(store, pet) {
+  return addDoseDueOn(store, pet, '2026-06-20');
+}
+
+afterEach(() => setTimeZone(DEFAULT_TIME_ZONE));
+
+describe('the dose form', () => {
+  test('acceptance 3: a rabies dose given 2024-03-01 is due 2025-03-01 and has a lead-day reminder', async () => {
+    const { services, pet } = await startAppWithPet({
+      services: createTestServices({ now: '2024-03-05T10:00' }),
+      url: '/health',
+    });
+    await press('Add dose');
+    await press('Rabies', 'radio');
+    await pickValue('Given on', '2024-03-01');
+    await press('Save');
+    expect(await listCurrentDoses(services, pet)).toMatchObject([
+      { presetKey: 'rabies', nextDueOn: '2025-03-01' },
+    ]);
+    expect(listReminderInstants(services)[0]).toEqual(toLocalInstant('2025-02-26', '09:00'));
+  });
+
+  test('offers the presets of the species', async () => {
+    await startAppWithPet({ url: FORM_URL, pet: { species: 'cat' } });
+    expect(screen.getByRole('radio', { name: 'Feline core combo' })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Canine core combo' })).toBeNull();
+  });
+
+  test('says when the first reminder comes', async () => {
+    await startAppWithPet({ url: FORM_URL });
+    expect(screen.getByText('We’ll remind you on 11 June 2027 at 9:00')).toBeOnTheScreen();
+  });
+
+  test('an edited due date no longer follows the date given', async () => {
+    await startAppWithPet({ url: FORM_URL });
+    await pickValue('Next due', '2029-06-14');
+    await pickValue('Given on', '2026-06-01');
+    expect(getDueDateRow()).toHaveAccessibleName('Next due, 14 June 2029');
+  });
+
+  test('a stored computed due date follows the date given', async () => {
+    await startAppWithPet({
+      url: `${FORM_URL}?id=dose`,
+      seed: (store, pet) => addDose(store, pet, '2026-03-01', { id: 'dose' }),
+    });
+    await pickValue('Given on', '2023-03-01');
+    expect(getDueDateRow()).toHaveAccessibleName('Next due, 29 February 2024');
+  });
+
+  describe('for a puppy born 2026-01-01 with a core combo on 2026-02-26', () => {
+    beforeEach(async () => {
+      await startAppWithPet({ url: FORM_URL, pet: { birthDate: '2026-01-01' } });
+      await press('Canine core combo', 'radio');
+      await pickValue('Given on', '2026-02-26');
+    });
+
+    test('preselects 2026-03-19 and explains it', () => {
+      expect(getDueDateRow()).toHaveAccessibleName('Next due, 19 March 2026');
+      expect(
+        screen.getByText(/every 2 to 4 weeks.*If your vet gave you a date, that comes first/),
+      ).toBeOnTheScreen();
+    });
+
+    test('offers the standard interval', async () => {
+      await press('Standard: 1 year', 'radio');
+      expect(getDueDateRow()).toHaveAccessibleName('Next due, 26 February 2027');
+    });
+  });
+
+  test('a custom vaccine needs a name and a due date', async () => {
+    await startAppWithPet({ url: FORM_URL });
+    await press('Other…', 'radio');
+    await press('Save');
+    expect(screen.getAllByText('This is needed')).toHaveLength(2);
+  });
+
+  test('a due date before the date given is rejected', async () => {
+    await startAppWithPet({ url: FORM_URL });
+    await pickValue('Next due', '2026-06-01');
+    await press('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent('The due date must be after the date given');
+  });
+
+  test('a typed preset name is stored as the preset', async () => {
+    const { services, pet } = await startAppWithPet({ url: FORM_URL });
+    await press('Other…', 'radio');
+    await enterText('Vaccine name', ' rabies ');
+    await pickValue('Next due', '2029-06-14');
+    await press('Save');
+    expect(await listCurrentDoses(services, pet)).toMatchObject([{ presetKey: 'rabies', customName: null }]);
+  });
+
+  test('an earlier custom vaccine is suggested with its interval', async () => {
+    const fields = { presetKey: null, customName: 'Lyme', nextDueOn: '2026-03-11' };
+    await startAppWithPet({ url: FORM_URL, seed: (store, pet) => addDose(store, pet, '2026-03-01', fields) });
+    await press('Other…', 'radio');
+    await press('Lyme');
+    expect(getDueDateRow()).toHaveAccessibleName('Next due, 24 June 2026');
+  });
+
+  test('an earlier clinic is suggested', async () => {
+    await startAppWithPet({
+      url: FORM_URL,
+      seed: (store, pet) => addDose(store, pet, '2026-03-01', { clinic: 'Lakeside Vets' }),
+    });
+    await press('Lakeside Vets');
+    expect(screen.getByLabelText('Clinic')).toHaveDisplayValue('Lakeside Vets');
+  });
+
+  test('a certificate photo is shown in the history', async () => {
+    const { services } = await startAppWithPet({ url: FORM_URL });
+    await press('Library');
+    await screen.findByRole('button', { name: 'Remove photo 1' });
+    await press('Save');
+    await restartApp(services, HISTORY_URL);
+    expect(screen.getByRole('button', { name: 'Open photo 1 of 1' })).toBeOnTheScreen();
+  });
+});
+
+describe('Home', () => {
+  test('acceptance 4: a dose due yesterday is overdue on the card, which opens the vaccines tab', async () => {
+    await startAppWithPet({ seed: seedOverdueDose });
+    await press(/^Vaccines.*Overdue.*Rabies/);
+    expect(screen.getByRole('tab', { name: 'Vaccines', selected: true })).toBeOnTheScreen();
+  });
+
+  test('the card counts doses due from today to 30 days ahead', async () => {
+    const dueDates = {
+      rabies: '2026-06-13',
+      canine_core: '2026-06-14',
+      kennel_cough: '2026-07-14',
+      leptospirosis: '2026-07-15',
+    };
+    await startAppWithPet({
+      seed: (store, pet) =>
+        Promise.all(
+          Object.entries(dueDates).map(([presetKey, date]) => addDoseDueOn(store, pet, date, { presetKey })),
+        ),
+    });
+    expect(screen.getByText('2 due within 30 days')).toBeOnTheScreen();
+  });
+
+  test('the card becomes overdue at midnight', async () => {
+    const { services } = await startAppWithPet({
+      seed: (store, pet) => addDoseDueOn(store, pet, '2026-06-14'),
+    });
+    services.clock.setNow('2026-06-15T00:00');
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    expect(screen.getByRole('button', { name: /^Vaccines.*Overdue/ })).toBeOnTheScreen();
+  });
+
+  test('the card shows a failed query', async () => {
+    const services = createTestServices();
+    failQueries(services, /WITH RECURSIVE vaccine/);
+    await startAppWithPet({ services });
+    expect(screen.getByRole('button', { name: /^Vaccines.*could not be loaded/ })).toBeOnTheScreen();
+  });
+});
+
+describe('the panel and the history', () => {
+  test('Given today shows the new due date', async () => {
+    await startAppWithPet({ url: '/health', seed: seedOverdueDose });
+    await press('Given today: Rabies for Mochi');
+    expect(screen.getByText('Rabies logged. Next due 14 June 2027')).toBeOnTheScreen();
+  });
+
+  test('Undo reverts Given today', async () => {
+    await startAppWithPet({ url: '/health', seed: seedOverdueDose });
+    await press('Given today: Rabies for Mochi');
+    await press('Undo');
+    expect(screen.getByRole('button', { name: /^Rabies.*Was due 13 June.*Overdue/ })).toBeOnTheScreen();
+  });
+
+  test('Given today is not offered for a vaccine that was given today', async () => {
+    await startAppWithPet({ url: HISTORY_URL, seed: seedOverdueDose });
+    await press('Given today: Rabies for Mochi');
+    expect(screen.queryByRole('button', { name: /^Given today/ })).toBeNull();
+  });
+
+  test('an archived pet has no due states', async () => {
+    await startAppWithPet({
+      url: '/health',
+      pet: { archivedOn: '2026-01-01', archiveReason: 'rehomed' },
+      seed: seedOverdueDose,
+    });
+    expect(screen.getByText('1 dose · last given 13 Jun 2025')).toBeOnTheScreen();
+    expect(screen.queryByText('Overdue')).toBeNull();
+  });
+
+  test('Stop tracking cancels the reminders and keeps the history', async () => {
+    const { services } = await startAppWithPet({
+      services: createServicesWithPermission('granted'),
+      url: HISTORY_URL,
+      seed: seedUpcomingDose,
+    });
+    await press('Stop tracking');
+    expect(listReminderInstants(services)).toEqual([]);
+    expect(screen.getByText('20 June 2025')).toBeOnTheScreen();
+  });
+
+  test('Track again restores the reminders', async () => {
+    const { services } = await startAppWithPet({
+      url: HISTORY_URL,
+      seed: (store, pet) => addDose(store, pet, '2026-03-01', { trackingStopped: true }),
+    });
+    await press('Track again');
+    expect(listReminderInstants(services)).toHaveLength(3);
+  });
+
+  test('deleting the only dose returns to the panel', async () => {
+    await startAppWithPet({ url: '/health', seed: seedUpcomingDose });
+    await press(/^Rabies/);
+    await press(/^20 June 2025/);
+    await press('Delete');
+    expect(await screen.findByText('No vaccines yet')).toBeOnTheScreen();
+  });
+});
+
+describe('the notification permission', () => {
+  test('acceptance 12: with the permission denied, a dose is saved and the banner shows', async () => {
+    const { services } = await startAppWithPet({ url: '/health' });
+    services.notifications.promptAnswer = 'denied';
+    await press('Add dose');
+    await press('Save');
+    expect(screen.getByText('Reminders are off')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Rabies.*OK/ })).toBeOnTheScreen();
+  });
+
+  test('is not requested at start-up or on foreground', async () => {
+    const { services } = await startAppWithPet({ seed: seedUpcomingDose });
+    await moveToForeground(services);
+    expect(services.notifications.permission).toBe('undetermined');
+  });
+
+  test('is not requested by a save that produces no reminder', async () => {
+    const { services } = await startAppWithPet({ url: FORM_URL });
+    await pickValue('Given on', '2020-01-01');
+    await press('Save');
+    expect(services.notifications.permission).toBe('undetermined');
+  });
+
+  test('granted in the system settings, it schedules the reminders and hides the banner', async () => {
+    const { services } = await startAppWithPet({
+      services: createServicesWithPermission('denied'),
+      url: '/health',
+      seed: seedUpcomingDose,
+    });
+    services.device.openSystemSettings.mockImplementation(
+      async () => void (services.notifications.permission = 'granted'),
+    );
+    await press('Open settings');
+    await moveToForeground(services);
+    expect(listReminderInstants(services)).toHaveLength(3);
+    expect(screen.queryByText('Reminders are off')).toBeNull();
+  });
+});
+
+describe('reminders', () => {
+  function createTap(petId) {
+    return { actionId: null, deliveredAt: new Date(), data: { source: 'vaccines', petId } };
+  }
+
+  async function tapReminder(services, petId) {
+    await act(() => services.notifications.respond(createTap(petId)));
+    await waitUntilIdle();
+  }
+
+  function seedSecondPet(store) {
+    return addPet(store, { id: 'tofu', name: 'Tofu', createdAt: '2026-12-01T00:00:00Z' });
+  }
+
+  function expectVaccinesOfSecondPet() {
+    expect(screen.getByRole('tab', { name: 'Vaccines', selected: true })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Switch pet. Showing Tofu' })).toBeOnTheScreen();
+  }
+
+  test('a failing scheduler does not fail a save', async () => {
+    const { services } = await startAppWithPet({ url: '/health' });
+    jest
+      .spyOn(services.notifications, 'listPendingIds')
+      .mockRejectedValue(new Error('The scheduler is unavailable.'));
+    await press('Add dose');
+    await press('Save');
+    expect(screen.getByRole('button', { name: /^Rabies.*OK/ })).toBeOnTheScreen();
+  });
+
+  test('a new time zone takes effect on foreground', async () => {
+    setTimeZone('Asia/Shanghai');
+    const { services } = await startAppWithPet({
+      services: createServicesWithPermission('granted'),
+      seed: seedUpcomingDose,
+    });
+    setTimeZone('America/Chicago');
+    await moveToForeground(services);
+    expect(listReminderInstants(services)[0]).toEqual(new Date('2026-06-17T14:00:00Z'));
+  });
+
+  test.each(['/', '/health?tab=weight'])('a tap at %s opens the vaccines of its pet', async (url) => {
+    const { services } = await startAppWithPet({ url, seed: seedSecondPet });
+    await tapReminder(services, 'tofu');
+    expectVaccinesOfSecondPet();
+  });
+
+  test('a tap closes the screens above the tabs', async () => {
+    const { services } = await startAppWithPet({
+      url: '/health',
+      seed: (store, pet) => Promise.all([seedSecondPet(store), seedUpcomingDose(store, pet)]),
+    });
+    await press(/^Rabies/);
+    await tapReminder(services, 'tofu');
+    expectVaccinesOfSecondPet();
+  });
+
+  test('a tap that launches the app opens the vaccines of its pet', async () => {
+    const services = createTestServices();
+    services.notifications.respond(createTap('tofu'));
+    await startAppWithPet({ services, seed: seedSecondPet });
+    await waitUntilIdle();
+    expectVaccinesOfSecondPet();
+  });
+
+  test('a tap for a deleted pet opens Home', async () => {
+    const { services } = await startAppWithPet({ url: '/health' });
+    await tapReminder(services, 'deleted');
+    expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+  });
+
+  test('a form that is kept open after a tap still saves for its own pet', async () => {
+    const { services, pet } = await startAppWithPet({ url: '/health', seed: seedSecondPet });
+    await press('Add dose');
+    await enterText('Note', 'Batch 7');
+    await tapReminder(services, 'tofu');
+    await press('Keep editing');
+    await press('Save');
+    expect(await listCurrentDoses(services, pet)).toHaveLength(1);
+  });
+});
