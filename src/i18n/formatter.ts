@@ -10,7 +10,7 @@ import {
 } from '../domain/dates';
 import type { Age } from '../domain/petAge';
 import type { WeightUnit } from '../domain/schemas';
-import { fromKilograms } from '../domain/weightUnits';
+import { roundWeight } from '../domain/weightUnits';
 
 const DATE_STYLES = {
   long: { day: 'numeric', month: 'long', year: 'numeric' },
@@ -96,8 +96,7 @@ export class Formatter {
 
   /** The weight in the current unit, without the unit: one decimal, and two below 1. */
   formatWeightValue(kg: number): string {
-    const value = fromKilograms(kg, this.options.weightUnit);
-    const digitCount = Math.abs(value) < 1 ? 2 : 1;
+    const { value, digitCount } = roundWeight(kg, this.options.weightUnit);
     return this.formatNumber(value, { minimumFractionDigits: digitCount, maximumFractionDigits: digitCount });
   }
 

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../features/common';
+export { ExpensesScreen as default } from '../../features/expenses';

@@ -1,3 +1,4 @@
-export function MonthSpendCard(): null {
-  return null;
-}
+export { ExpenseEditScreen } from './ExpenseEditScreen';
+export { ExpensesScreen } from './ExpensesScreen';
+export { MonthSpendCard } from './MonthSpendCard';
+export { ExpenseMonthProvider } from './selectedMonth';

@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogProvider, FONT_ASSETS, OverlayHost, ToastProvider, useTheme } from '../../ui';
 import { BadgeCelebration } from '../badges';
+import { ExpenseMonthProvider } from '../expenses';
 import { AppStateProvider } from './AppStateProvider';
 import { BackgroundTasks } from './BackgroundTasks';
 import { PetGate } from './PetGate';
@@ -54,7 +55,9 @@ export function RootLayout(): ReactElement {
               <ToastProvider>
                 <OverlayHost>
                   <DialogProvider>
-                    <RootStack />
+                    <ExpenseMonthProvider>
+                      <RootStack />
+                    </ExpenseMonthProvider>
                   </DialogProvider>
                 </OverlayHost>
               </ToastProvider>

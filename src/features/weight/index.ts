@@ -1,3 +1,2 @@
-export function WeightPanel(): null {
-  return null;
-}
+export { WeightEditScreen } from './WeightEditScreen';
+export { WeightPanel } from './WeightPanel';

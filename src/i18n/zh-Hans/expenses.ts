@@ -12,9 +12,11 @@ export const expenses: Catalog['expenses'] = {
   add: '记一笔',
   total: '合计',
   noSpending: '本月没有支出',
+  details: '明细',
   deleteAction: '删除这笔支出',
   empty: {
-    title: '本月没有支出',
+    title: '还没有记过账',
+    action: '记下第一笔',
     message: '记下口粮、看病和零食的花费，看看养{{name}}的钱都花在了哪里。',
   },
   months: {
@@ -35,10 +37,9 @@ export const expenses: Catalog['expenses'] = {
   },
   comparison: {
     title: '同比',
-    showTable: '查看明细',
     tableTitle: '{{year}} 年与 {{previousYear}} 年',
     chart: '每月支出。{{year}} 年：{{total}}。{{previousYear}} 年：{{previousTotal}}。',
-    row: '{{month}}。{{year}} 年：{{total}}。{{previousYear}} 年：{{previousTotal}}。',
+    previousTotal: '{{year}} 年：{{total}}',
   },
   card: { title: '本月支出', nothingYet: '还没有支出' },
   form: {

@@ -36,6 +36,10 @@ interface LineChartProps {
   onSelectIndex?(index: number): void;
 }
 
+function countDecimals(value: number): number {
+  return String(value).split('.')[1]?.length ?? 0;
+}
+
 export function LineChart({
   points,
   label,
@@ -60,6 +64,7 @@ export function LineChart({
     return computeLineChartGeometry(gridRight > 0 ? points : [], plot, maxDateTickCount);
   }, [points, gridRight, bottom, dateLabelWidth]);
   const marker = geometry.positions[selectedIndex];
+  const tickDigitCount = Math.max(0, ...geometry.valueTicks.map(({ value }) => countDecimals(value)));
   const labelProps = { variant: 'caption', color: 'textMuted', maxScale: MAX_LABEL_SCALE } as const;
 
   return (
@@ -103,7 +108,7 @@ export function LineChart({
       </Svg>
       {geometry.valueTicks.map(({ value, y }) => (
         <Text key={value} {...labelProps} style={[styles.label, { right: 0, top: y - labelHeight / 2 }]}>
-          {formatter.formatNumber(value)}
+          {formatter.formatNumber(value, { minimumFractionDigits: tickDigitCount })}
         </Text>
       ))}
       {geometry.dateTicks.map((tick) => (

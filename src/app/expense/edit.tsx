@@ -1,0 +1,1 @@
+export { ExpenseEditScreen as default } from '../../features/expenses';

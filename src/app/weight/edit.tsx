@@ -1,0 +1,1 @@
+export { WeightEditScreen as default } from '../../features/weight';

@@ -1,0 +1,44 @@
+import { addPet, openTestStore } from '../../../test/store';
+import { addDays } from '../../domain/dates';
+import { PAGE_SIZE } from '../query';
+import { saveRecord } from '../write';
+import { latestWeightQuery, weightHistoryQuery, weightSeriesQuery } from './weights';
+
+const ENTRY_COUNT = PAGE_SIZE + 2;
+let store;
+
+function runQuery(query, parameters, cursor = null) {
+  return store.database.read((session) => query.run(session, parameters, cursor));
+}
+
+beforeAll(async () => {
+  store = await openTestStore();
+  await addPet(store, { id: 'mochi' });
+  await addPet(store, { id: 'tofu' });
+  // Saved newest first, so that id order is the reverse of date order. 1 January has 1 kg, and so on.
+  for (let kg = ENTRY_COUNT; kg > 0; kg -= 1)
+    await saveRecord(store, 'weightEntries', { petId: 'mochi', date: addDays('2025-12-31', kg), kg });
+});
+
+test('the latest weight has the latest date, not the latest save', async () => {
+  expect(await runQuery(latestWeightQuery, 'mochi')).toMatchObject({ kg: ENTRY_COUNT });
+});
+
+test('a pet without entries has no latest weight', async () => {
+  expect(await runQuery(latestWeightQuery, 'tofu')).toBeNull();
+});
+
+test('a series includes both bounds, oldest first', async () => {
+  const series = await runQuery(weightSeriesQuery, { petId: 'mochi', from: '2026-01-02', to: '2026-01-04' });
+  expect(series.map(({ kg }) => kg)).toEqual([2, 3, 4]);
+});
+
+test('previousKg continues across a page boundary', async () => {
+  const lastRow = (await runQuery(weightHistoryQuery, 'mochi')).at(-1);
+  const nextPage = await runQuery(weightHistoryQuery, 'mochi', weightHistoryQuery.getCursor(lastRow));
+  expect([lastRow, ...nextPage]).toMatchObject([
+    { kg: 3, previousKg: 2 },
+    { kg: 2, previousKg: 1 },
+    { kg: 1, previousKg: null },
+  ]);
+});

@@ -1,0 +1,121 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ExpenseSummary } from '../../data/repositories/expenses';
+import { getMonth, getYear, shiftMonth } from '../../domain/dates';
+import { useFormatter } from '../../i18n/FormatterContext';
+import {
+  Card,
+  ComparisonBarChart,
+  Icon,
+  ListRow,
+  Row,
+  RowGroup,
+  Sheet,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../ui';
+import { Amount } from './Amount';
+import { CATEGORY_STYLES } from './categoryStyles';
+import { LegendItem } from './LegendItem';
+import { getLastMonth, listMonthsOfYear, sumYear } from './months';
+import { useSelectedMonth } from './selectedMonth';
+
+const CURRENT_YEAR_COLOR = CATEGORY_STYLES.food.color;
+const PREVIOUS_YEAR_COLORS = { light: '#CFC7B8', dark: '#626B65' };
+
+/** The chart's figures as text. */
+function YearTableSheet({ summary, onClose }: { summary: ExpenseSummary; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { monthlyTotals } = summary;
+  const year = getYear(summary.month);
+  const lastMonth = getLastMonth(summary, getMonth(formatter.options.today));
+
+  function describePreviousTotal(totalCents = 0): string {
+    return t('expenses.comparison.previousTotal', {
+      year: year - 1,
+      total: formatter.formatMoney(totalCents),
+    });
+  }
+
+  return (
+    <Sheet title={t('expenses.comparison.tableTitle', { year, previousYear: year - 1 })} onClose={onClose}>
+      <RowGroup>
+        <ListRow
+          title={t('expenses.total')}
+          subtitle={describePreviousTotal(sumYear(monthlyTotals, year - 1))}
+          trailing={<Amount amountCents={sumYear(monthlyTotals, year)} />}
+        />
+      </RowGroup>
+      <RowGroup>
+        {listMonthsOfYear(year).map((month) => (
+          <ListRow
+            key={month}
+            title={formatter.formatMonth(month, 'month')}
+            subtitle={describePreviousTotal(monthlyTotals[shiftMonth(month, -12)])}
+            trailing={month <= lastMonth && <Amount amountCents={monthlyTotals[month] ?? 0} />}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+export function YearComparisonCard({ summary }: { summary: ExpenseSummary }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const previousYearColor = PREVIOUS_YEAR_COLORS[useTheme().colorScheme];
+  const { selectMonth } = useSelectedMonth();
+  const [isTableOpen, setIsTableOpen] = useState(false);
+  const { monthlyTotals } = summary;
+  const year = getYear(summary.month);
+  const months = listMonthsOfYear(year);
+
+  function selectMonthAt(index: number): void {
+    const month = months[index];
+    if (month && month <= getLastMonth(summary, getMonth(formatter.options.today))) selectMonth(month);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row wrap justify="space-between" style={styles.header}>
+        <Touchable onPress={() => setIsTableOpen(true)} style={styles.title}>
+          <Text strong>{t('expenses.comparison.title')}</Text>
+          <Icon icon={ChevronRight} color="textMuted" size={16} />
+        </Touchable>
+        <Row aria-hidden gap={12}>
+          <LegendItem label={String(year - 1)} color={previousYearColor} />
+          <LegendItem label={String(year)} color={CURRENT_YEAR_COLOR} />
+        </Row>
+      </Row>
+      <ComparisonBarChart
+        label={t('expenses.comparison.chart', {
+          year,
+          total: formatter.formatMoney(sumYear(monthlyTotals, year)),
+          previousYear: year - 1,
+          previousTotal: formatter.formatMoney(sumYear(monthlyTotals, year - 1)),
+        })}
+        groups={months.map((month) => ({
+          label: formatter.formatMonth(month, 'narrowMonth').replace('月', ''),
+          current: monthlyTotals[month] ?? 0,
+          previous: monthlyTotals[shiftMonth(month, -12)] ?? 0,
+        }))}
+        currentColor={CURRENT_YEAR_COLOR}
+        previousColor={previousYearColor}
+        selectedIndex={months.indexOf(summary.month)}
+        onSelectIndex={selectMonthAt}
+      />
+      {isTableOpen && <YearTableSheet summary={summary} onClose={() => setIsTableOpen(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: 4, paddingBottom: 12, paddingHorizontal: 12 },
+  header: { columnGap: 12, paddingHorizontal: 4 },
+  title: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
+});
