@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Column } from './layout';
 import { Text } from './Text';
@@ -8,21 +8,7 @@ import { CARD_SHADOW, RADII } from './tokens';
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
   const { colors } = useTheme();
-  return (
-    <View
-      style={[
-        {
-          backgroundColor: colors.surface,
-          borderRadius: RADII.card,
-          boxShadow: CARD_SHADOW,
-          padding: 16,
-          gap: 12,
-        },
-        style,
-      ]}
-      {...props}
-    />
-  );
+  return <View style={[styles.card, { backgroundColor: colors.surface }, style]} {...props} />;
 }
 
 export function Divider(): ReactElement {
@@ -87,3 +73,7 @@ export function Section({ title, children }: { title?: string; children: ReactNo
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADII.card, boxShadow: CARD_SHADOW, padding: 16, gap: 12 },
+});
