@@ -1,14 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Icon, type IconComponent } from './Icon';
 import { Column, Row } from './layout';
-import { Text } from './Text';
+import { getFittingScale, Text } from './Text';
 import { useTheme } from './theme';
 import { RADII, type Tone } from './tokens';
 import { Touchable } from './Touchable';
-
-/** Longer figures use the smaller type size, so that they fit half of a narrow screen. */
-const MAX_LARGE_FIGURE_LENGTH = 10;
 
 export interface StatCardContent {
   figure: string;
@@ -29,6 +26,7 @@ interface StatCardProps {
 /** One of Home's four cards. */
 export function StatCard({ title, icon, tone, content, onPress }: StatCardProps): ReactElement {
   const { colors } = useTheme();
+  const [contentWidth, setContentWidth] = useState(0);
   return (
     <Touchable
       onPress={onPress}
@@ -50,9 +48,10 @@ export function StatCard({ title, icon, tone, content, onPress }: StatCardProps)
         </Text>
       </Row>
       {content ? (
-        <Column>
+        <Column onLayout={({ nativeEvent }) => setContentWidth(nativeEvent.layout.width)}>
           <Text
-            variant={content.figure.length > MAX_LARGE_FIGURE_LENGTH ? 'heading' : 'title'}
+            variant="title"
+            maxScale={contentWidth > 0 ? getFittingScale(content.figure, 'title', contentWidth) : undefined}
             numberOfLines={1}
             adjustsFontSizeToFit
           >

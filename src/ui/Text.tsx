@@ -4,6 +4,9 @@ import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle }
 import { useTheme } from './theme';
 import { type ColorName, FONTS, TEXT_VARIANTS } from './tokens';
 
+/** The mean width of a character of a figure in the display font, relative to the font size. */
+const FIGURE_CHARACTER_WIDTH = 0.6;
+
 interface Typography {
   variant?: keyof typeof TEXT_VARIANTS;
   color?: ColorName;
@@ -29,6 +32,11 @@ export function useTextStyle({
     fontSize: metrics.fontSize * scale,
     lineHeight: metrics.lineHeight * scale,
   };
+}
+
+/** Returns a `maxScale` at which the figure `text` fits `width` on one line, by an estimate from its length. */
+export function getFittingScale(text: string, variant: keyof typeof TEXT_VARIANTS, width: number): number {
+  return width / (text.length * TEXT_VARIANTS[variant].fontSize * FIGURE_CHARACTER_WIDTH);
 }
 
 type TextProps = NativeTextProps & Typography & { align?: TextStyle['textAlign'] };
