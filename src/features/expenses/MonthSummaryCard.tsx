@@ -11,11 +11,12 @@ import {
   Column,
   DONUT_THICKNESS,
   DonutChart,
+  getFittingScale,
   Icon,
   Pill,
   Row,
+  SCREEN_MARGIN,
   Text,
-  TEXT_VARIANTS,
   TOUCH_TARGET,
   Touchable,
   useTheme,
@@ -28,34 +29,20 @@ import { describeChange } from './spendingText';
 
 const MAX_DONUT_SIZE = 164;
 const DONUT_WINDOW_FRACTION = 0.42;
-/** The mean width of a character of an amount in the display font, relative to the font size. */
-const CHARACTER_WIDTH_RATIO = 0.6;
-const FIGURE_VARIANTS = ['title', 'heading'] as const;
+const HOLE_MARGIN = 4;
+/** A total that would be smaller than this in the hole of the donut goes above the donut instead. */
+const MIN_HOLE_SCALE = 0.7;
+/** The window's width that the card's content does not have. */
+const CARD_INSETS = 2 * (SCREEN_MARGIN + 16);
 
-type FigureVariant = (typeof FIGURE_VARIANTS)[number];
-
-/** Returns the largest variant in which `text` fits the hole of the donut, if any does. */
-function findFittingVariant(text: string, donutSize: number): FigureVariant | undefined {
-  const holeWidth = donutSize - 2 * DONUT_THICKNESS - 4;
-  return FIGURE_VARIANTS.find(
-    (variant) => text.length * TEXT_VARIANTS[variant].fontSize * CHARACTER_WIDTH_RATIO <= holeWidth,
-  );
-}
-
-interface TotalProps {
-  text: string;
-  variant: FigureVariant;
-  maxScale: number;
-}
-
-function Total({ text, variant, maxScale }: TotalProps): ReactElement {
+function Total({ text, maxScale }: { text: string; maxScale: number }): ReactElement {
   const { t } = useTranslation();
   return (
     <Column accessible role="group" align="center" aria-label={`${t('expenses.total')} ${text}`}>
       <Text variant="caption" color="textMuted">
         {t('expenses.total')}
       </Text>
-      <Text variant={variant} maxScale={maxScale} align="center">
+      <Text variant="title" maxScale={maxScale} align="center">
         {text}
       </Text>
     </Column>
@@ -67,23 +54,27 @@ export function MonthSummaryCard({ summary }: { summary: ExpenseSummary }): Reac
   const formatter = useFormatter();
   const { isLargeText } = useTheme();
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
-  const donutSize = Math.min(MAX_DONUT_SIZE, useWindowDimensions().width * DONUT_WINDOW_FRACTION);
+  const windowWidth = useWindowDimensions().width;
+  const donutSize = Math.min(MAX_DONUT_SIZE, windowWidth * DONUT_WINDOW_FRACTION);
   const categories = listCategoryShares(summary, formatter);
   const totalText = formatter.formatMoney(summary.totalCents);
-  const holeVariant = isLargeText ? undefined : findFittingVariant(totalText, donutSize);
+  const holeScale = getFittingScale(totalText, 'title', donutSize - 2 * (DONUT_THICKNESS + HOLE_MARGIN));
+  const isTotalInHole = !isLargeText && holeScale >= MIN_HOLE_SCALE;
   const changeText = describeChange(summary, formatter);
 
   return (
     <Card style={[styles.card, categories.length === 0 && styles.cardWithoutFooter]}>
       <MonthNavigator summary={summary} />
-      {!holeVariant && <Total text={totalText} variant="title" maxScale={totalText.length > 10 ? 1 : 1.5} />}
-      <Row wrap gap={14} justify="center">
+      {!isTotalInHole && (
+        <Total text={totalText} maxScale={getFittingScale(totalText, 'title', windowWidth - CARD_INSETS)} />
+      )}
+      <Row wrap gap={14} justify="center" style={!isTotalInHole && styles.chartBelowTotal}>
         <DonutChart
           size={donutSize}
           slices={categories.map(({ totalCents, color }) => ({ value: totalCents, color }))}
         >
-          {holeVariant ? (
-            <Total text={totalText} variant={holeVariant} maxScale={1} />
+          {isTotalInHole ? (
+            <Total text={totalText} maxScale={holeScale} />
           ) : (
             <Icon icon={Wallet} color="expenses" size={32} />
           )}
@@ -130,6 +121,7 @@ export function MonthSummaryCard({ summary }: { summary: ExpenseSummary }): Reac
 const styles = StyleSheet.create({
   card: { gap: 4, paddingVertical: 4 },
   cardWithoutFooter: { paddingBottom: 16 },
+  chartBelowTotal: { marginTop: 8 },
   share: { flexShrink: 0 },
   footer: { minHeight: TOUCH_TARGET },
   detailsButton: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 8 },

@@ -3,7 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon, Row, Text, useTheme } from '../../ui';
@@ -54,7 +59,10 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false}>
-        <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: colors.danger }, backdropStyle]}>
+        <Animated.View
+          aria-hidden
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.danger }, backdropStyle]}
+        >
           <Row fill gap={8} justify="flex-end" style={{ paddingRight: 20 }}>
             <Icon icon={Trash} color="background" />
             <Text strong color="background" maxScale={1.3}>
