@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { CalendarDate } from '../../domain/dates';
 import type { Coordinates } from '../location';
