@@ -4,7 +4,10 @@ import { test } from '../preview';
 async function captureWithMap(preview, name) {
   await preview.page.locator('[data-testid=map]:visible').first().waitFor();
   await preview.page.waitForTimeout(300);
-  await preview.page.locator('[data-testid=map][aria-busy=false]:visible').first().waitFor();
+  await preview.page
+    .locator('[data-testid=map][aria-busy=true]:visible')
+    .first()
+    .waitFor({ state: 'hidden' });
   await preview.capture(name);
 }
 
@@ -42,6 +45,15 @@ test('empty map and the first check-in', async ({ preview }) => {
   await preview.tap(t('checkIns.position.confirm'));
   await preview.scrollBy(600);
   await captureWithMap(preview, 'check-in-add-position');
+  await preview.enterText(t('checkIns.form.placeName'), 'Riverside');
+  await preview.enterText(t('checkIns.form.city'), 'Suzhou');
+  await preview.enterText(t('checkIns.position.coordinates'), '');
+  await preview.tap(t('common.save'));
+  await preview.tap(t('checkIns.checkInCount', { count: 1 }));
+  await preview.tap(/^Riverside/);
+  await preview.page.reload();
+  await preview.getControl(t('checkIns.detail.addPosition')).waitFor();
+  await preview.capture('check-in-detail-no-position');
 });
 
 test('detail and edit', async ({ preview }) => {
@@ -51,6 +63,8 @@ test('detail and edit', async ({ preview }) => {
   await preview.capture('check-in-edit');
   await preview.open('/check-ins/detail?id=check-in-longjing');
   await captureWithMap(preview, 'check-in-detail-no-photo');
+  await preview.tap(preview.t('checkIns.detail.openMap'));
+  await captureWithMap(preview, 'check-in-full-screen-map');
 });
 
 test('extreme content', async ({ preview }) => {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { fitCamera, getBounds, getVisibleBounds } from './camera';
+import { fitCamera, getBounds, getVisibleBounds, selectWithinSpan } from './camera';
 
 const viewport = { width: 390, height: 760 };
 const padding = { top: 160, bottom: 200, horizontal: 40 };
@@ -12,6 +12,25 @@ test('bounds around Auckland and Honolulu span the antimeridian instead of the r
   ]);
 
   expect(bounds).toEqual({ west: 175, east: 202, south: -37, north: 21 });
+});
+
+test.each([
+  [
+    [-87, 120, 121, 139],
+    [120, 121, 139],
+  ],
+  [
+    [0, 170, -170],
+    [170, -170],
+  ],
+  [
+    [10, 20],
+    [10, 20],
+  ],
+])('of the longitudes %j, a span of 100° holds %j', (longitudes, expected) => {
+  const positions = longitudes.map((lng) => ({ lat: 0, lng }));
+
+  expect(selectWithinSpan(positions, 100).map(({ lng }) => lng)).toEqual(expected);
 });
 
 test('a single position is shown at the maximum zoom', () => {

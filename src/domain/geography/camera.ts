@@ -57,6 +57,31 @@ export function getBounds(positions: Coordinates[]): Bounds {
   return { west, east, south: latitudes[0]!, north: latitudes[latitudes.length - 1]! };
 }
 
+/** MapLibre does not zoom out beyond the level at which the world fills the viewport's height. */
+function getMinWorldSize(viewport: Viewport): number {
+  return Math.max(viewport.height, WORLD_SIZE);
+}
+
+/** Returns the degrees of longitude that the unpadded part of `viewport` shows at the lowest zoom. */
+export function getMaxLongitudeSpan(viewport: Viewport, padding: Padding): number {
+  return (Math.max(0, viewport.width - 2 * padding.horizontal) / getMinWorldSize(viewport)) * 360;
+}
+
+/** Returns the largest subset of `positions` that lies within `maxSpan` degrees of longitude. */
+export function selectWithinSpan(positions: Coordinates[], maxSpan: number): Coordinates[] {
+  const longitudes = Float64Array.from(positions, ({ lng }) => lng).sort();
+  const { length } = longitudes;
+  const getLongitude = (index: number): number =>
+    index < length ? longitudes[index]! : longitudes[index - length]! + 360;
+  let best = { west: 0, positionCount: 0 };
+  let end = 0;
+  for (let start = 0; start < length; start++) {
+    while (end < start + length && getLongitude(end) - getLongitude(start) <= maxSpan) end++;
+    if (end - start > best.positionCount) best = { west: getLongitude(start), positionCount: end - start };
+  }
+  return positions.filter(({ lng }) => (lng < best.west ? lng + 360 : lng) - best.west <= maxSpan);
+}
+
 /** Returns the closest camera, up to `maxZoom`, that centres `bounds` in the unpadded part of `viewport`. */
 export function fitCamera(bounds: Bounds, viewport: Viewport, padding: Padding, maxZoom: number): MapCamera {
   const [top, bottom] = [projectLatitude(bounds.north), projectLatitude(bounds.south)];
@@ -66,11 +91,9 @@ export function fitCamera(bounds: Bounds, viewport: Viewport, padding: Padding, 
     (clearWidth * 360) / (bounds.east - bounds.west),
     clearHeight / (bottom - top),
   );
-  // MapLibre does not zoom out beyond the level at which the world fills the viewport's height.
   const worldSize = Math.max(
     Math.min(fittingWorldSize, WORLD_SIZE * 2 ** maxZoom),
-    viewport.height,
-    WORLD_SIZE,
+    getMinWorldSize(viewport),
   );
   const centerY = (top + bottom) / 2 + (padding.bottom - padding.top) / 2 / worldSize;
   return {

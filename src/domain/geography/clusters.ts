@@ -5,6 +5,8 @@ import type { Coordinates } from './coordinates';
 
 /** Points. Somewhat more than a pin's diameter, so that pins do not overlap. */
 const CLUSTER_RADIUS = 56;
+/** Clusters exist for whole zoom levels. This far below one, its pins are already a diameter apart. */
+const EARLY_SPLIT_ZOOM = 0.2;
 
 export interface Cluster {
   id: number;
@@ -35,7 +37,10 @@ export class ClusterIndex<Pin extends Coordinates> {
   listVisible({ west, south, east, north }: Bounds, zoom: number): { pins: Pin[]; clusters: Cluster[] } {
     const pins: Pin[] = [];
     const clusters: Cluster[] = [];
-    const features = this.index.getClusters([west, south, east, north], Math.min(Math.round(zoom), MAX_ZOOM));
+    const features = this.index.getClusters(
+      [west, south, east, north],
+      Math.min(Math.floor(zoom + EARLY_SPLIT_ZOOM), MAX_ZOOM),
+    );
     for (const { geometry, properties } of features) {
       const [lng, lat] = geometry.coordinates as [number, number];
       if ('pin' in properties) pins.push(properties.pin as Pin);
@@ -49,9 +54,15 @@ export class ClusterIndex<Pin extends Coordinates> {
     return { pins, clusters };
   }
 
+  listPins(cluster: Cluster, maxCount = Infinity): Pin[] {
+    return this.index.getLeaves(cluster.id, maxCount).map(({ properties }) => properties.pin);
+  }
+
   getExtent(cluster: Cluster): ClusterExtent {
-    const pins = this.index.getLeaves(cluster.id, Infinity).map(({ properties }) => properties.pin);
     const expansionZoom = this.index.getClusterExpansionZoom(cluster.id);
-    return { bounds: getBounds(pins), expansionZoom: expansionZoom > MAX_ZOOM ? null : expansionZoom };
+    return {
+      bounds: getBounds(this.listPins(cluster)),
+      expansionZoom: expansionZoom > MAX_ZOOM ? null : expansionZoom,
+    };
   }
 }

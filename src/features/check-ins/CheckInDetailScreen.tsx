@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -8,13 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { countDaysBetween } from '../../domain/dates';
-import { formatCoordinates, getCoordinates } from '../../domain/geography/coordinates';
 import { getStartDate } from '../../domain/petAge';
 import type { CheckIn } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { usePlatform } from '../../platform/PlatformContext';
 import {
-  Banner,
   Button,
   Column,
   Header,
@@ -23,7 +20,6 @@ import {
   Pill,
   RADII,
   Row,
-  RowGroup,
   Screen,
   Text,
   Touchable,
@@ -38,8 +34,8 @@ import {
   useDeleteWithUndo,
   useWrite,
 } from '../common';
-import { PositionPreview } from './map/PositionPreview';
 import { PLACE_TYPE_ICONS } from './placeTypes';
+import { PositionCard } from './PositionCard';
 import { openCheckInEdit } from './routes';
 
 function Photos({ photoUris }: { photoUris: string[] }): ReactElement | null {
@@ -75,40 +71,6 @@ function FavoriteButton({ checkIn }: { checkIn: CheckIn }): ReactElement {
     >
       <Icon icon={Heart} size={26} color={favorite ? 'diary' : 'textMuted'} filled={favorite} />
     </Touchable>
-  );
-}
-
-function Position({ checkIn }: { checkIn: CheckIn }): ReactElement {
-  const { t } = useTranslation();
-  const coordinates = getCoordinates(checkIn);
-  if (coordinates === null) {
-    return (
-      <Banner
-        tone="map"
-        icon={MapPinOff}
-        title={t('checkIns.noPosition')}
-        message={t('checkIns.detail.noPositionMessage')}
-        actions={[{ label: t('checkIns.detail.addPosition'), onPress: () => openCheckInEdit(checkIn.id) }]}
-      />
-    );
-  }
-  return (
-    <RowGroup>
-      <PositionPreview
-        {...coordinates}
-        placeType={checkIn.placeType}
-        photoUri={null}
-        height={checkIn.photoUris.length > 0 ? 160 : 280}
-      />
-      <Row wrap justify="space-between" style={styles.coordinates}>
-        <Text variant="label" color="textMuted">
-          {t('checkIns.position.coordinates')}
-        </Text>
-        <Text variant="label" strong selectable>
-          {formatCoordinates(coordinates)}
-        </Text>
-      </Row>
-    </RowGroup>
   );
 }
 
@@ -159,7 +121,7 @@ function CheckInDetail({ checkIn }: { checkIn: CheckIn }): ReactElement {
           {description}
         </Text>
       )}
-      <Position checkIn={checkIn} />
+      <PositionCard checkIn={checkIn} />
       <Button
         variant="plainDanger"
         icon={Trash}
@@ -181,5 +143,4 @@ export function CheckInDetailScreen(): ReactElement {
 const styles = StyleSheet.create({
   cover: { aspectRatio: 4 / 3, borderRadius: RADII.card },
   favorite: { alignItems: 'center', justifyContent: 'center', marginVertical: -4 },
-  coordinates: { columnGap: 12, paddingHorizontal: 16, paddingVertical: 14 },
 });

@@ -1,12 +1,14 @@
+import { useIsFocused } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLiveQuery } from '../../data/hooks';
-import { checkInCountQuery, checkInPinsQuery } from '../../data/repositories/checkIns';
+import { checkInCountQuery, type CheckInPin, checkInPinsQuery } from '../../data/repositories/checkIns';
 import type { Viewport } from '../../domain/geography/camera';
+import { usePlatform } from '../../platform/PlatformContext';
 import { ScrollContent, useTheme } from '../../ui';
 import { EmptyState, QueryFallback, TabHeader, useCurrentPet } from '../common';
 import { FilterChips } from './FilterChips';
@@ -24,10 +26,14 @@ const HEADER_HEIGHT = { regular: 120, largeText: 128 };
 const COLLAPSED_PANEL_HEIGHT = { regular: 144, largeText: 60 };
 /** Fits an illustration, a message and a button. */
 const MESSAGE_PANEL_HEIGHT = 390;
+/** A message hides the chips, and may take their space. */
+const CHIPS_HEIGHT = 56;
+const NO_PINS: CheckInPin[] = [];
 
 function PetMap(): ReactElement {
   const { t } = useTranslation();
   const pet = useCurrentPet();
+  const { device } = usePlatform();
   const insets = useSafeAreaInsets();
   const textSize = useTheme().isLargeText ? 'largeText' : 'regular';
   const [viewport, setViewport] = useState<Viewport>(useWindowDimensions());
@@ -41,7 +47,7 @@ function PetMap(): ReactElement {
   const topInset = insets.top + HEADER_HEIGHT[textSize];
   const expandedHeight = viewport.height - topInset;
   const collapsedHeight = showsMessage
-    ? Math.min(MESSAGE_PANEL_HEIGHT, expandedHeight + 56)
+    ? Math.min(MESSAGE_PANEL_HEIGHT, expandedHeight + CHIPS_HEIGHT)
     : COLLAPSED_PANEL_HEIGHT[textSize];
   const layout = {
     collapsedHeight,
@@ -52,6 +58,11 @@ function PetMap(): ReactElement {
       else if (panelView === 'collapsed') setPanelView('checkIns');
     },
   };
+
+  const interceptsBackButton = useIsFocused() && layout.isExpanded;
+  useEffect(() => {
+    if (interceptsBackButton) return device.interceptBackButton(() => setPanelView('collapsed'));
+  }, [device, interceptsBackButton]);
 
   function changeFilters(changes: MapFilters): void {
     setFilters({ ...filters, ...changes });
@@ -95,9 +106,9 @@ function PetMap(): ReactElement {
       // A hidden tab can be laid out with no size.
       onLayout={({ nativeEvent: { layout: size } }) => size.height > 0 && setViewport(size)}
     >
-      {pins.data && (
+      {(pins.data || hasFailed) && (
         <FootprintMap
-          pins={pins.data}
+          pins={pins.data ?? NO_PINS}
           viewport={viewport}
           topInset={topInset}
           bottomInset={collapsedHeight}

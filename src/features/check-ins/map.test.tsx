@@ -117,6 +117,14 @@ test.each([
   expect(queryButton(/West Lake/)).toBeNull();
 });
 
+test('the back button collapses the list', async () => {
+  const { services } = await openMap([LAKE]);
+  await press('1 check-in');
+  await act(() => services.device.pressBackButton());
+
+  expect(await findButton('1 check-in')).toBeCollapsed();
+});
+
 test('a filter without matches can be cleared', async () => {
   await openMap([LAKE]);
   await press('0 favourites', 'checkbox');

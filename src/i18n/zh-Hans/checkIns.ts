@@ -54,6 +54,7 @@ export const checkIns: Catalog['checkIns'] = {
     addFavorite: '加入收藏',
     removeFavorite: '取消收藏',
     noPositionMessage: '补上位置，这个地方就会出现在地图上。',
+    openMap: '全屏查看地图',
     addPosition: '添加位置',
   },
   form: {
@@ -65,7 +66,7 @@ export const checkIns: Catalog['checkIns'] = {
     city: '城市',
     cityPlaceholder: '输入城市名或拼音',
     citySuggestions: '城市建议',
-    cityCredit: '城市列表来自 GeoNames（CC BY 4.0），已内置在手机中',
+    cityCredit: '城市数据来自 GeoNames（CC BY 4.0）',
     date: '日期',
     description: '描述',
     descriptionPlaceholder: '{{name}}在这里玩得怎么样？',
@@ -81,6 +82,7 @@ export const checkIns: Catalog['checkIns'] = {
     denied: '定位权限未开启。你仍可以在地图上选点、选择城市或输入坐标。',
     unavailable: '没能获取当前位置。请确认已打开定位，或在地图上选点。',
     pickerHint: '拖动地图，让图钉对准那个地方。',
+    near: '{{city}}附近',
     confirm: '使用这个位置',
   },
   photoOffer: {

@@ -13,7 +13,7 @@ import { usePlatform } from '../../../platform/PlatformContext';
 import { Banner, Button, Hint, Pair, RowGroup, Section, TextField } from '../../../ui';
 import { useCurrentPet } from '../../common';
 import { getTimeZoneCamera } from '../map/getTimeZoneCamera';
-import { PositionPreview } from '../map/PositionPreview';
+import { PositionMap } from '../map/PositionMap';
 import type { CheckInFormValues } from './checkInFormSchema';
 import { useFormCoordinates, useSetFormText } from './formValues';
 import { PositionPicker } from './PositionPicker';
@@ -105,7 +105,7 @@ export function PositionField(): ReactElement {
           autoCapitalize="none"
           autoCorrect={false}
         />
-        {position && <PositionPreview {...position} placeType={placeType} photoUri={null} height={140} />}
+        {position && <PositionMap coordinates={position} placeType={placeType} height={140} />}
       </RowGroup>
       {!position && <Hint>{t('checkIns.position.optionalHint')}</Hint>}
       {pickerCamera && (

@@ -2,10 +2,11 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useLiveQuery, usePagedQuery } from '../../../data/hooks';
 import { checkInCountQuery, checkInsQuery } from '../../../data/repositories/checkIns';
-import { List, ScrollContent, Text, Touchable, useTheme } from '../../../ui';
+import { List, LoadingState, screenStyles, ScrollContent, Text, Touchable, useTheme } from '../../../ui';
 import { EmptyState, QueryFallback, useCurrentPet } from '../../common';
 import { hasActiveFilter, type MapFilters, toListFilter } from '../mapFilters';
 import { CheckInRow } from './CheckInRow';
@@ -48,7 +49,14 @@ export function CheckInsPanel({ layout, filters, onClearFilters }: CheckInsPanel
   }
 
   function renderContent(): ReactElement {
-    if (!checkIns.data) return <QueryFallback queries={[checkIns]} heights={[72, 72, 72]} />;
+    if (!checkIns.data && checkIns.isError) return <QueryFallback queries={[checkIns]} heights={[]} />;
+    if (!checkIns.data) {
+      return (
+        <View style={screenStyles.content}>
+          <LoadingState heights={[72, 72, 72]} />
+        </View>
+      );
+    }
     if (checkIns.data.length === 0) {
       return (
         <ScrollContent>

@@ -88,6 +88,14 @@ const styles = StyleSheet.create({
     boxShadow: '0 -4px 16px rgba(20, 30, 40, 0.1)',
   },
   header: { paddingHorizontal: SCREEN_MARGIN },
-  handle: { position: 'absolute', top: 8, left: '50%', width: 36, height: 5, borderRadius: RADII.round },
+  handle: {
+    position: 'absolute',
+    top: 8,
+    left: '50%',
+    marginLeft: -18,
+    width: 36,
+    height: 5,
+    borderRadius: RADII.round,
+  },
   title: { flex: 1, height: 56, justifyContent: 'center', paddingTop: 14 },
 });

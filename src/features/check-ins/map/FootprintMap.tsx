@@ -9,6 +9,8 @@ import {
   type Bounds,
   fitCamera,
   getBounds,
+  getMaxLongitudeSpan,
+  selectWithinSpan,
   getVisibleBounds,
   type Padding,
   type Viewport,
@@ -25,12 +27,14 @@ import { StyledMap } from './StyledMap';
 import { useFittedCamera } from './useFittedCamera';
 
 /** Keeps a fitted pin clear of the edges, the chips and the Show all button. */
-const PIN_CLEARANCE: Padding = { top: 36, bottom: 56, horizontal: 56 };
+const PIN_CLEARANCE: Padding = { top: 36, bottom: 76, horizontal: 56 };
 /** Markers this far outside the viewport are mounted too, so that a short pan reveals no gap. */
 const MARKER_MARGIN = 100;
 /** A single pin is shown with its surroundings, where the bundled coastline is still visible. */
 const SINGLE_POSITION_ZOOM = 8;
 const MAX_FIT_ZOOM = 14;
+/** A cluster looks among this many of its pins for a photo to show. */
+const COVER_CANDIDATE_COUNT = 8;
 
 interface FootprintMapProps {
   pins: CheckInPin[];
@@ -52,7 +56,12 @@ export function FootprintMap({
   const { t } = useTranslation();
   const { clock, haptics } = usePlatform();
   const clusterIndex = useMemo(() => new ClusterIndex(pins), [pins]);
-  const pinBounds = useMemo(() => (pins.length > 0 ? getBounds(pins) : null), [pins]);
+  // A phone cannot show the whole width of the world, so a fit prefers the part with the most pins.
+  const maxSpan = getMaxLongitudeSpan(viewport, PIN_CLEARANCE);
+  const pinBounds = useMemo(
+    () => (pins.length > 0 ? getBounds(selectWithinSpan(pins, maxSpan)) : null),
+    [pins, maxSpan],
+  );
   const padding = {
     ...PIN_CLEARANCE,
     top: topInset + PIN_CLEARANCE.top,
@@ -82,11 +91,14 @@ export function FootprintMap({
   }
 
   function createClusterMarker(cluster: Cluster): MapMarker {
+    const coverPin = clusterIndex
+      .listPins(cluster, COVER_CANDIDATE_COUNT)
+      .find((pin) => pin.photoUri !== null);
     return {
       id: `cluster-${cluster.id}-${cluster.pinCount}`,
       coordinates: cluster.coordinates,
       label: t('checkIns.map.cluster', { count: cluster.pinCount }),
-      content: <ClusterPin pinCount={cluster.pinCount} />,
+      content: <ClusterPin pinCount={cluster.pinCount} photoUri={coverPin?.photoUri} />,
       onPress: () => openCluster(cluster),
     };
   }

@@ -6,9 +6,8 @@ import { createStreetLayers, STREETS_SOURCE_ID } from './streetLayers';
 
 /** OpenFreeMap needs no key. It is the only host that the app contacts. */
 const TILE_HOST = 'https://tiles.openfreemap.org';
-/** Between these zoom levels the outlines become too coarse to lie under street tiles, and fade out. */
-const OUTLINE_FADE_START = 8;
-const OUTLINE_FADE_END = 9.5;
+/** From this zoom level on, the outlines are too coarse to lie under street tiles, which then draw all water. */
+const STREET_ZOOM = 9.5;
 
 export interface MapStyleOptions {
   colorScheme: 'light' | 'dark';
@@ -19,13 +18,7 @@ export interface MapStyleOptions {
 function createMapStyle({ colorScheme, language, onlineTilesEnabled }: MapStyleOptions): MapStyle {
   const colors = MAP_COLORS[colorScheme];
 
-  function fadeToLand(
-    color: string,
-  ): string | ['interpolate', ['linear'], ['zoom'], number, string, number, string] {
-    if (!onlineTilesEnabled) return color;
-    return ['interpolate', ['linear'], ['zoom'], OUTLINE_FADE_START, color, OUTLINE_FADE_END, colors.land];
-  }
-
+  const outlineZoomRange = onlineTilesEnabled ? { maxzoom: STREET_ZOOM } : {};
   const outlineStyle: MapStyle = {
     version: 8,
     sources: {
@@ -36,12 +29,16 @@ function createMapStyle({ colorScheme, language, onlineTilesEnabled }: MapStyleO
       },
     },
     layers: [
-      { id: 'sea', type: 'background', paint: { 'background-color': fadeToLand(colors.water) } },
+      { id: 'ground', type: 'background', paint: { 'background-color': colors.land } },
+      { id: 'sea', type: 'background', ...outlineZoomRange, paint: { 'background-color': colors.water } },
+      { id: 'land', type: 'fill', source: 'land', ...outlineZoomRange, paint: { 'fill-color': colors.land } },
       {
-        id: 'land',
-        type: 'fill',
+        id: 'coast',
+        type: 'line',
         source: 'land',
-        paint: { 'fill-color': colors.land, 'fill-outline-color': fadeToLand(colors.coast) },
+        ...outlineZoomRange,
+        layout: { 'line-join': 'round' },
+        paint: { 'line-color': colors.coast, 'line-width': 0.8 },
       },
     ],
   };

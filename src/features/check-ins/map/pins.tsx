@@ -9,6 +9,7 @@ import { PLACE_TYPE_ICONS } from '../placeTypes';
 const BORDER_WIDTH = 3;
 /** Counts from here on have three digits or more, and need the larger disc. */
 const LARGE_CLUSTER_COUNT = 100;
+const LARGE_CLUSTER_SIZE = 54;
 
 function PinDisc({ size = TOUCH_TARGET, children }: { size?: number; children: ReactNode }): ReactElement {
   const { colors } = useTheme();
@@ -43,13 +44,33 @@ export function PlacePin({ placeType, photoUri }: Pick<CheckInPin, 'placeType' |
   );
 }
 
-export function ClusterPin({ pinCount }: { pinCount: number }): ReactElement {
+/** Shows the count alone, or as a badge on one of the cluster's photos. */
+export function ClusterPin({
+  pinCount,
+  photoUri,
+}: {
+  pinCount: number;
+  photoUri?: string | null;
+}): ReactElement {
+  const { colors } = useTheme();
+  if (!photoUri) {
+    return (
+      <PinDisc size={pinCount < LARGE_CLUSTER_COUNT ? TOUCH_TARGET : LARGE_CLUSTER_SIZE}>
+        <Text strong color="surface" maxScale={1}>
+          {pinCount}
+        </Text>
+      </PinDisc>
+    );
+  }
   return (
-    <PinDisc size={pinCount < LARGE_CLUSTER_COUNT ? TOUCH_TARGET : 54}>
-      <Text strong color="surface" maxScale={1}>
-        {pinCount}
-      </Text>
-    </PinDisc>
+    <View style={styles.photoCluster}>
+      <PlacePin placeType="other" photoUri={photoUri} />
+      <View style={[styles.countBadge, { backgroundColor: colors.map, borderColor: colors.surface }]}>
+        <Text variant="caption" strong color="surface" maxScale={1}>
+          {pinCount}
+        </Text>
+      </View>
+    </View>
   );
 }
 
@@ -60,6 +81,18 @@ const styles = StyleSheet.create({
     borderRadius: RADII.round,
     borderWidth: BORDER_WIDTH,
     boxShadow: '0 2px 6px rgba(20, 30, 40, 0.35)',
+  },
+  // The padding keeps the badge inside the marker's bounds, where it receives touches.
+  photoCluster: { padding: 7 },
+  countBadge: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    minWidth: 22,
+    alignItems: 'center',
+    paddingHorizontal: 4,
+    borderRadius: RADII.round,
+    borderWidth: 2,
   },
   photo: {
     width: TOUCH_TARGET - 2 * BORDER_WIDTH,
