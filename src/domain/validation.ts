@@ -10,6 +10,7 @@ const VALIDATION_CODES = [
   'tooLong',
   'tooManyPhotos',
   'futureDate',
+  'pastDate',
   'arrivalBeforeBirth',
   'archivedBeforeStart',
   'dueBeforeGiven',

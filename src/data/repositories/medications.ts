@@ -2,7 +2,7 @@ import { addDays, type CalendarDate, type DateRange } from '../../domain/dates';
 import type { Adherence } from '../../domain/medications/adherence';
 import { createHistoryDays, type DoseDay, type Medication } from '../../domain/medications/doses';
 import { ALL_DATES, countDoses, getEarlierDate, getLaterDate } from '../../domain/medications/periods';
-import type { MedicationLog, MedicationSchedule } from '../../domain/schemas';
+import type { IllnessCase, MedicationLog, MedicationSchedule } from '../../domain/schemas';
 import type { Session } from '../database';
 import type { TableName } from '../entities';
 import { PAGE_SIZE, type PagedQuery, type Query } from '../query';
@@ -73,7 +73,7 @@ export const medicationQuery: Query<{ scheduleId: string; today: CalendarDate },
   },
 };
 
-/** The schedules that ended before `today`, or all those of an archived pet. Latest start first. */
+/** The schedules for which `hasEnded` is true, or all those of an archived pet. Latest start first. */
 export const endedSchedulesQuery: PagedQuery<{ petId: string; today: CalendarDate }, MedicationSchedule> = {
   name: 'endedSchedules',
   tables: ['pets', 'medicationSchedules'],
@@ -81,7 +81,7 @@ export const endedSchedulesQuery: PagedQuery<{ petId: string; today: CalendarDat
     queryJson(
       session,
       `SELECT ${SCHEDULE_JSON} FROM medicationSchedules AS schedule JOIN pets AS pet ON pet.id = schedule.petId
-       WHERE schedule.petId = ?1 AND (schedule.endsOn < ?2 OR pet.archivedOn IS NOT NULL)
+       WHERE schedule.petId = ?1 AND (schedule.endsOn < max(?2, coalesce(schedule.effectiveFrom, ?2)) OR pet.archivedOn IS NOT NULL)
          AND (schedule.startsOn, schedule.id) < (?3, ?4)
        ORDER BY schedule.startsOn DESC, schedule.id DESC LIMIT ${PAGE_SIZE}`,
       [petId, today, cursor?.date ?? ALL_DATES.to, cursor?.id ?? ''],
@@ -162,4 +162,21 @@ export const scheduleAdherenceQuery: Query<AdherenceFilter, ScheduleAdherence[]>
       },
     );
   },
+};
+
+export type CaseOption = Pick<IllnessCase, 'id' | 'petId' | 'title'>;
+
+/** The case `caseId` and the ongoing cases of its pet, or of `petId` when there is no such case. */
+export const caseOptionsQuery: Query<{ petId: string; caseId: string | null }, CaseOption[]> = {
+  name: 'medicationCaseOptions',
+  tables: ['illnessCases'],
+  run: (session, { petId, caseId }) =>
+    queryJson(
+      session,
+      `SELECT json_object('id', id, 'petId', petId, 'title', title) FROM illnessCases
+       WHERE petId = coalesce((SELECT petId FROM illnessCases WHERE id = ?2), ?1)
+         AND (status != 'recovered' OR id = ?2)
+       ORDER BY startedOn DESC, id DESC`,
+      [petId, caseId],
+    ),
 };

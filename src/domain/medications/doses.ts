@@ -106,8 +106,14 @@ export function getDoseState({ date, time, log }: Dose, now: Date): DoseState {
   return lateMinutes < OVERDUE_AFTER_MINUTES ? 'due' : 'overdue';
 }
 
+/** True when the current values apply to no date, as after `stopSchedule`. */
+export function isStopped({ endsOn, effectiveFrom }: MedicationSchedule): boolean {
+  return endsOn !== null && effectiveFrom !== null && endsOn < effectiveFrom;
+}
+
 /** The last dose before today stays due until half-way to the next one. Later, giving it would double that one. */
 function findCarriedOverDose({ schedule, recentLogs, lastGiven }: Medication, now: Date): Dose | null {
+  if (isStopped(schedule)) return null;
   const today = toCalendarDate(now);
   const date = findLastDoseDate(schedule, addDays(today, -1));
   if (date === null || date < (schedule.trackedFrom ?? date)) return null;
@@ -141,6 +147,14 @@ export function* iterateUpcomingDoses(
   }
 }
 
-export function hasEnded({ endsOn }: MedicationSchedule, today: CalendarDate): boolean {
-  return endsOn !== null && endsOn < today;
+export function hasEnded(schedule: MedicationSchedule, today: CalendarDate): boolean {
+  return isStopped(schedule) || (schedule.endsOn !== null && schedule.endsOn < today);
+}
+
+export function getScheduleState(
+  schedule: MedicationSchedule,
+  today: CalendarDate,
+): 'planned' | 'running' | 'ended' {
+  if (hasEnded(schedule, today)) return 'ended';
+  return schedule.startsOn > today ? 'planned' : 'running';
 }

@@ -1,7 +1,7 @@
 /** Edits a schedule without changing its past doses. */
 import { addDays, type CalendarDate, type TimeOfDay, toCalendarDate, toTimeOfDay } from '../dates';
 import type { DosingPeriod, MedicationSchedule } from '../schemas';
-import { type Dose, listDayDoses, type Medication, toMinuteOfDay } from './doses';
+import { type Dose, isStopped, listDayDoses, type Medication, toMinuteOfDay } from './doses';
 import { ALL_DATES, countDoses, getEarlierDate, getLaterDate, iterateDoses, listPeriods } from './periods';
 
 export interface ScheduleChanges extends Pick<
@@ -77,10 +77,9 @@ function haveSameTimes(left: TimeOfDay[], right: TimeOfDay[]): boolean {
 
 /** True when `changes` can be applied to the current period without altering a dose up to `date`. */
 function keepsPastDoses(schedule: MedicationSchedule, changes: ScheduleChanges, date: CalendarDate): boolean {
-  const { effectiveFrom, endsOn } = schedule;
+  const { endsOn } = schedule;
   if (changes.nextDoseOn !== null) return false;
-  const isStopped = effectiveFrom !== null && endsOn !== null && effectiveFrom > endsOn;
-  if (isStopped) return changes.endsOn === endsOn;
+  if (isStopped(schedule)) return changes.endsOn === endsOn;
   return (
     changes.dose === schedule.dose &&
     changes.intervalDays === schedule.intervalDays &&

@@ -1,3 +1,4 @@
+import { type MedicationReminderInput, planMedicationReminders } from './medicationReminders';
 import type { Reminder } from './reminder';
 import { planVaccineReminders, type VaccineReminderInput } from './vaccineReminders';
 
@@ -5,7 +6,7 @@ import { planVaccineReminders, type VaccineReminderInput } from './vaccineRemind
 const MAX_PENDING_COUNT = 60;
 const RESERVED_VACCINE_COUNT = 20;
 
-export type ReminderInput = VaccineReminderInput;
+export type ReminderInput = VaccineReminderInput & MedicationReminderInput;
 
 /** Keeps the first `maxCount` reminders. When any is dropped, the last one asks the owner to open the app. */
 function limitReminders(reminders: Reminder[], maxCount: number): Reminder[] {
@@ -27,5 +28,5 @@ export function fitPendingLimit(vaccineReminders: Reminder[], otherReminders: Re
 
 /** Returns every notification that should be pending at `input.now`, in the device's time zone. */
 export function planReminders(input: ReminderInput): Reminder[] {
-  return fitPendingLimit(planVaccineReminders(input), []);
+  return fitPendingLimit(planVaccineReminders(input), planMedicationReminders(input));
 }

@@ -6,6 +6,7 @@ export type ReminderSource = 'vaccines' | 'medications';
 
 type MessageKey =
   | 'reminders.openApp'
+  | `medications.reminder.${'title' | 'groupTitle' | 'petLine' | 'name' | 'dose' | 'given' | 'skipped'}`
   | `reminders.vaccines.${'title' | 'groupTitle' | 'petLine' | 'upcoming' | 'due' | 'overdue'}`
   | `vaccines.presets.${VaccinePresetKey}`;
 

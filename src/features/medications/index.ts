@@ -1,3 +1,8 @@
-export function MedicationsPanel(): null {
-  return null;
-}
+export { DueMedicationRow } from './DueMedicationRow';
+export { MedicationDetailScreen } from './MedicationDetailScreen';
+export { MedicationEditScreen } from './MedicationEditScreen';
+export { MedicationsPanel } from './MedicationsPanel';
+export { TimeZoneCheck } from './TimeZoneCheck';
+export { type DueMedication, useDueMedications } from './useDueMedications';
+export { useExactAlarmPrompt } from './useExactAlarms';
+export { useMedicationResponseHandler } from './useMedicationResponseHandler';

@@ -1,7 +1,9 @@
 import hashString from '@emotion/hash';
 import type { TFunction } from 'i18next';
 
+import { MULTIPLE_DOSES_CATEGORY, SINGLE_DOSE_CATEGORY } from '../../domain/reminders/medicationReminders';
 import type { Message, Reminder } from '../../domain/reminders/reminder';
+import { MEDICATION_LOG_STATUSES } from '../../domain/schemas';
 import type { NotificationConfiguration, NotificationRequest } from '../../platform/notifications';
 
 export function createNotificationConfiguration(t: TFunction): NotificationConfiguration {
@@ -10,7 +12,13 @@ export function createNotificationConfiguration(t: TFunction): NotificationConfi
       vaccines: t('reminders.channels.vaccines'),
       medications: t('reminders.channels.medications'),
     },
-    categories: [],
+    categories: ([SINGLE_DOSE_CATEGORY, MULTIPLE_DOSES_CATEGORY] as const).map((id) => ({
+      id,
+      actions: MEDICATION_LOG_STATUSES.map((status) => ({
+        id: status,
+        title: t(`medications.reminder.actions.${id}.${status}`),
+      })),
+    })),
   };
 }
 

@@ -24,7 +24,11 @@ export async function syncReminders({
   const input = await store.database.read((session) =>
     reminderInputQuery.run(session, store.services.clock.getNow()),
   );
-  const requests = planReminders(input).map((reminder) => createNotificationRequest(reminder, t));
+  // Android decides whether an alarm is exact when it is set, so a change of that permission changes every id.
+  const isExact = String(await notifications.canScheduleExactAlarms());
+  const requests = planReminders(input).map((reminder) =>
+    createNotificationRequest({ ...reminder, data: { ...reminder.data, isExact } }, t),
+  );
   const pendingIds = await notifications.listPendingIds();
 
   // Cancelling first keeps the count under the pending limit. One failed call must not block the others.

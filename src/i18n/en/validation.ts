@@ -9,6 +9,7 @@ export const validation = {
   tooLong: 'Up to {{limit}} characters',
   tooManyPhotos: 'Up to {{limit}} photos',
   futureDate: 'Choose today or an earlier day',
+  pastDate: 'Choose today or a later day',
   arrivalBeforeBirth: 'The arrival date cannot be before the birth date',
   archivedBeforeStart: 'Choose a day after your time together began',
   dueBeforeGiven: 'The due date must be after the date given',

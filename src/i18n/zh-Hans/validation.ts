@@ -11,6 +11,7 @@ export const validation: Catalog['validation'] = {
   tooLong: '最多 {{limit}} 个字',
   tooManyPhotos: '最多 {{limit}} 张照片',
   futureDate: '请选择今天或更早的日期',
+  pastDate: '请选择今天或之后的日期',
   arrivalBeforeBirth: '到家日期不能早于出生日期',
   archivedBeforeStart: '请选择你们相遇之后的日期',
   dueBeforeGiven: '下次日期必须晚于本次日期',

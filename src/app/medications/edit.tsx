@@ -1,0 +1,1 @@
+export { MedicationEditScreen as default } from '../../features/medications';

@@ -1,0 +1,121 @@
+import Check from 'lucide-react-native/icons/check';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  compareDoses,
+  type Dose,
+  type DoseState,
+  getDoseId,
+  getDoseState,
+  listCurrentDoses,
+  type Medication,
+} from '../../domain/medications/doses';
+import type { MedicationLog } from '../../domain/schemas';
+import { useFormatter } from '../../i18n/FormatterContext';
+import { Button, Column, IconTile, ListRow, Pair, Pill, RowGroup, Section } from '../../ui';
+import { DOSE_APPEARANCES } from './doseAppearance';
+import { DoseSheet } from './DoseSheet';
+import { describeDoseTime, describeLastGiven, describeLogTime, joinDetails } from './doseText';
+import { useDoseLogging } from './useDoseLogging';
+
+interface DoseRowProps {
+  dose: Dose;
+  state: DoseState;
+  lastGiven: MedicationLog | null;
+  onOpen(): void;
+}
+
+function DoseRow({ dose, state, lastGiven, onOpen }: DoseRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { logDosesNow } = useDoseLogging();
+  const { icon, tone } = DOSE_APPEARANCES[state];
+  const { name, log } = dose;
+  const time = describeDoseTime(dose, formatter);
+  const history = log
+    ? t(`medications.loggedAt.${log.status}`, { when: describeLogTime(log, formatter) })
+    : describeLastGiven(lastGiven, formatter);
+
+  return (
+    <Column>
+      <ListRow
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={joinDetails(name, dose.dose)}
+        subtitle={history}
+        trailing={
+          <Pill
+            tone={tone}
+            label={
+              state === 'overdue' || state === 'due'
+                ? joinDetails(time, t(`medications.states.${state}`))
+                : time
+            }
+          />
+        }
+        onPress={onOpen}
+      />
+      {!log && (
+        <Column style={{ paddingHorizontal: 16, paddingBottom: 14 }}>
+          <Pair
+            gap={8}
+            first={
+              <Button
+                compact
+                icon={Check}
+                variant={state === 'upcoming' ? 'secondary' : 'primary'}
+                label={t('medications.states.given')}
+                accessibilityLabel={t('medications.markGiven', { name, time })}
+                onPress={() => void logDosesNow([dose], 'given')}
+              />
+            }
+            second={
+              <Button
+                compact
+                variant="plain"
+                label={t('medications.skip')}
+                accessibilityLabel={t('medications.markSkipped', { name, time })}
+                onPress={() => void logDosesNow([dose], 'skipped')}
+              />
+            }
+          />
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+/** Today's doses in time order. A logged dose keeps its position, so that no other dose moves under the finger. */
+export function CurrentDoses({
+  medications,
+  now,
+}: {
+  medications: Medication[];
+  now: Date;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const [openDose, setOpenDose] = useState<Dose | null>(null);
+  const rows = medications
+    .flatMap((medication) =>
+      listCurrentDoses(medication, now).map((dose) => ({ dose, lastGiven: medication.lastGiven })),
+    )
+    .sort((left, right) => compareDoses(left.dose, right.dose));
+  if (rows.length === 0) return null;
+
+  return (
+    <Section title={t('common.today')}>
+      <RowGroup>
+        {rows.map(({ dose, lastGiven }) => (
+          <DoseRow
+            key={getDoseId(dose)}
+            dose={dose}
+            state={getDoseState(dose, now)}
+            lastGiven={lastGiven}
+            onOpen={() => setOpenDose(dose)}
+          />
+        ))}
+      </RowGroup>
+      {openDose && <DoseSheet dose={openDose} onClose={() => setOpenDose(null)} />}
+    </Section>
+  );
+}

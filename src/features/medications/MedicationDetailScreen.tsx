@@ -1,0 +1,163 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLiveQuery, usePagedQuery } from '../../data/hooks';
+import {
+  doseHistoryQuery,
+  medicationQuery,
+  scheduleAdherenceQuery,
+} from '../../data/repositories/medications';
+import { createRowQuery } from '../../data/repositories/records';
+import { addDays, type CalendarDate } from '../../domain/dates';
+import { type Dose, getScheduleState } from '../../domain/medications/doses';
+import { ALL_DATES, getEarlierDate } from '../../domain/medications/periods';
+import type { MedicationSchedule } from '../../domain/schemas';
+import { describeSchedule, describeScheduleDates } from '../../i18n/describeMedication';
+import { useFormatter } from '../../i18n/FormatterContext';
+import {
+  Column,
+  Header,
+  Hint,
+  IconButton,
+  IconTile,
+  List,
+  ListRow,
+  Pill,
+  RowGroup,
+  RowGroupItem,
+  Screen,
+  Section,
+  Text,
+} from '../../ui';
+import { getRecordHref, QueryFallback, RecordDetailLoader, useCurrentDate, useCurrentPet } from '../common';
+import { AdherenceCard } from './AdherenceCard';
+import { DoseSheet } from './DoseSheet';
+import { HistoryDayRow } from './HistoryDayRow';
+import { ScheduleActions } from './ScheduleActions';
+import { useNow } from './useNow';
+
+const ADHERENCE_DAY_COUNT = 30;
+const STATE_TONES = { planned: 'map', running: 'badges', ended: 'neutral' } as const;
+
+function CaseLink({ caseId }: { caseId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const illnessCase = useLiveQuery(createRowQuery('illnessCases'), caseId).data;
+  if (!illnessCase) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        showsChevron
+        leading={<IconTile icon={Stethoscope} tone="health" />}
+        title={illnessCase.title}
+        subtitle={t('medications.form.case')}
+        onPress={() => router.push(getRecordHref('illnessCases', caseId))}
+      />
+    </RowGroup>
+  );
+}
+
+function ScheduleHistory({
+  schedule,
+  today,
+}: {
+  schedule: MedicationSchedule;
+  today: CalendarDate;
+}): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { id: petId, archivedOn } = useCurrentPet();
+  const now = useNow();
+  const [openDose, setOpenDose] = useState<Dose | null>(null);
+  const scheduleId = schedule.id;
+  const state = archivedOn ? 'ended' : getScheduleState(schedule, today);
+  const isOpenEnded = state === 'running' && schedule.endsOn === null;
+  const range = isOpenEnded ? { ...ALL_DATES, from: addDays(today, 1 - ADHERENCE_DAY_COUNT) } : ALL_DATES;
+  const lastDate = archivedOn ? getEarlierDate(today, addDays(archivedOn, -1)) : today;
+  const options = { keepsPreviousResult: true };
+  const statusQuery = useLiveQuery(medicationQuery, { scheduleId, today }, options);
+  const adherenceQuery = useLiveQuery(scheduleAdherenceQuery, { petId, scheduleId, today, range }, options);
+  const historyQuery = usePagedQuery(doseHistoryQuery, { scheduleId, lastDate }, options);
+  const adherence = adherenceQuery.data?.[0]?.adherence;
+  const days = historyQuery.data;
+
+  if (!statusQuery.data || !adherence || !days)
+    return <QueryFallback queries={[statusQuery, adherenceQuery, historyQuery]} heights={[120, 168, 200]} />;
+
+  const summary = (
+    <Column gap={16} style={{ paddingBottom: 8 }}>
+      <Column gap={4} align="flex-start">
+        <Pill tone={STATE_TONES[state]} label={t(`medications.scheduleStates.${state}`)} />
+        <Text role="heading" variant="largeTitle">
+          {schedule.name}
+        </Text>
+        <Text>{describeSchedule(schedule, formatter)}</Text>
+        <Text color="textMuted">{describeScheduleDates(schedule, formatter)}</Text>
+      </Column>
+      {state === 'running' && <ScheduleActions schedule={schedule} onOpenDose={setOpenDose} />}
+      <AdherenceCard
+        title={
+          isOpenEnded
+            ? t('medications.detail.recentDays', { days: ADHERENCE_DAY_COUNT })
+            : t('medications.detail.wholeCourse')
+        }
+        adherence={adherence}
+        lastGiven={statusQuery.data.lastGiven}
+      />
+      {schedule.caseId !== null && <CaseLink caseId={schedule.caseId} />}
+      {days.length > 0 && (
+        <Section title={t('medications.detail.history')}>
+          <Hint>{t('medications.detail.historyHint')}</Hint>
+        </Section>
+      )}
+    </Column>
+  );
+
+  return (
+    <>
+      <List
+        data={days}
+        keyExtractor={({ date }) => date}
+        onEndReached={historyQuery.loadMore}
+        ListHeaderComponent={summary}
+        renderItem={({ item, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={index === days.length - 1}>
+            <HistoryDayRow day={item} now={now} onOpenDose={setOpenDose} />
+          </RowGroupItem>
+        )}
+      />
+      {openDose && <DoseSheet dose={openDose} onClose={() => setOpenDose(null)} />}
+    </>
+  );
+}
+
+function MedicationDetail({ schedule }: { schedule: MedicationSchedule }): ReactElement {
+  const { t } = useTranslation();
+  const pet = useCurrentPet();
+  const today = useCurrentDate();
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      label={t('common.edit')}
+      onPress={() => router.push({ pathname: '/medications/edit', params: { id: schedule.id } })}
+    />
+  );
+  return (
+    <Screen
+      scrolls={false}
+      header={<Header subtitle={t('common.form.forPet', { name: pet.name })} trailing={editButton} />}
+    >
+      <ScheduleHistory schedule={schedule} today={today} />
+    </Screen>
+  );
+}
+
+export function MedicationDetailScreen(): ReactElement {
+  return (
+    <RecordDetailLoader kind="medicationSchedules">
+      {(schedule) => <MedicationDetail schedule={schedule} />}
+    </RecordDetailLoader>
+  );
+}

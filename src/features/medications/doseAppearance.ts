@@ -1,0 +1,18 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Clock from 'lucide-react-native/icons/clock';
+import Pill from 'lucide-react-native/icons/pill';
+import X from 'lucide-react-native/icons/x';
+
+import type { DoseState } from '../../domain/medications/doses';
+import type { IconComponent, Tone } from '../../ui';
+
+/** `missed` is an unlogged dose of an earlier day. */
+export const DOSE_APPEARANCES: Record<DoseState | 'missed', { icon: IconComponent; tone: Tone }> = {
+  given: { icon: Check, tone: 'health' },
+  skipped: { icon: X, tone: 'neutral' },
+  upcoming: { icon: Clock, tone: 'badges' },
+  due: { icon: Pill, tone: 'warning' },
+  overdue: { icon: Pill, tone: 'danger' },
+  missed: { icon: CircleDashed, tone: 'warning' },
+};
