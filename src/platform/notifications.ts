@@ -2,8 +2,8 @@ import type { TimeOfDay } from '../domain/dates';
 
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
-export type NotificationChannel = 'vaccines' | 'medications';
-export type NotificationTrigger = { type: 'date'; timestamp: number } | { type: 'daily'; time: TimeOfDay };
+type NotificationChannel = 'vaccines' | 'medications';
+type NotificationTrigger = { type: 'date'; timestamp: number } | { type: 'daily'; time: TimeOfDay };
 export type NotificationData = Record<string, string>;
 
 export interface NotificationRequest {

@@ -27,7 +27,7 @@ export interface ResizeOptions {
   quality: number;
 }
 
-export interface ResizedImage {
+interface ResizedImage {
   /** A temporary file that the caller moves or deletes. */
   path: string;
   width: number;

@@ -1,7 +1,7 @@
 import type { ComponentRef, RefObject } from 'react';
 import type { View } from 'react-native';
 
-export type ShareResult = 'shared' | 'cancelled';
+type ShareResult = 'shared' | 'cancelled';
 
 export interface SharingService {
   /** Opens one share sheet for all `paths`, which must be in the cache directory. */
