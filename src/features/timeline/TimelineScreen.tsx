@@ -40,7 +40,7 @@ function TimelineResults({
     { keepsPreviousResult: true },
   );
 
-  if (!query.data) return <QueryFallback queries={[query]} heights={[32, 240, 32, 240]} />;
+  if (!query.data) return <QueryFallback queries={[query]} heights={[32, 220, 32, 180]} />;
   if (query.data.length > 0) {
     // The key starts each new selection at its first row.
     const key = [pet.id, filterName, latestYear, ...words].join(' ');
