@@ -44,9 +44,9 @@ export function usePagedQuery<Parameters, Row>(
   query: PagedQuery<Parameters, Row>,
   parameters: Parameters,
   options: QueryOptions = {},
-): QueryState<Row[]> & { loadMore(): void } {
+): QueryState<Row[]> & { isPreviousResult: boolean; loadMore(): void } {
   const { database } = useStore();
-  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, isError, isPlaceholderData, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [query.name, parameters],
     queryFn: ({ pageParam }) => database.read((session) => query.run(session, parameters, pageParam)),
     initialPageParam: null as Cursor | null,
@@ -62,5 +62,5 @@ export function usePagedQuery<Parameters, Row>(
     // Cancelling a refetch that is under way would keep the pages from before the write.
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   }, [hasNextPage, fetchNextPage]);
-  return { data, isError, retry: () => void refetch(), loadMore };
+  return { data, isError, isPreviousResult: isPlaceholderData, retry: () => void refetch(), loadMore };
 }

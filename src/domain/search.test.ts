@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createSnippet, parseSearchWords, splitByMatches } from './search';
+import { createSnippet, matchesName, parseSearchWords, splitByMatches } from './search';
 
 test.each([
   ['  Café  AU café ', ['cafe', 'au']],
@@ -19,6 +19,15 @@ test.each([
 ])('in %j, a search for %j highlights %j', (text, input, expected) => {
   const matches = splitByMatches(text, parseSearchWords(input)).filter((segment) => segment.isMatch);
   expect(matches.map((segment) => segment.text)).toEqual(expected);
+});
+
+test.each([
+  ['Medication', 'med', true],
+  ['Medication', 'cat', false],
+  ['Pet-friendly restaurant', 'friendly', true],
+  ['体内驱虫', '驱虫', true],
+])('matching the name %j with %j gives %s', (name, word, expected) => {
+  expect(matchesName(name, word)).toBe(expected);
 });
 
 test('the segments always join to the original text', () => {

@@ -10,6 +10,12 @@ export function parseSearchWords(input: string): string[] {
   return [...new Set(foldForSearch(input).split(/\s+/).filter(Boolean))];
 }
 
+/** Matches a built-in name only where no Latin letter precedes `word`, so that `cat` does not find Medication. */
+export function matchesName(name: string, word: string): boolean {
+  const precedingTexts = foldForSearch(name).split(word).slice(0, -1);
+  return precedingTexts.some((text) => !/[a-z]$/.test(text));
+}
+
 /** Maps an offset in the folded text to `text`, whose length differs where folding expands or drops characters. */
 function findOriginalOffset(text: string, foldedOffset: number): number {
   let low = 0;

@@ -20,12 +20,12 @@ import { TIMELINE_SOURCES, type TimelineSource } from './timelineSources';
 const EXCERPT_LENGTH = 200;
 const LAST_YEAR = 9999;
 
-/** A row matches when its text contains `word`, or when one of its translated names does. */
+/** A row matches when its text contains `word`, or when one of its translated names matches it. */
 export interface SearchTerm {
   word: string;
-  /** The kinds whose own name contains the word. */
+  /** The kinds whose own name matches the word. */
   kinds: TimelineKind[];
-  /** For each kind, the label keys whose name contains the word. */
+  /** For each kind, the label keys whose name matches the word. */
   labelKeys: Partial<Record<TimelineKind, string[]>>;
 }
 

@@ -12,8 +12,8 @@ import { usePets } from '../common';
 import { Medal } from './Medal';
 
 const DURATION_MS = 4_000;
-/** Clears the header's controls. Toasts are at the other end of the screen. */
-const TOP_OFFSET = 68;
+/** Clears the controls of the tallest header, Home's. Toasts are at the other end of the screen. */
+const TOP_OFFSET = 88;
 const MAX_MEDAL_COUNT = 3;
 const MEDAL_DELAY_MS = 140;
 

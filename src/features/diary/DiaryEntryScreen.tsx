@@ -2,14 +2,32 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getAge } from '../../domain/petAge';
-import type { DiaryEntry } from '../../domain/schemas';
+import type { DiaryEntry, MilestoneKey } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Column, Header, IconButton, RADII, Row, Screen, Text, Touchable } from '../../ui';
+import { Column, Header, IconButton, RADII, Row, SceneIllustration, Screen, Text, Touchable } from '../../ui';
 import { getPhotoViewerHref, PetAvatar, RecordDetailLoader, StoredPhoto, useCurrentPet } from '../common';
 import { EntryDateline } from './EntryDateline';
+
+const MILESTONE_SCENES: Partial<Record<MilestoneKey, 'beach' | 'snow' | 'mountain'>> = {
+  first_sea: 'beach',
+  first_snow: 'snow',
+  first_trip: 'mountain',
+};
+
+function CoverIllustration({ milestoneKey }: Pick<DiaryEntry, 'milestoneKey'>): ReactElement {
+  const { species } = useCurrentPet();
+  return (
+    <View style={styles.photo}>
+      <SceneIllustration
+        scene={(milestoneKey && MILESTONE_SCENES[milestoneKey]) ?? 'park'}
+        species={species}
+      />
+    </View>
+  );
+}
 
 /** The first photo is the cover, at full size; the others are tiles that fill their row. */
 function EntryPhoto({ photoUris, index }: { photoUris: string[]; index: number }): ReactElement | null {
@@ -68,7 +86,11 @@ function EntryPage({ entry }: { entry: DiaryEntry }): ReactElement {
         />
       }
     >
-      <EntryPhoto photoUris={photoUris} index={0} />
+      {photoUris.length > 0 ? (
+        <EntryPhoto photoUris={photoUris} index={0} />
+      ) : (
+        <CoverIllustration milestoneKey={entry.milestoneKey} />
+      )}
       <Column gap={10} style={styles.passage}>
         <EntryDateline entry={entry} dateStyle="long" />
         <Text role="heading" variant="title">
@@ -97,7 +119,7 @@ export function DiaryEntryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADII.card },
+  photo: { width: '100%', aspectRatio: 4 / 3, overflow: 'hidden', borderRadius: RADII.card },
   tile: { flexGrow: 1, flexBasis: '40%' },
   passage: { paddingHorizontal: 4 },
 });

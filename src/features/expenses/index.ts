@@ -1,3 +1,4 @@
+export { CATEGORY_STYLES } from './categoryStyles';
 export { ExpenseEditScreen } from './ExpenseEditScreen';
 export { ExpensesScreen } from './ExpensesScreen';
 export { MonthSpendCard } from './MonthSpendCard';

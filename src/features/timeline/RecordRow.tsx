@@ -2,24 +2,20 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BADGE_KEYS, MILESTONE_KEYS } from '../../domain/schemas';
+import { BADGE_KEYS } from '../../domain/schemas';
 import { createSnippet, splitByMatches } from '../../domain/search';
 import type { TimelineRow } from '../../domain/timeline';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Column, IconTile, RADII, Text, Touchable, useTheme } from '../../ui';
 import { Medal } from '../badges';
 import { joinDetails, StoredPhoto, useCurrentPet } from '../common';
-import { MILESTONE_ICONS } from '../diary';
 import { describeRow, getRowHref } from './describeRow';
-import { KIND_STYLES } from './kinds';
+import { getRowStyle } from './kinds';
 import type { Labels } from './labels';
 
-function RowIcon({ row: { kind, labelKey } }: { row: TimelineRow }): ReactElement {
-  const badgeKey = BADGE_KEYS.find((key) => key === labelKey);
-  if (badgeKey) return <Medal badgeKey={badgeKey} size={40} />;
-  const milestoneKey = MILESTONE_KEYS.find((key) => key === labelKey);
-  const { icon, tone } = KIND_STYLES[kind];
-  return <IconTile icon={milestoneKey ? MILESTONE_ICONS[milestoneKey] : icon} tone={tone} />;
+function RowIcon({ row }: { row: TimelineRow }): ReactElement {
+  const badgeKey = BADGE_KEYS.find((key) => key === row.labelKey);
+  return badgeKey ? <Medal badgeKey={badgeKey} size={40} /> : <IconTile {...getRowStyle(row)} />;
 }
 
 interface RecordRowProps {

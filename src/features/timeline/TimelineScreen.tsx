@@ -40,7 +40,9 @@ function TimelineResults({
     { keepsPreviousResult: true },
   );
 
-  if (!query.data) return <QueryFallback queries={[query]} heights={[32, 220, 32, 180]} />;
+  // The previous selection's empty state says nothing about this one.
+  if (!query.data || (query.isPreviousResult && query.data.length === 0))
+    return <QueryFallback queries={[query]} heights={[32, 220, 32, 180]} />;
   if (query.data.length > 0) {
     // The key starts each new selection at its first row.
     const key = [pet.id, filterName, latestYear, ...words].join(' ');

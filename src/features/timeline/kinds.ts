@@ -10,10 +10,18 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Weight from 'lucide-react-native/icons/weight';
 
-import { TIMELINE_KINDS, type TimelineKind } from '../../domain/timeline';
+import { TIMELINE_KINDS, type TimelineKind, type TimelineRow } from '../../domain/timeline';
 import type { IconComponent, Tone } from '../../ui';
+import { PLACE_TYPE_ICONS } from '../check-ins';
+import { MILESTONE_ICONS } from '../diary';
+import { CATEGORY_STYLES } from '../expenses';
 
-export const KIND_STYLES: Record<TimelineKind, { icon: IconComponent; tone: Tone }> = {
+interface RowStyle {
+  icon: IconComponent;
+  tone: Tone;
+}
+
+const KIND_STYLES: Record<TimelineKind, RowStyle> = {
   diaryEntries: { icon: Feather, tone: 'diary' },
   checkIns: { icon: MapPin, tone: 'map' },
   illnessCases: { icon: Stethoscope, tone: 'warning' },
@@ -26,6 +34,20 @@ export const KIND_STYLES: Record<TimelineKind, { icon: IconComponent; tone: Tone
   memoirs: { icon: BookHeart, tone: 'primary' },
   pets: { icon: PawPrint, tone: 'primary' },
 };
+
+const LABEL_ICONS: Partial<Record<TimelineKind, Record<string, IconComponent>>> = {
+  diaryEntries: MILESTONE_ICONS,
+  checkIns: PLACE_TYPE_ICONS,
+  expenses: Object.fromEntries(
+    Object.entries(CATEGORY_STYLES).map(([category, { icon }]) => [category, icon]),
+  ),
+};
+
+/** Returns the kind's colour, with the icon of the row's milestone, place type or category where it has one. */
+export function getRowStyle({ kind, labelKey }: TimelineRow): RowStyle {
+  const { icon, tone } = KIND_STYLES[kind];
+  return { icon: LABEL_ICONS[kind]?.[labelKey ?? ''] ?? icon, tone };
+}
 
 /** The kinds that each filter chip selects, in the chips' order. */
 export const KINDS_BY_FILTER = {

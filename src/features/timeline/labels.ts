@@ -10,8 +10,7 @@ import {
   PLACE_TYPES,
   VACCINE_PRESET_KEYS,
 } from '../../domain/schemas';
-import { parseSearchWords } from '../../domain/search';
-import { foldForSearch } from '../../domain/text';
+import { matchesName, parseSearchWords } from '../../domain/search';
 import { TIMELINE_KINDS, type TimelineKind } from '../../domain/timeline';
 
 /** For each kind, the translated name of each label key. */
@@ -39,16 +38,15 @@ export function createLabels(t: TFunction): Labels {
 /** Records store keys, not names, so each word of `input` is first looked up in the current language's names. */
 export function createSearchTerms(input: string, labels: Labels, t: TFunction): SearchTerm[] {
   return parseSearchWords(input).map((word) => {
-    const containsWord = (name: string): boolean => foldForSearch(name).includes(word);
     const labelKeys = Object.entries(labels).map(([kind, names]) => [
       kind,
       Object.entries(names)
-        .filter(([, name]) => containsWord(name))
+        .filter(([, name]) => matchesName(name, word))
         .map(([key]) => key),
     ]);
     return {
       word,
-      kinds: TIMELINE_KINDS.filter((kind) => containsWord(t(`timeline.kinds.${kind}`))),
+      kinds: TIMELINE_KINDS.filter((kind) => matchesName(t(`timeline.kinds.${kind}`), word)),
       labelKeys: Object.fromEntries(labelKeys),
     };
   });

@@ -66,7 +66,7 @@ export const badges: Catalog['badges'] = {
       condition: '记录 5 个不同的里程碑',
       story: '{{name}}的五个重要时刻，永远留下了。',
     },
-    expense_count_1: { name: '小账房', condition: '记一笔花费', story: '为{{name}}花的每一笔都值得。' },
+    expense_count_1: { name: '小账房', condition: '记一笔花销', story: '为{{name}}花的每一笔都值得。' },
     expense_month_count_3: {
       name: '精打细算',
       condition: '在 3 个不同的月份记账',

@@ -28,7 +28,7 @@ export const diary: Catalog['diary'] = {
     noMilestone: '不是里程碑',
     recordedOn: '已记录于 {{date}}',
     title: '标题',
-    titlePlaceholder: '捡到一根好树枝',
+    titlePlaceholder: '给这一天起个名字',
     text: '{{name}}想说',
     textPlaceholder: '今天我……',
     date: '日期',

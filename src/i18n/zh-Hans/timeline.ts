@@ -17,7 +17,7 @@ export const timeline: Catalog['timeline'] = {
     illness: '病历',
     medication: '用药',
     weight: '体重',
-    expenses: '花费',
+    expenses: '花销',
     badges: '徽章',
   },
   kinds: {
@@ -28,7 +28,7 @@ export const timeline: Catalog['timeline'] = {
     vaccineDoses: '疫苗',
     medicationSchedules: '用药',
     weightEntries: '体重',
-    expenses: '花费',
+    expenses: '花销',
     badgeUnlocks: '徽章',
     memoirs: '回忆录',
     pets: '档案',
