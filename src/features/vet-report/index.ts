@@ -1,0 +1,1 @@
+export { VetReportScreen } from './VetReportScreen';
