@@ -36,7 +36,7 @@ export async function createPreviewServices(
       sharing: createSharingService(blobs, options),
       documents: createDocumentService(blobs),
       viewCapture: createViewCapture(blobs, faults),
-      pdfPrinter: createPdfPrinter(blobs),
+      pdfPrinter: createPdfPrinter(blobs, faults),
       mapTileCache,
       MapView,
       DatePicker,

@@ -68,6 +68,11 @@ export function createViewCapture(blobs: BlobStore, faults: FaultInjector): View
 }
 
 /** A page cannot produce a PDF file, so the file holds the HTML, which a test prints in Chromium. */
-export function createPdfPrinter(blobs: BlobStore): PdfPrinter {
-  return { printToFile: (html) => blobs.writeTemporaryFile(new Blob([html]), 'pdf') };
+export function createPdfPrinter(blobs: BlobStore, faults: FaultInjector): PdfPrinter {
+  return {
+    async printToFile(html) {
+      await faults.waitUntilCleared('printHang');
+      return blobs.writeTemporaryFile(new Blob([html]), 'pdf');
+    },
+  };
 }

@@ -44,7 +44,7 @@ export function usePagedQuery<Parameters, Row>(
   query: PagedQuery<Parameters, Row>,
   parameters: Parameters,
   options: QueryOptions = {},
-): QueryState<Row[]> & { isPreviousResult: boolean; loadMore(): void } {
+): QueryState<Row[]> & { isPreviousResult: boolean; hasMore: boolean; loadMore(): void } {
   const { database } = useStore();
   const { data, isError, isPlaceholderData, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [query.name, parameters],
@@ -62,5 +62,12 @@ export function usePagedQuery<Parameters, Row>(
     // Cancelling a refetch that is under way would keep the pages from before the write.
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   }, [hasNextPage, fetchNextPage]);
-  return { data, isError, isPreviousResult: isPlaceholderData, retry: () => void refetch(), loadMore };
+  return {
+    data,
+    isError,
+    isPreviousResult: isPlaceholderData,
+    hasMore: hasNextPage,
+    retry: () => void refetch(),
+    loadMore,
+  };
 }

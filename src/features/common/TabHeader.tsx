@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createRequiredContext } from '../../platform/createRequiredContext';
-import { type Action, IconButton, Row, screenStyles, Text, Touchable } from '../../ui';
+import { type Action, IconButton, type IconComponent, Row, screenStyles, Text, Touchable } from '../../ui';
 import { useCurrentPet } from './contexts';
 import { PetAvatar } from './PetAvatar';
 
@@ -11,8 +11,14 @@ import { PetAvatar } from './PetAvatar';
 export const [PetSwitcherContext, useOpenPetSwitcher] =
   createRequiredContext<() => void>('PetSwitcherContext');
 
+interface TabHeaderProps {
+  title: string;
+  addAction: Action;
+  secondaryAction?: Action & { icon: IconComponent };
+}
+
 /** A tab's large title, the current pet, which opens the switcher, and the tab's Add button. */
-export function TabHeader({ title, addAction }: { title: string; addAction: Action }): ReactElement {
+export function TabHeader({ title, addAction, secondaryAction }: TabHeaderProps): ReactElement {
   const { t } = useTranslation();
   const pet = useCurrentPet();
   const openPetSwitcher = useOpenPetSwitcher();
@@ -34,6 +40,7 @@ export function TabHeader({ title, addAction }: { title: string; addAction: Acti
       >
         <PetAvatar pet={pet} size={40} />
       </Touchable>
+      {secondaryAction && <IconButton {...secondaryAction} />}
       <IconButton variant="primary" icon={Plus} {...addAction} />
     </Row>
   );

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,6 +36,11 @@ export function HealthScreen(): ReactElement {
         <TabHeader
           title={t('common.tabs.health')}
           addAction={{ label: t(`health.add.${tab}`), onPress: () => router.push(addPath) }}
+          secondaryAction={{
+            icon: FileText,
+            label: t('vetReport.title'),
+            onPress: () => router.push('/vet-report'),
+          }}
         />
       }
     >

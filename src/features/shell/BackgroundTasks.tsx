@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { deleteStaleBackupFiles } from '../../data/backup/cleanup';
 import { useStore } from '../../data/hooks';
 import { deleteUnreferencedPhotos } from '../../data/photoCleanup';
+import { deleteReportFile } from '../../data/reportFiles';
 import { checkAllBadges } from '../../data/write';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useCurrentDate } from '../common';
@@ -31,6 +32,11 @@ export function BackgroundTasks(): null {
       deleteUnreferencedPhotos(store).catch(ignoreFailure);
     }, CLEANUP_DELAY_MS);
     return () => clearTimeout(timer);
+  }, [store]);
+
+  useEffect(() => {
+    // This is not delayed, so it cannot delete a report made in this launch.
+    deleteReportFile(store.services.fileSystem).catch(ignoreFailure);
   }, [store]);
 
   return null;

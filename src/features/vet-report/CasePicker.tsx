@@ -35,7 +35,10 @@ function CaseOptions({ caseId, onChange }: CasePickerProps): ReactElement {
             role="radio"
             aria-checked={summary.id === caseId}
             title={summary.title}
-            subtitle={joinDetails(t(`illness.statuses.${summary.status}`), describeCasePeriod(summary, formatter))}
+            subtitle={joinDetails(
+              t(`illness.statuses.${summary.status}`),
+              describeCasePeriod(summary, formatter),
+            )}
             trailing={summary.id === caseId && <Icon icon={Check} color="primary" />}
             onPress={() => onChange(summary.id)}
           />

@@ -25,7 +25,11 @@ export function ReportContents({ records }: { records: ReportRecords }): ReactEl
     { icon: Syringe, label: t('vetReport.contents.vaccines'), count: records.vaccines.length },
     { icon: Weight, label: t('vetReport.contents.weights'), count: records.weights.length },
     { icon: Stethoscope, label: t('vetReport.contents.timeline'), count: records.events.length },
-    { icon: Images, label: t('vetReport.document.photos'), count: Math.min(photoCount, MAX_REPORT_PHOTO_COUNT) },
+    {
+      icon: Images,
+      label: t('vetReport.document.photos'),
+      count: Math.min(photoCount, MAX_REPORT_PHOTO_COUNT),
+    },
   ];
 
   return (

@@ -6,7 +6,18 @@ import { useLiveQuery } from '../../data/hooks';
 import { reportRecordsQuery } from '../../data/repositories/vetReport';
 import type { DateRange } from '../../domain/dates';
 import { getEarlierDate, getLaterDate } from '../../domain/medications/periods';
-import { ChipGroup, DateRow, Header, LoadingState, Row, RowGroup, Screen, Section, Text, useTheme } from '../../ui';
+import {
+  ChipGroup,
+  DateRow,
+  Header,
+  LoadingState,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Text,
+  useTheme,
+} from '../../ui';
 import { LoadErrorState, PetAvatar, RecordDetailLoader, useCurrentDate, useCurrentPet } from '../common';
 import { CasePicker } from './CasePicker';
 import { ExportControls } from './ExportControls';
@@ -14,7 +25,13 @@ import { ReportContents } from './ReportContents';
 import { getLastMonths, SCOPE_CHOICES, type ScopeSelection, toReportScope } from './scopeSelection';
 
 /** Moving one end past the other moves both, so the range is never empty. */
-function RangePicker({ range, onChange }: { range: DateRange; onChange(range: DateRange): void }): ReactElement {
+function RangePicker({
+  range,
+  onChange,
+}: {
+  range: DateRange;
+  onChange(range: DateRange): void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <RowGroup>
@@ -45,7 +62,8 @@ function VetReport({ openedCaseId }: { openedCaseId: string | null }): ReactElem
   const scope = toReportScope(selection, today);
   const query = useLiveQuery(reportRecordsQuery, { petId: pet.id, today, scope: scope ?? { kind: 'all' } });
   const records = scope === null ? undefined : query.data;
-  const updateSelection = (changes: Partial<ScopeSelection>): void => setSelection({ ...selection, ...changes });
+  const updateSelection = (changes: Partial<ScopeSelection>): void =>
+    setSelection({ ...selection, ...changes });
 
   return (
     <Screen

@@ -48,12 +48,18 @@ export function listEventPhotos(events: IllnessEvent[]): EventPhoto[] {
 }
 
 /** Returns a downscaled copy as a data URI, because the iOS printer cannot load files. Null when it is unreadable. */
-async function encodePhoto({ photos, services }: Store, photoUri: string, options: ResizeOptions): Promise<string | null> {
+async function encodePhoto(
+  { photos, services }: Store,
+  photoUri: string,
+  options: ResizeOptions,
+): Promise<string | null> {
   const { fileSystem, imageResizer } = services;
-  const resized = await imageResizer.resizeImage(photos.getPhotoPath(photoUri), options).catch((error: unknown) => {
-    if (getStorageErrorCode(error) === 'diskFull') throw error;
-    return null;
-  });
+  const resized = await imageResizer
+    .resizeImage(photos.getPhotoPath(photoUri), options)
+    .catch((error: unknown) => {
+      if (getStorageErrorCode(error) === 'diskFull') throw error;
+      return null;
+    });
   if (resized === null) return null;
   try {
     return `data:image/jpeg;base64,${await fileSystem.readBase64(resized.path)}`;
@@ -83,5 +89,10 @@ export async function encodeReportPhotos(
     else included.push({ ...candidate, dataUri });
     onProgress(included.length / Math.min(candidates.length, MAX_REPORT_PHOTO_COUNT));
   }
-  return { avatarDataUri, included, missingCount, omittedCount: candidates.length - included.length - missingCount };
+  return {
+    avatarDataUri,
+    included,
+    missingCount,
+    omittedCount: candidates.length - included.length - missingCount,
+  };
 }

@@ -15,7 +15,10 @@ export function getLastMonths(monthCount: number, today: CalendarDate): DateRang
 }
 
 /** Returns null when `case` is chosen and no case is selected. */
-export function toReportScope({ choice, range, caseId }: ScopeSelection, today: CalendarDate): ReportScope | null {
+export function toReportScope(
+  { choice, range, caseId }: ScopeSelection,
+  today: CalendarDate,
+): ReportScope | null {
   switch (choice) {
     case 'all':
       return { kind: 'all' };

@@ -75,7 +75,8 @@ export function useReportExport(): ReportExport {
       );
       if (path !== null && !signal.aborted) await shareReport(path);
     } catch (error) {
-      if (!signal.aborted) setState({ status: 'failed', isDiskFull: getStorageErrorCode(error) === 'diskFull' });
+      if (!signal.aborted)
+        setState({ status: 'failed', isDiskFull: getStorageErrorCode(error) === 'diskFull' });
     }
   }
 

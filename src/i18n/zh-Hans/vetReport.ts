@@ -21,7 +21,8 @@ export const vetReport: Catalog['vetReport'] = {
     timeline: '病程记录',
     vaccines: '疫苗与驱虫',
     weights: '体重记录',
-    photoLimit: '共有 {{total, number}} 张照片，报告只收录最近的 {{limit}} 张。想发送更早的照片，请缩小日期范围或选择单份病历。',
+    photoLimit:
+      '共有 {{total, number}} 张照片，报告只收录最近的 {{limit}} 张。想发送更早的照片，请缩小日期范围或选择单份病历。',
     alwaysIncluded: '基本信息、过敏史、现有病症、正在用的药和疫苗到期日总会包含在内。',
   },
   create: '生成 PDF',

@@ -24,7 +24,10 @@ export function renderConditions({ ongoingCases, formatter }: Report): Html {
   return renderSection(t('vetReport.document.conditions'), table);
 }
 
-function listMedicationCells({ schedule, isCurrent, adherence }: ReportMedication, { formatter }: Report): Html[] {
+function listMedicationCells(
+  { schedule, isCurrent, adherence }: ReportMedication,
+  { formatter }: Report,
+): Html[] {
   const { t } = formatter.options;
   const earlierPeriods = [...schedule.earlierPeriods].reverse();
   const details = [
@@ -32,7 +35,8 @@ function listMedicationCells({ schedule, isCurrent, adherence }: ReportMedicatio
     ...earlierPeriods.map((period) => describeEarlierPeriod(period, formatter)),
   ];
   return [
-    html`<strong>${schedule.name}</strong>${isCurrent && renderTag(t('vetReport.document.current'), 'health')}`,
+    html`<strong>${schedule.name}</strong
+      >${isCurrent && renderTag(t('vetReport.document.current'), 'health')}`,
     html`${describeSchedule(schedule, formatter)}${details.map(renderDetail)}`,
     html`${adherence ? describeAdherence(adherence, formatter) : renderDetail(t('vetReport.document.outsideScope'))}`,
   ];
@@ -47,16 +51,20 @@ export function renderMedications(report: Report): Html {
       [t('vetReport.document.adherence'), 28],
     ],
     rows: report.medications.map((medication) => listMedicationCells(medication, report)),
-    emptyText: t(report.scope.kind === 'all' ? 'vetReport.document.noneRecorded' : 'vetReport.document.noneInScope'),
+    emptyText: t(
+      report.scope.kind === 'all' ? 'vetReport.document.noneRecorded' : 'vetReport.document.noneInScope',
+    ),
   });
   return renderSection(t('vetReport.document.medications'), table);
 }
 
 function renderDueDate({ nextDueOn, trackingStopped }: ReportVaccine, { pet, formatter }: Report): Html {
   const { t, today } = formatter.options;
-  if (trackingStopped || pet.archivedOn !== null) return html`${renderDetail(t('vetReport.document.notTracked'))}`;
+  if (trackingStopped || pet.archivedOn !== null)
+    return html`${renderDetail(t('vetReport.document.notTracked'))}`;
   const state = getVaccineState(nextDueOn, today);
-  const tag = state !== 'ok' && renderTag(t(`vetReport.document.${state}`), state === 'overdue' ? 'danger' : 'warning');
+  const tag =
+    state !== 'ok' && renderTag(t(`vetReport.document.${state}`), state === 'overdue' ? 'danger' : 'warning');
   return html`${formatter.formatDate(nextDueOn, 'medium')}${tag}`;
 }
 

@@ -10,7 +10,10 @@ function describeScope({ scope, selectedCase, formatter }: Report): string {
   if (selectedCase) return t('vetReport.document.oneCase', { title: selectedCase.title });
   if (scope.kind !== 'range') return t('vetReport.document.allRecords');
   const { from, to } = scope.range;
-  return t('illness.period', { from: formatter.formatDate(from, 'medium'), to: formatter.formatDate(to, 'medium') });
+  return t('illness.period', {
+    from: formatter.formatDate(from, 'medium'),
+    to: formatter.formatDate(to, 'medium'),
+  });
 }
 
 export function renderHeader(report: Report): Html {
@@ -54,7 +57,8 @@ export function renderIdentity({ pet, latestWeight, formatter }: Report): Html {
     renderFact(t('vetReport.document.sex'), describeSex(pet, formatter)),
     renderFact(
       t('vetReport.document.latestWeight'),
-      latestWeight && joinDetails(formatter.formatWeight(latestWeight.kg), describeKilograms(latestWeight.kg, formatter)),
+      latestWeight &&
+        joinDetails(formatter.formatWeight(latestWeight.kg), describeKilograms(latestWeight.kg, formatter)),
       latestWeight && formatter.formatDate(latestWeight.date, 'medium'),
     ),
     renderFact(t('vetReport.document.microchip'), pet.microchipNumber),
@@ -62,7 +66,10 @@ export function renderIdentity({ pet, latestWeight, formatter }: Report): Html {
     !pet.allergies && renderFact(t('illness.vetView.allergies'), null),
     pet.archivedOn !== null &&
       pet.archiveReason !== null &&
-      renderFact(t(`vetReport.document.archived.${pet.archiveReason}`), formatter.formatDate(pet.archivedOn, 'medium')),
+      renderFact(
+        t(`vetReport.document.archived.${pet.archiveReason}`),
+        formatter.formatDate(pet.archivedOn, 'medium'),
+      ),
   ];
   const allergies = pet.allergies
     ? html`<div class="allergies"><strong>${t('illness.vetView.allergies')}</strong> ${pet.allergies}</div>`

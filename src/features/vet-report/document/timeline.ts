@@ -33,7 +33,9 @@ function renderEventText(event: IllnessEvent, { formatter }: Report): Html {
 /** `Photo 2 · Photo 3 · 1 photo not included`. */
 function describePhotos(event: IllnessEvent, { photos, formatter }: Report): string {
   const { t } = formatter.options;
-  const indexes = getEventPhotoUris(event).map((uri) => photos.included.findIndex(({ photoUri }) => photoUri === uri));
+  const indexes = getEventPhotoUris(event).map((uri) =>
+    photos.included.findIndex(({ photoUri }) => photoUri === uri),
+  );
   const absentCount = indexes.filter((index) => index < 0).length;
   return joinDetails(
     ...indexes.map((index) => index >= 0 && t('vetReport.document.photoNumber', { number: index + 1 })),
@@ -53,7 +55,8 @@ export function renderTimeline(report: Report): Html {
     ],
     rows: events.map((event) => [
       html`<span class="date">${formatter.formatDate(event.date, 'medium')}</span>`,
-      html`<strong>${getCaseTitle(event)}</strong>${event.kind === 'case' && renderStatusTag(event.illnessCase.status, formatter)}`,
+      html`<strong>${getCaseTitle(event)}</strong
+        >${event.kind === 'case' && renderStatusTag(event.illnessCase.status, formatter)}`,
       html`${getEventLabel(event, report)}`,
       html`${renderEventText(event, report)}${renderDetail(describePhotos(event, report))}`,
     ]),
@@ -65,8 +68,10 @@ export function renderTimeline(report: Report): Html {
 /** Says which photos the report lacks, and why. */
 export function renderPhotoOmissions({ photos: { omittedCount, missingCount }, formatter }: Report): Html {
   const { t } = formatter.options;
-  const omitted = omittedCount > 0 && html`<p>${t('vetReport.document.omittedPhotos', { count: omittedCount })}</p>`;
-  const missing = missingCount > 0 && html`<p>${t('vetReport.document.missingPhotos', { count: missingCount })}</p>`;
+  const omitted =
+    omittedCount > 0 && html`<p>${t('vetReport.document.omittedPhotos', { count: omittedCount })}</p>`;
+  const missing =
+    missingCount > 0 && html`<p>${t('vetReport.document.missingPhotos', { count: missingCount })}</p>`;
   return html`${omitted}${missing}`;
 }
 
@@ -75,9 +80,15 @@ export function renderPhotos(report: Report): Html | null {
   const { t } = formatter.options;
   if (photos.included.length === 0) return null;
   const figures = photos.included.map(({ event, dataUri }, index) => {
-    const caption = joinDetails(formatter.formatDate(event.date, 'medium'), getCaseTitle(event), getEventLabel(event, report));
+    const caption = joinDetails(
+      formatter.formatDate(event.date, 'medium'),
+      getCaseTitle(event),
+      getEventLabel(event, report),
+    );
     return html`<figure>
-      <figcaption><strong>${t('vetReport.document.photoNumber', { number: index + 1 })}</strong> · ${caption}</figcaption>
+      <figcaption>
+        <strong>${t('vetReport.document.photoNumber', { number: index + 1 })}</strong> · ${caption}
+      </figcaption>
       <img src="${dataUri}" alt="" />
     </figure>`;
   });

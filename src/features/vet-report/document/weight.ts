@@ -12,7 +12,10 @@ const RECENT_WEIGHT_COUNT = 6;
 const MAX_DOT_COUNT = 30;
 
 function renderChart({ weights, formatter }: Report): Html {
-  const points = weights.map(({ date, kg }) => ({ date, value: fromKilograms(kg, formatter.options.weightUnit) }));
+  const points = weights.map(({ date, kg }) => ({
+    date,
+    value: fromKilograms(kg, formatter.options.weightUnit),
+  }));
   const { linePath, areaPath, positions, valueTicks, dateTicks } = computeLineChartGeometry(points, PLOT);
   const dots = positions.length <= MAX_DOT_COUNT ? positions : positions.slice(-1);
   return html`<svg width="${CHART_SIZE.width}" height="${CHART_SIZE.height}">
@@ -25,7 +28,10 @@ function renderChart({ weights, formatter }: Report): Html {
     <path d="${linePath}" fill="none" stroke="${COLORS.health}" stroke-width="1.6" stroke-linejoin="round" />
     ${dots.map(({ x, y }) => html`<circle cx="${x}" cy="${y}" r="2.6" fill="${COLORS.health}" />`)}
     ${dateTicks.map(
-      (tick) => html`<text x="${tick.x}" y="${PLOT.bottom + 18}" text-anchor="middle">${formatDateTick(tick, formatter)}</text>`,
+      (tick) =>
+        html`<text x="${tick.x}" y="${PLOT.bottom + 18}" text-anchor="middle"
+          >${formatDateTick(tick, formatter)}</text
+        >`,
     )}
   </svg>`;
 }
@@ -42,7 +48,10 @@ export function renderWeight(report: Report): Html {
     rows: weights
       .slice(-RECENT_WEIGHT_COUNT)
       .reverse()
-      .map(({ date, kg }) => [html`${formatter.formatDate(date, 'medium')}`, html`<strong>${formatter.formatWeight(kg)}</strong>`]),
+      .map(({ date, kg }) => [
+        html`${formatter.formatDate(date, 'medium')}`,
+        html`<strong>${formatter.formatWeight(kg)}</strong>`,
+      ]),
     emptyText: t(latestWeight ? 'vetReport.document.noneInScope' : 'vetReport.document.noneRecorded'),
   });
   const section = renderSection(

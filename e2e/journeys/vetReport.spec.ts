@@ -1,0 +1,92 @@
+import { readFile } from 'node:fs/promises';
+
+import { extractText } from 'unpdf';
+
+import { expect, test } from '../preview';
+
+/** The preview's stand-in PDF holds the report's HTML. This prints it to `dist/reports/<name>.pdf`. */
+async function printReport(preview, name, buttonLabel = 'Create PDF') {
+  const downloadEvent = preview.page.waitForEvent('download', { timeout: 60_000 });
+  await preview.tap(buttonLabel);
+  const download = await downloadEvent;
+  const page = await preview.page.context().newPage();
+  await page.setContent(await readFile(await download.path(), 'utf8'));
+  const pdf = await page.pdf({ path: `dist/reports/${name}.pdf`, preferCSSPageSize: true });
+  const { text: pages } = await extractText(new Uint8Array(pdf));
+  return {
+    fileName: download.suggestedFilename(),
+    byteCount: pdf.length,
+    pages,
+    text: pages.join(' ').normalize('NFKC').replace(/\s+/g, ' '),
+  };
+}
+
+test('the full report has every section in order, as selectable text', async ({ preview }) => {
+  await preview.open('/health', { dataset: 'sample' });
+  await preview.tap('Vet report');
+  const { fileName, text, pages } = await printReport(preview, 'full');
+
+  expect(fileName).toBe('Mochi-Vet-report-2026-06-14.pdf');
+  const expectedInOrder = [
+    '999 000 012 345 678',
+    'Allergies Grass pollen',
+    'Active and chronic conditions',
+    'Pollen allergy',
+    'Ear drops',
+    'doses given',
+    'Rabies',
+    '20 Jun 2026',
+    'Weight (kg)',
+    'Illness timeline',
+    'Second swab is nearly clear.',
+    'Lab results and photos',
+  ];
+  let remainingText = text;
+  for (const expected of expectedInOrder) {
+    expect(remainingText).toContain(expected);
+    remainingText = remainingText.slice(remainingText.indexOf(expected));
+  }
+  expect(pages.at(-1)).toContain('Photo 2');
+});
+
+test('the report of one case leaves out the entries of other cases', async ({ preview }) => {
+  await preview.open('/illness/vet-view?caseId=case-ear', { dataset: 'sample' });
+  await preview.tap('Vet report');
+  const { text } = await printReport(preview, 'one-case');
+
+  expect(text).toContain('Case: Ear infection');
+  expect(text).not.toContain('Probiotic paste');
+});
+
+test('a pet without records, named like markup, gets one page', async ({ preview }) => {
+  await preview.open();
+  await preview.tap('Add your first pet');
+  await preview.enterText('Name', '</style><b>&"');
+  await preview.tap('Save');
+  await preview.tap('Health', 'tab');
+  await preview.tap('Vet report');
+  const { pages, text } = await printReport(preview, 'sparse');
+
+  expect(pages).toHaveLength(1);
+  expect(text).toContain('</style><b>&"');
+});
+
+test('the longest texts are printed whole', async ({ preview }) => {
+  await preview.open('/vet-report', { dataset: 'extreme' });
+  const { text } = await printReport(preview, 'extreme');
+
+  // Four texts of 20,000 characters repeat a sentence of 87.
+  expect(text.split('winding').length).toBeGreaterThan(4 * 229);
+});
+
+test.describe('in Chinese', () => {
+  test.use({ locale: 'zh-CN' });
+
+  test("the report keeps the owner's text", async ({ preview }) => {
+    await preview.open('/vet-report?petId=tangyuan', { dataset: 'sample' });
+    const { fileName, text } = await printReport(preview, 'chinese', '生成 PDF');
+
+    expect(fileName).toBe('汤圆-就诊报告-2026-06-14.pdf');
+    expect(text).toContain('对阿莫西林过敏');
+  });
+});

@@ -1,0 +1,91 @@
+import { test } from '../preview';
+
+test('cases, a timeline and its photos', async ({ preview }) => {
+  const { t } = preview;
+  await preview.open('/health?tab=illness', { dataset: 'sample' });
+  await preview.capture('illness-list');
+  await preview.tap(/^Ear infection/);
+  await preview.capture('illness-case');
+  await preview.tap(t('common.photos.open', { number: 1, total: 2 }));
+  await preview.capture('photo-viewer');
+  await preview.page.mouse.dblclick(150, 260, { delay: 40 });
+  await preview.capture('photo-viewer-zoomed');
+  await preview.tap(t('common.close'));
+  await preview.tap(t('illness.vetView.title'));
+  await preview.capture('vet-view-case');
+  await preview.tap(t('illness.vetView.allCases'), 'radio');
+  await preview.scrollBy(520);
+  await preview.capture('vet-view-all-timeline');
+  await preview.tap(t('common.close'));
+  await preview.tap(t('illness.detail.edit'));
+  await preview.capture('illness-case-edit');
+});
+
+test('the first case', async ({ preview }) => {
+  const { t } = preview;
+  await preview.open('/health?tab=illness', { dataset: 'emptyPet', deny: 'camera' });
+  await preview.capture('illness-list-empty');
+  await preview.tap(t('health.add.illness'));
+  await preview.capture('illness-case-add');
+  await preview.tap(t('common.photos.camera'));
+  await preview.tap(t('common.save'));
+  await preview.capture('illness-case-add-invalid');
+  await preview.enterText(t('illness.caseForm.title'), 'Limping');
+  await preview.tap(t('common.save'));
+  await preview.getControl(/^Limping/).waitFor();
+  await preview.capture('illness-list-active');
+  await preview.tap(/^Limping/);
+  await preview.capture('illness-case-empty');
+  await preview.tap(t('illness.detail.markRecovered'));
+  await preview.capture('illness-entry-add');
+});
+
+test('Vet view without records', async ({ preview }) => {
+  await preview.open('/illness/vet-view', { dataset: 'emptyPet' });
+  await preview.capture('vet-view-empty');
+});
+
+test('a chronic case with medication', async ({ preview }) => {
+  await preview.open('/illness/case?id=case-diabetes', { dataset: 'sample' });
+  await preview.capture('illness-case-chronic');
+  await preview.tap(preview.t('illness.vetView.title'));
+  await preview.capture('vet-view-chronic');
+});
+
+test('extreme content', async ({ preview }) => {
+  const { t } = preview;
+  await preview.open('/health?tab=illness', { dataset: 'extreme' });
+  await preview.capture('illness-list-extreme');
+  await preview.tap(/^An extraordinarily/);
+  await preview.capture('illness-case-extreme');
+  await preview.tap(t('illness.vetView.title'));
+  await preview.capture('vet-view-extreme');
+});
+
+test('a missing photo', async ({ preview }) => {
+  await preview.open('/photos?uris=photos/absent.jpg', { dataset: 'emptyPet' });
+  await preview.capture('photo-viewer-missing');
+});
+
+for (const [fault, state] of [
+  ['queryHang', 'loading'],
+  ['queryError', 'error'],
+]) {
+  test(`the list's ${state} state`, async ({ preview }) => {
+    await preview.open('/health', { dataset: 'emptyPet' });
+    await preview.injectFault(fault);
+    await preview.tap(preview.t('health.tabs.illness'), 'tab');
+    await preview.capture(`illness-list-${state}`);
+  });
+
+  test(`the ${state} state of Vet view and of a case`, async ({ preview }) => {
+    await preview.open('/health?tab=illness', { dataset: 'sample' });
+    await preview.getControl(/^Ear infection/).waitFor();
+    await preview.injectFault(fault);
+    await preview.tap(preview.t('illness.vetView.title'));
+    await preview.capture(`vet-view-${state}`);
+    await preview.tap(preview.t('common.close'));
+    await preview.tap(/^Ear infection/);
+    await preview.capture(`illness-case-${state}`);
+  });
+}
