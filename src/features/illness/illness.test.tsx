@@ -1,0 +1,210 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { enterText, failQueries, pickValue, press, restartApp, startAppWithPet } from '../../../test/app';
+import { addCase, addCaseSchedule, addEntry } from '../../../test/illness';
+import { addPet, addPhoto } from '../../../test/store';
+import { createPickResult, createTestServices } from '../../../test/testServices';
+import { saveRecord, updateSettings } from '../../data/write';
+
+const LIST_URL = '/health?tab=illness';
+
+/** Opens `url` with the active case `ear`, and the records that `seed(store, illnessCase, pet)` adds. */
+function startWithCase({ url = '/illness/case?id=ear', seed = undefined, ...options } = {}) {
+  return startAppWithPet({
+    ...options,
+    url,
+    seed: async (store, pet) => {
+      const illnessCase = await addCase(store, pet, { id: 'ear' });
+      await seed?.(store, illnessCase, pet);
+    },
+  });
+}
+
+describe('cases', () => {
+  test('a new case is listed as ongoing', async () => {
+    await startAppWithPet({ url: LIST_URL });
+    await press('Add case');
+    await enterText('Condition', ' Limping ');
+    await press('Save');
+    expect(await screen.findByRole('button', { name: /^Limping.*Since 14 Jun.*Active/ })).toBeOnTheScreen();
+  });
+
+  test('a case needs a title', async () => {
+    await startAppWithPet({ url: '/illness/edit' });
+    await press('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent('This is needed');
+  });
+
+  test('a tenth photo is blocked', async () => {
+    const services = createTestServices();
+    services.photoPicker.pickPhotos.mockResolvedValue(createPickResult(9));
+    await startAppWithPet({ services, url: '/illness/edit' });
+    await press('Library');
+    await screen.findByRole('button', { name: 'Open photo 9 of 9' });
+    await press('Library');
+    expect(screen.getByRole('alert')).toHaveTextContent('Up to 9 photos');
+  });
+
+  test('a draft survives a restart', async () => {
+    const { services } = await startAppWithPet({ url: '/illness/edit' });
+    await enterText('Notes', 'Holding up the left paw');
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    await restartApp(services, '/illness/edit');
+    expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Holding up the left paw');
+  });
+
+  test('undoing a delete brings back the entries and the medication', async () => {
+    await startWithCase({
+      url: LIST_URL,
+      seed: async (store, illnessCase) => {
+        await addEntry(store, illnessCase, { text: 'Swab taken' });
+        await addCaseSchedule(store, illnessCase);
+      },
+    });
+    await press(/^Ear infection/);
+    await press('Edit case');
+    await press('Delete');
+    await screen.findByText('No illness on record');
+    await press('Undo');
+    await press(/^Ear infection/);
+    expect(await screen.findByText('Swab taken')).toBeOnTheScreen();
+    expect(screen.getByText('Ear drops')).toBeOnTheScreen();
+  });
+});
+
+describe('entries', () => {
+  test('a new entry appears on the timeline', async () => {
+    await startWithCase();
+    await press('Add entry');
+    await press('Medication', 'radio');
+    await enterText('What happened', 'Ear drops');
+    await press('Save');
+    expect(await screen.findByRole('button', { name: /^Medication.*14 Jun.*Ear drops/ })).toBeOnTheScreen();
+  });
+
+  test('editing an entry replaces its text', async () => {
+    await startWithCase({ seed: (store, illnessCase) => addEntry(store, illnessCase, { text: 'Swab' }) });
+    await press(/^Check/);
+    await enterText('What happened', 'Swab was clear');
+    await press('Save');
+    expect(await screen.findByRole('button', { name: /^Check/ })).toHaveTextContent(/Swab was clear/);
+  });
+
+  test('a future date is rejected', async () => {
+    await startWithCase({ url: '/illness/entry/edit?caseId=ear' });
+    await pickValue('Date', '2026-06-15');
+    await press('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose today or an earlier day');
+  });
+
+  test('a full disk keeps the input', async () => {
+    const services = createTestServices();
+    failQueries(services, /INSERT INTO illnessEntries/);
+    await startWithCase({ services, url: '/illness/entry/edit?caseId=ear' });
+    await enterText('What happened', 'Swab taken');
+    await press('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
+    expect(screen.getByLabelText('What happened')).toHaveDisplayValue('Swab taken');
+  });
+
+  test('marking a case as recovered ends it on the chosen date', async () => {
+    await startWithCase();
+    await press('Mark as recovered');
+    await pickValue('Date', '2026-05-17');
+    await press('Save');
+    expect(await screen.findByText('3 May to 17 May · 15 days')).toBeOnTheScreen();
+  });
+
+  test('changing the type from recovery note leaves the case active', async () => {
+    await startWithCase();
+    await press('Mark as recovered');
+    await press('Check', 'radio');
+    await press('Save');
+    expect(await screen.findByText('Active')).toBeOnTheScreen();
+  });
+
+  test("the timeline shows a schedule's adherence", async () => {
+    await startWithCase({
+      seed: async (store, illnessCase) => {
+        const { id: scheduleId, name, dose } = await addCaseSchedule(store, illnessCase, { endsOn: '2026-05-04' });
+        const log = { date: '2026-05-03', time: '08:00', status: 'given', loggedAt: '2026-05-03T13:00:00.000Z' };
+        await saveRecord(store, 'medicationLogs', { ...log, scheduleId, name, dose });
+      },
+    });
+    expect(await screen.findByText(/^1 of 2 doses given/)).toBeOnTheScreen();
+  });
+});
+
+describe('Vet view', () => {
+  test('leads with the age, the latest weight and the allergies', async () => {
+    await startWithCase({
+      url: '/illness/vet-view',
+      pet: { birthDate: '2023-04-02', allergies: 'Penicillin' },
+      seed: (store, _, pet) => saveRecord(store, 'weightEntries', { petId: pet.id, date: '2026-06-10', kg: 9.6 }),
+    });
+    for (const text of ['3 years', '9.6 kg', 'Penicillin']) expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+
+  test('also gives kilograms when the unit is jin', async () => {
+    await startWithCase({
+      url: '/illness/vet-view',
+      seed: async (store, _, pet) => {
+        await updateSettings(store, { weightUnit: 'jin' });
+        await saveRecord(store, 'weightEntries', { petId: pet.id, date: '2026-06-10', kg: 4.25 });
+      },
+    });
+    expect(await screen.findByText('4.25 kg · 10 Jun 2026')).toBeOnTheScreen();
+  });
+
+  test('switches from one case to all cases', async () => {
+    await startWithCase({
+      url: '/illness/vet-view?caseId=ear',
+      seed: (store, _, pet) => addCase(store, pet, { title: 'Cough', status: 'recovered' }),
+    });
+    await screen.findByText('First noticed');
+    expect(screen.queryByText('Cough')).toBeNull();
+    await press('All cases', 'radio');
+    expect(await screen.findByText('Cough')).toBeOnTheScreen();
+  });
+
+  test("shows the case's own pet when another is selected", async () => {
+    await startAppWithPet({
+      url: '/illness/vet-view?caseId=ear',
+      seed: async (store) => addCase(store, await addPet(store, { name: 'Tofu' }), { id: 'ear' }),
+    });
+    expect(await screen.findByRole('heading', { name: 'Tofu' })).toBeOnTheScreen();
+  });
+
+  test('expands a long note', async () => {
+    const text = `${'Scratching. '.repeat(40)}The end.`;
+    await startWithCase({
+      url: '/illness/vet-view',
+      seed: (store, illnessCase) => addEntry(store, illnessCase, { text }),
+    });
+    await press('Show all');
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+});
+
+describe('photo viewer', () => {
+  test('opens at the tapped photo, and its buttons move between photos', async () => {
+    await startWithCase({
+      seed: async (store, illnessCase) =>
+        addEntry(store, illnessCase, { photoUris: [await addPhoto(store), await addPhoto(store)] }),
+    });
+    await press('Open photo 2 of 2');
+    expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled();
+    await press('Previous photo');
+    expect(screen.getByRole('img', { name: 'Photo 1 of 2' })).toBeOnTheScreen();
+  });
+
+  test.each(['', 'photos/../records.db', 'photos/a.jpg,/etc/b.jpg'])('refuses the URIs "%s"', async (uris) => {
+    await startAppWithPet({ url: `/photos?uris=${encodeURIComponent(uris)}` });
+    expect(await screen.findByText('This is no longer here')).toBeOnTheScreen();
+  });
+
+  test('shows the last photo for an index past the end', async () => {
+    await startAppWithPet({ url: '/photos?uris=photos/a.jpg,photos/b.jpg&index=7' });
+    expect(await screen.findByRole('img', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
+  });
+});
