@@ -14,7 +14,9 @@ beforeEach(async () => {
 });
 
 function readRecords(scope) {
-  return store.database.read((session) => reportRecordsQuery.run(session, { petId: pet.id, today: '2026-06-14', scope }));
+  return store.database.read((session) =>
+    reportRecordsQuery.run(session, { petId: pet.id, today: '2026-06-14', scope }),
+  );
 }
 
 test('a range holds the events of its first and last day and every day between', async () => {
@@ -45,9 +47,16 @@ test("one case's report also names the current medication of other cases", async
 test('a vaccine has its latest dose, and the earlier doses of the range', async () => {
   for (const givenOn of ['2026-04-10', '2026-05-10', '2026-06-10']) {
     const nextDueOn = addDays(givenOn, 30);
-    await saveRecord(store, 'vaccineDoses', { petId: pet.id, presetKey: 'external_parasite', givenOn, nextDueOn });
+    await saveRecord(store, 'vaccineDoses', {
+      petId: pet.id,
+      presetKey: 'external_parasite',
+      givenOn,
+      nextDueOn,
+    });
   }
-  expect((await readRecords(MAY)).vaccines).toMatchObject([{ nextDueOn: '2026-07-10', earlierDates: ['2026-05-10'] }]);
+  expect((await readRecords(MAY)).vaccines).toMatchObject([
+    { nextDueOn: '2026-07-10', earlierDates: ['2026-05-10'] },
+  ]);
 });
 
 test('the latest weight is included when it is outside the range', async () => {

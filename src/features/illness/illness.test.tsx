@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { enterText, failQueries, pickValue, press, restartApp, startAppWithPet } from '../../../test/app';
 import { addCase, addCaseSchedule, addEntry } from '../../../test/illness';
@@ -23,7 +23,8 @@ function startWithCase({ url = '/illness/case?id=ear', seed = undefined, ...opti
 describe('cases', () => {
   test('a new case is listed as ongoing', async () => {
     await startAppWithPet({ url: LIST_URL });
-    await press('Add case');
+    await screen.findByText('No illness on record');
+    await userEvent.press(screen.getByText('Add case'));
     await enterText('Condition', ' Limping ');
     await press('Save');
     expect(await screen.findByRole('button', { name: /^Limping.*Since 14 Jun.*Active/ })).toBeOnTheScreen();
@@ -126,8 +127,17 @@ describe('entries', () => {
   test("the timeline shows a schedule's adherence", async () => {
     await startWithCase({
       seed: async (store, illnessCase) => {
-        const { id: scheduleId, name, dose } = await addCaseSchedule(store, illnessCase, { endsOn: '2026-05-04' });
-        const log = { date: '2026-05-03', time: '08:00', status: 'given', loggedAt: '2026-05-03T13:00:00.000Z' };
+        const {
+          id: scheduleId,
+          name,
+          dose,
+        } = await addCaseSchedule(store, illnessCase, { endsOn: '2026-05-04' });
+        const log = {
+          date: '2026-05-03',
+          time: '08:00',
+          status: 'given',
+          loggedAt: '2026-05-03T13:00:00.000Z',
+        };
         await saveRecord(store, 'medicationLogs', { ...log, scheduleId, name, dose });
       },
     });
@@ -140,9 +150,11 @@ describe('Vet view', () => {
     await startWithCase({
       url: '/illness/vet-view',
       pet: { birthDate: '2023-04-02', allergies: 'Penicillin' },
-      seed: (store, _, pet) => saveRecord(store, 'weightEntries', { petId: pet.id, date: '2026-06-10', kg: 9.6 }),
+      seed: (store, _, pet) =>
+        saveRecord(store, 'weightEntries', { petId: pet.id, date: '2026-06-10', kg: 9.6 }),
     });
-    for (const text of ['3 years', '9.6 kg', 'Penicillin']) expect(await screen.findByText(text)).toBeOnTheScreen();
+    for (const text of ['3 years', '9.6 kg', 'Penicillin'])
+      expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 
   test('also gives kilograms when the unit is jin', async () => {
@@ -198,10 +210,13 @@ describe('photo viewer', () => {
     expect(screen.getByRole('img', { name: 'Photo 1 of 2' })).toBeOnTheScreen();
   });
 
-  test.each(['', 'photos/../records.db', 'photos/a.jpg,/etc/b.jpg'])('refuses the URIs "%s"', async (uris) => {
-    await startAppWithPet({ url: `/photos?uris=${encodeURIComponent(uris)}` });
-    expect(await screen.findByText('This is no longer here')).toBeOnTheScreen();
-  });
+  test.each(['', 'photos/../records.db', 'photos/a.jpg,/etc/b.jpg'])(
+    'refuses the URIs "%s"',
+    async (uris) => {
+      await startAppWithPet({ url: `/photos?uris=${encodeURIComponent(uris)}` });
+      expect(await screen.findByText('This is no longer here')).toBeOnTheScreen();
+    },
+  );
 
   test('shows the last photo for an index past the end', async () => {
     await startAppWithPet({ url: '/photos?uris=photos/a.jpg,photos/b.jpg&index=7' });

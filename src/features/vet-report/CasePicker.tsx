@@ -6,20 +6,20 @@ import { useLiveQuery, usePagedQuery } from '../../data/hooks';
 import { caseSummaryQuery, ongoingCasesQuery, recoveredCasesQuery } from '../../data/repositories/illness';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Button, Hint, Icon, ListRow, LoadingState, RowGroup, Sheet } from '../../ui';
-import { joinDetails, LoadErrorState, useCurrentPet } from '../common';
+import { joinDetails, LoadErrorState } from '../common';
 import { describeCasePeriod } from '../illness';
 
 interface CasePickerProps {
+  petId: string;
   caseId: string | null;
   onChange(caseId: string): void;
 }
 
-function CaseOptions({ caseId, onChange }: CasePickerProps): ReactElement {
+function CaseOptions({ petId, caseId, onChange }: CasePickerProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const pet = useCurrentPet();
-  const ongoing = useLiveQuery(ongoingCasesQuery, pet.id);
-  const recovered = usePagedQuery(recoveredCasesQuery, pet.id);
+  const ongoing = useLiveQuery(ongoingCasesQuery, petId);
+  const recovered = usePagedQuery(recoveredCasesQuery, petId);
   if (ongoing.isError || recovered.isError)
     return <LoadErrorState onRetry={() => [ongoing, recovered].forEach((query) => query.retry())} />;
   if (!ongoing.data || !recovered.data) return <LoadingState heights={[132]} />;
@@ -52,7 +52,7 @@ function CaseOptions({ caseId, onChange }: CasePickerProps): ReactElement {
 }
 
 /** A row with the selected case. It opens the list of cases, which starts open while none is selected. */
-export function CasePicker({ caseId, onChange }: CasePickerProps): ReactElement {
+export function CasePicker({ petId, caseId, onChange }: CasePickerProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [isOpen, setIsOpen] = useState(caseId === null);
@@ -75,7 +75,7 @@ export function CasePicker({ caseId, onChange }: CasePickerProps): ReactElement 
       </RowGroup>
       {isOpen && (
         <Sheet title={t('vetReport.scope.chooseCase')} onClose={() => setIsOpen(false)}>
-          <CaseOptions caseId={caseId} onChange={selectCase} />
+          <CaseOptions petId={petId} caseId={caseId} onChange={selectCase} />
         </Sheet>
       )}
     </>

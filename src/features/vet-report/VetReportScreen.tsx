@@ -87,7 +87,7 @@ function VetReport({ openedCaseId }: { openedCaseId: string | null }): ReactElem
         <RangePicker range={selection.range} onChange={(range) => updateSelection({ range })} />
       )}
       {selection.choice === 'case' && (
-        <CasePicker caseId={selection.caseId} onChange={(caseId) => updateSelection({ caseId })} />
+        <CasePicker petId={pet.id} caseId={selection.caseId} onChange={(caseId) => updateSelection({ caseId })} />
       )}
       {records && <ReportContents records={records} />}
       {scope !== null &&
