@@ -20,8 +20,8 @@ const POLAR_LATITUDE = 64;
 const POLAR_WEIGHT = 0.05;
 const MIN_RING_LENGTH = 4;
 
-function readTopology(scale: '10m' | '110m'): LandTopology {
-  return JSON.parse(readFileSync(`node_modules/world-atlas/land-${scale}.json`, 'utf8')) as LandTopology;
+function readTopology(path: string): LandTopology {
+  return JSON.parse(readFileSync(path, 'utf8')) as LandTopology;
 }
 
 function simplifyTopology(topology: LandTopology): LandTopology {
@@ -71,7 +71,7 @@ function encodePolygons(topology: LandTopology): string[][] {
 }
 
 const outlines = {
-  coarse: encodePolygons(readTopology('110m')),
-  fine: encodePolygons(simplifyTopology(readTopology('10m'))),
+  coarse: encodePolygons(readTopology(require.resolve('world-atlas/land-110m.json'))),
+  fine: encodePolygons(simplifyTopology(readTopology(require.resolve('world-atlas/land-10m.json')))),
 };
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(outlines)}\n`);
