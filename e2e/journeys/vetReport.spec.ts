@@ -79,6 +79,14 @@ test('the longest texts are printed whole', async ({ preview }) => {
   expect(text.split('winding').length).toBeGreaterThan(4 * 229);
 });
 
+test('fifteen years of records fit in a file that can be emailed', async ({ preview }) => {
+  await preview.open('/vet-report', { dataset: 'fifteenYears' });
+  const { byteCount, text } = await printReport(preview, 'fifteen-years');
+
+  expect(text).toContain('Illness timeline');
+  expect(byteCount).toBeLessThan(12_000_000);
+});
+
 test.describe('in Chinese', () => {
   test.use({ locale: 'zh-CN' });
 

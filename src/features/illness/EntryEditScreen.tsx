@@ -15,7 +15,6 @@ import {
   useDeleteWithUndo,
   useRecordForm,
 } from '../common';
-import { ENTRY_APPEARANCES } from './appearance';
 import { createEntryFormSchema } from './illnessFormSchema';
 
 interface EntryFormProps {
@@ -58,11 +57,11 @@ function EntryForm({ illnessCase, entry, closesCase }: EntryFormProps): ReactEle
       </Text>
       <ChoiceField
         name="type"
+        variant="segments"
         label={t('illness.entryForm.type')}
         options={ILLNESS_ENTRY_TYPES.map((value) => ({
           value,
           label: t(`illness.entryTypes.${value}`),
-          icon: ENTRY_APPEARANCES[value].icon,
         }))}
       />
       <RowGroup>

@@ -43,6 +43,7 @@ function CaseRow({ summary, isFirst, isLast }: CaseItem): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const formatter = useFormatter();
+  const { archivedOn } = useCurrentPet();
   const { id, title, status } = summary;
   const isRecovered = status === 'recovered';
   return (
@@ -63,7 +64,7 @@ function CaseRow({ summary, isFirst, isLast }: CaseItem): ReactElement {
           showsChevron={isRecovered}
           onPress={() => router.push(getRecordHref('illnessCases', id))}
         />
-        {status === 'active' && (
+        {status === 'active' && archivedOn === null && (
           <View style={{ paddingHorizontal: 16, paddingBottom: 16 }}>
             <Button
               compact

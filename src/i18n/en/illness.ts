@@ -4,7 +4,7 @@ export const illness = {
   sections: { ongoing: 'Ongoing', recovered: 'Recovered' },
   empty: {
     title: 'No illness on record',
-    message: 'If {{name}} is ever unwell, keep symptoms, medicine and lab results here, ready for the vet.',
+    message: 'If {{name}} is ever unwell, keep the symptoms and lab results here for the vet.',
   },
   since: 'Since {{date}}',
   started: 'Started {{date}}',
@@ -19,7 +19,7 @@ export const illness = {
     addEntry: 'Add entry',
     addMedication: 'Add medication',
     timeline: 'Timeline',
-    noEntries: 'Add each check, medicine and sign of recovery, and the whole story builds up here.',
+    noEntries: 'Each check, medicine and sign of recovery that you add appears here.',
     markRecovered: 'Mark as recovered',
   },
   caseForm: {

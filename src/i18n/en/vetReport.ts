@@ -4,8 +4,8 @@ export const vetReport = {
   scope: {
     title: 'What it covers',
     all: 'Everything',
-    year: 'Last 12 months',
-    quarter: 'Last 3 months',
+    year: '12 months',
+    quarter: '3 months',
     dates: 'Choose dates',
     case: 'One case',
     from: 'From',

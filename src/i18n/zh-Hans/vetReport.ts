@@ -6,8 +6,8 @@ export const vetReport: Catalog['vetReport'] = {
   scope: {
     title: '报告范围',
     all: '全部记录',
-    year: '最近 12 个月',
-    quarter: '最近 3 个月',
+    year: '近一年',
+    quarter: '近三个月',
     dates: '自选日期',
     case: '单份病历',
     from: '开始',

@@ -46,9 +46,9 @@ export function renderMedications(report: Report): Html {
   const { t } = report.formatter.options;
   const table = renderTable({
     columns: [
-      [t('vetReport.document.medicine'), 30],
-      [t('vetReport.document.dose'), 42],
-      [t('vetReport.document.adherence'), 28],
+      [t('vetReport.document.medicine'), 26],
+      [t('vetReport.document.dose'), 40],
+      [t('vetReport.document.adherence'), 34],
     ],
     rows: report.medications.map((medication) => listMedicationCells(medication, report)),
     emptyText: t(

@@ -59,7 +59,7 @@ ${TAG_STYLES}
 .photos { margin-top: 0; break-before: page; }
 figure { margin: 0 0 20px; }
 figcaption { padding: 6px 0; }
-figure img { display: block; max-width: 100%; max-height: 820px; border: 1px solid ${COLORS.border}; }
+figure img { display: block; margin: 0 auto; max-width: 100%; max-height: 860px; border: 1px solid ${COLORS.border}; }
 .source { margin: 18px 0 0; font-size: 10.5px; }
 `;
 }
