@@ -7,6 +7,8 @@ export const FAULTS = [
   'queryError',
   /** Every SELECT waits until the fault is cleared. */
   'queryHang',
+  /** Printing a PDF rejects. */
+  'printError',
   /** Printing a PDF waits until the fault is cleared. */
   'printHang',
   /** Every view capture rejects. */

@@ -72,6 +72,7 @@ export function createPdfPrinter(blobs: BlobStore, faults: FaultInjector): PdfPr
   return {
     async printToFile(html) {
       await faults.waitUntilCleared('printHang');
+      faults.throwIfActive('printError');
       return blobs.writeTemporaryFile(new Blob([html]), 'pdf');
     },
   };

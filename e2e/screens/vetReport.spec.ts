@@ -1,4 +1,4 @@
-import { test } from '../preview';
+import { expect, test } from '../preview';
 
 test('choosing what the report covers', async ({ preview }) => {
   const { t } = preview;
@@ -11,12 +11,16 @@ test('choosing what the report covers', async ({ preview }) => {
   await preview.capture('vet-report-choose-case');
   await preview.tap(/^Ear infection/, 'radio');
   await preview.capture('vet-report-case');
-  await preview.injectFault('diskFull');
+  await preview.injectFault('printError');
   await preview.tap(t('vetReport.create'));
   await preview.getControl(t('common.tryAgain')).waitFor();
   await preview.capture('vet-report-failed');
   await preview.injectFault('printHang');
   await preview.tap(t('common.tryAgain'));
+  await expect(preview.getControl(t('vetReport.creating'), 'progressbar')).toHaveAttribute(
+    'aria-valuenow',
+    '85',
+  );
   await preview.capture('vet-report-progress');
 });
 

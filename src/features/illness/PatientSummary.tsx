@@ -22,6 +22,7 @@ function Figure({
   detail: string | null;
 }): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <Card accessible style={{ flexGrow: 1, gap: 0, paddingVertical: 12 }}>
       <Text variant="caption" strong color="textMuted">
@@ -30,7 +31,7 @@ function Figure({
       {value === null ? (
         <Text color="textMuted">{t('illness.vetView.notRecorded')}</Text>
       ) : (
-        <Text variant="title" maxScale={1.1}>
+        <Text variant="title" maxScale={isLargeText ? undefined : 1.1}>
           {value}
         </Text>
       )}

@@ -67,7 +67,7 @@ function VetReport({ openedCaseId }: { openedCaseId: string | null }): ReactElem
 
   return (
     <Screen
-      header={<Header title={t('vetReport.title')} subtitle={t('common.form.forPet', { name: pet.name })} />}
+      header={<Header title={t('vetReport.title')} subtitle={pet.name} />}
       // The key discards a file that was made for another scope.
       footer={<ExportControls key={JSON.stringify(scope)} records={records} />}
     >
@@ -87,7 +87,11 @@ function VetReport({ openedCaseId }: { openedCaseId: string | null }): ReactElem
         <RangePicker range={selection.range} onChange={(range) => updateSelection({ range })} />
       )}
       {selection.choice === 'case' && (
-        <CasePicker petId={pet.id} caseId={selection.caseId} onChange={(caseId) => updateSelection({ caseId })} />
+        <CasePicker
+          petId={pet.id}
+          caseId={selection.caseId}
+          onChange={(caseId) => updateSelection({ caseId })}
+        />
       )}
       {records && <ReportContents records={records} />}
       {scope !== null &&

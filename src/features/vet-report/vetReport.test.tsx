@@ -81,6 +81,20 @@ describe("the owner's text", () => {
   });
 });
 
+test('a long vaccine history is listed in full', async () => {
+  const { services } = await startAppWithPet({
+    url,
+    seed: async (store, pet) => {
+      for (let year = 2015; year <= 2025; year += 1) {
+        const doseDates = { givenOn: `${year}-03-01`, nextDueOn: `${year + 1}-03-01` };
+        await saveRecord(store, 'vaccineDoses', { petId: pet.id, presetKey: 'rabies', ...doseDates });
+      }
+    },
+  });
+  const { html } = await createReport(services);
+  expect(html.split('<h2>Vaccine history</h2>')[1].match(/1 Mar 20\d\d/g)).toHaveLength(10);
+});
+
 describe('the scope', () => {
   async function startWithTwoCases() {
     const { services } = await startAppWithPet({

@@ -11,7 +11,7 @@ export const illness: Catalog['illness'] = {
   since: '{{date}}起',
   started: '{{date}}发病',
   period: '{{from}}至{{to}}',
-  dayCount_other: '共 {{count, number}} 天',
+  dayCount_other: '{{count, number}} 天',
   earlierDose: '此前：{{details}}',
   showMore: '展开全部',
   showLess: '收起',

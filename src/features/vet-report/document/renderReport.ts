@@ -1,15 +1,16 @@
 import { joinDetails } from '../../common';
-import { renderConditions, renderMedications, renderVaccines } from './healthTables';
+import { renderConditions, renderCurrentMedications, renderOtherMedications } from './healthTables';
 import { html } from './html';
 import { renderHeader, renderIdentity } from './identity';
 import type { Report } from './report';
 import { createStyles } from './styles';
 import { renderPhotoOmissions, renderPhotos, renderTimeline } from './timeline';
+import { renderVaccineHistory, renderVaccines } from './vaccines';
 import { renderWeight } from './weight';
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
-/** Returns a self-contained HTML document for A4 pages. */
+/** Returns a self-contained HTML document for A4 pages. What is true today comes first, and the history follows. */
 export function renderReport(report: Report): string {
   const { pet, formatter } = report;
   const { t, today, languageTag } = formatter.options;
@@ -22,11 +23,13 @@ export function renderReport(report: Report): string {
     renderHeader(report),
     renderIdentity(report),
     renderConditions(report),
-    renderMedications(report),
+    renderCurrentMedications(report),
     renderVaccines(report),
     renderWeight(report),
     renderTimeline(report),
     renderPhotoOmissions(report),
+    renderOtherMedications(report),
+    renderVaccineHistory(report),
     html`<p class="source muted">${source}</p>`,
     renderPhotos(report),
   ];
