@@ -34,8 +34,10 @@ test('empty and first expense', async ({ preview }) => {
   await preview.enterText(t('expenses.form.amount'), '1,219.99');
   await preview.pickValue(t('expenses.form.date'), '2026-05-20');
   await preview.tap(t('common.save'));
+  await preview.getControl(t('expenses.details')).waitFor();
   await preview.capture('expenses-one-category');
   await preview.tap(t('expenses.months.next'));
+  await preview.page.getByText(t('expenses.noSpending')).waitFor();
   await preview.capture('expenses-zero-total');
 });
 

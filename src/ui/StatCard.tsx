@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
 import { Column, Row } from './layout';
@@ -67,7 +68,7 @@ export function StatCard({ title, icon, tone, content, onPress }: StatCardProps)
           ))}
         </Column>
       ) : (
-        <Column
+        <View
           style={{ width: '60%', height: 28, borderRadius: 8, backgroundColor: colors[tone], opacity: 0.12 }}
         />
       )}

@@ -7,7 +7,7 @@ import { Text } from '../../ui';
 export function Amount({ amountCents }: { amountCents: number }): ReactElement {
   const formatter = useFormatter();
   return (
-    <Text strong maxScale={1.3}>
+    <Text strong maxScale={1.7}>
       {formatter.formatMoney(amountCents)}
     </Text>
   );

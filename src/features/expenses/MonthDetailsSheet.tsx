@@ -6,7 +6,7 @@ import { getMonth, getMonthRange } from '../../domain/dates';
 import { getComparisonRanges } from '../../domain/spending';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Hint, IconTile, ListRow, RowGroup, Sheet } from '../../ui';
+import { Hint, IconTile, ListRow, RowGroup, Sheet, useTheme } from '../../ui';
 import { Amount } from './Amount';
 import { listCategoryShares } from './categoryShares';
 
@@ -29,6 +29,7 @@ export function MonthDetailsSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { isLargeText } = useTheme();
   return (
     <Sheet title={formatter.formatMonth(summary.month)} onClose={onClose}>
       <RowGroup>
@@ -37,7 +38,7 @@ export function MonthDetailsSheet({
             key={name}
             title={name}
             subtitle={shareText}
-            leading={<IconTile icon={icon} tone={tone} />}
+            leading={!isLargeText && <IconTile icon={icon} tone={tone} />}
             trailing={<Amount amountCents={totalCents} />}
           />
         ))}

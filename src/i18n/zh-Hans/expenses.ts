@@ -11,9 +11,9 @@ export const expenses: Catalog['expenses'] = {
   },
   add: '记一笔',
   total: '合计',
-  noSpending: '本月没有支出',
+  noSpending: '本月没有花销',
   details: '明细',
-  deleteAction: '删除这笔支出',
+  deleteAction: '删除这笔花销',
   empty: {
     title: '还没有记过账',
     action: '记下第一笔',
@@ -38,12 +38,12 @@ export const expenses: Catalog['expenses'] = {
   comparison: {
     title: '同比',
     tableTitle: '{{year}} 年与 {{previousYear}} 年',
-    chart: '每月支出。{{year}} 年：{{total}}。{{previousYear}} 年：{{previousTotal}}。',
+    chart: '每月花销。{{year}} 年：{{total}}。{{previousYear}} 年：{{previousTotal}}。',
     previousTotal: '{{year}} 年：{{total}}',
   },
-  card: { title: '本月支出', nothingYet: '还没有支出' },
+  card: { title: '本月花销', nothingYet: '还没有花销' },
   form: {
-    editTitle: '编辑支出',
+    editTitle: '编辑花销',
     amount: '金额',
     category: '分类',
     date: '日期',
