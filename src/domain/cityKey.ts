@@ -5,7 +5,7 @@ import { normalizeName } from './text';
 let keysByFoldedName: Map<string, string> | undefined;
 
 function loadAliases(): Map<string, string> {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load it at start-up.
+  // An import would load the data at start-up.
   const aliasJson = require('./geography/cityAliases.generated.json') as string;
   return new Map(JSON.parse(aliasJson) as [string, string][]);
 }

@@ -27,7 +27,7 @@ const HAN_CHARACTER = /[\u4e00-\u9fff]/;
 let cityIndex: CityIndex | undefined;
 
 function loadCityIndex(): CityIndex {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load it at start-up.
+  // An import would load the data at start-up.
   const table = JSON.parse(require('./cities.generated.json') as string) as CityTable;
   // Unicode normalization is a call into the operating system on Hermes, so all names share one call.
   const foldedNames = foldCityName(table.rows.map(([name]) => name).join('\n')).split('\n');

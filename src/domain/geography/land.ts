@@ -13,7 +13,7 @@ type EncodedOutlines = Record<LandDetail, string[][]>;
 const decodedOutlines: Partial<Record<LandDetail, MultiPolygon>> = {};
 
 function decodeOutlines(detail: LandDetail): MultiPolygon {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load it at start-up.
+  // An import would load the data at start-up.
   const outlines = require('./land.generated.json') as EncodedOutlines;
   return {
     type: 'MultiPolygon',
