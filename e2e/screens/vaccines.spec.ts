@@ -24,6 +24,7 @@ test('dose form', async ({ preview }) => {
   await preview.capture('vaccine-dose-add-details');
   await preview.tap(t('vaccines.presets.canine_core'), 'radio');
   await preview.pickValue(t('vaccines.form.givenOn'), '2023-06-18');
+  await preview.tap(new RegExp(`^${t('vaccines.form.givenOn')}, `));
   await preview.capture('vaccine-dose-young');
   await preview.tap(t('vaccines.form.other'), 'radio');
   await preview.tap(t('common.save'));
@@ -37,6 +38,8 @@ test('empty, then notifications denied', async ({ preview }) => {
   await preview.tap(t('vaccines.empty.action'));
   await preview.tap(t('common.save'));
   await preview.page.getByText(t('reminders.denied.title')).waitFor();
+  // A reload dismisses the badge celebration, which covers the banner.
+  await preview.open('/health');
   await preview.capture('vaccines-notifications-denied');
 });
 

@@ -12,6 +12,6 @@ export const reminders = {
   },
   denied: {
     title: 'Reminders are off',
-    message: 'Everything that is due still shows here. Allow notifications to be reminded.',
+    message: 'What is due still shows here. For reminders, allow notifications.',
   },
 };

@@ -21,7 +21,7 @@ export const vaccines = {
   row: { due: 'due {{date}}', lastGiven: 'last given {{date}}' },
   empty: {
     title: 'No vaccines yet',
-    message: 'Add a vaccine or worming treatment for {{name}}, and we’ll remind you when the next is due.',
+    message: 'Add a vaccine or worming dose for {{name}}, and we’ll remind you of the next.',
     archivedMessage: 'You can still add the vaccines that {{name}} had.',
     action: 'Add the first dose',
   },
@@ -86,9 +86,9 @@ export const vaccines = {
     },
     reminder: {
       scheduled: 'We’ll remind you on {{date}} at {{time}}',
-      history: 'A later dose is on record, so this one needs no reminder',
-      stopped: 'This vaccine is no longer tracked, so there is no reminder',
-      past: 'This due date has passed, so there is no reminder',
+      history: 'No reminder: a later dose is on record',
+      stopped: 'No reminder: this vaccine is no longer tracked',
+      past: 'No reminder: this due date has passed',
       denied: 'Reminders are off, but the due date still shows in Health',
     },
     details: 'Details',

@@ -7,6 +7,7 @@ import { addDays } from '../../../domain/dates';
 import { listPresetKeys } from '../../../domain/vaccines';
 import { ChoiceField, DateField, RowGroup, Section, TextField } from '../../../ui';
 import { PhotoField } from '../../common';
+import { CustomNameField } from './CustomNameField';
 import type { DoseFormValues } from './doseFormSchema';
 import { computeDueDate, type DoseFormContext } from './dueDateOptions';
 import { IntervalChoice } from './IntervalChoice';
@@ -44,6 +45,12 @@ export function DoseFields({
     if (getValues('dueRule') !== 'manual') changeDueRule(null);
   }
 
+  function handlePresetChange(presetKey: DoseFormValues['presetKey']): void {
+    if (presetKey === values.presetKey) return;
+    setValue('customName', '');
+    handleVaccineChange();
+  }
+
   return (
     <>
       <ChoiceField
@@ -53,27 +60,13 @@ export function DoseFields({
           ...[...presetKeys].map((value) => ({ value, label: t(`vaccines.presets.${value}`) })),
           { value: null, label: t('vaccines.form.other') },
         ]}
-        onChanged={(presetKey) => presetKey !== values.presetKey && handleVaccineChange()}
+        onChanged={handlePresetChange}
       />
-      {values.presetKey === null && (
-        <RowGroup>
-          <View>
-            <TextField
-              name="customName"
-              label={t('vaccines.form.customName')}
-              placeholder={t('vaccines.form.customNamePlaceholder')}
-            />
-            <Suggestions
-              candidates={currentDoses.flatMap((dose) => (dose.presetKey ? [] : (dose.customName ?? [])))}
-              text={values.customName}
-              onSelect={(name) => {
-                setValue('customName', name, changeOptions);
-                handleVaccineChange();
-              }}
-            />
-          </View>
-        </RowGroup>
-      )}
+      <CustomNameField
+        isVisible={values.presetKey === null}
+        currentDoses={currentDoses}
+        onSuggestionSelected={handleVaccineChange}
+      />
       <Section title={t('vaccines.form.dates')}>
         <RowGroup>
           <DateField name="givenOn" label={t('vaccines.form.givenOn')} onChanged={updateDueDate} />
