@@ -108,7 +108,7 @@ export function Header({ title, subtitle, navigation = 'back', trailing }: Heade
         )}
       </Column>
       <Row gap={8} justify="flex-end" style={screenStyles.headerSide}>
-        {trailing}
+        {trailing ?? <View style={screenStyles.headerSpacer} />}
       </Row>
     </Row>
   );
@@ -118,6 +118,8 @@ export const screenStyles = StyleSheet.create({
   content: { flexGrow: 1, gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 24 },
   header: { minHeight: 64, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
   headerSide: { flexGrow: 1, flexBasis: 'auto', minWidth: TOUCH_TARGET },
+  // As wide as the navigation button, which keeps the title centred.
+  headerSpacer: { width: TOUCH_TARGET },
   headerTitle: { flexShrink: 1 },
   headerSubtitle: { maxWidth: '100%' },
   footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12 },
