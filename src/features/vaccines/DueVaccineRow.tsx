@@ -24,7 +24,7 @@ export function DueVaccineRow({ dose }: { dose: TrackedDose }): ReactElement {
         onPress={() => openVaccines(dose.petId)}
         style={[styles.summary, !isLargeText && { flex: 1 }]}
       >
-        {pet && <PetAvatar pet={pet} size={40} />}
+        {pet && !isLargeText && <PetAvatar pet={pet} size={40} />}
         <Column fill gap={1}>
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {dose.petName}

@@ -100,7 +100,7 @@ export function VaccineHistoryScreen(): ReactElement | null {
       <Row gap={12}>
         {!isLargeText && <IconTile icon={getVaccineIcon(currentDose)} tone="health" size={56} />}
         <Column fill>
-          <Text role="heading" variant="title" numberOfLines={4}>
+          <Text role="heading" variant="title" maxScale={1.25} numberOfLines={4}>
             {getVaccineName(currentDose, t)}
           </Text>
           <Text color="textMuted">

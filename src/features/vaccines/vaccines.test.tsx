@@ -1,41 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  enterText,
-  failQueries,
-  moveToForeground,
-  pickValue,
-  press,
-  restartApp,
-  startAppWithPet,
-  waitUntilIdle,
-  withStore,
-} from '../../../test/app';
-import { addPet } from '../../../test/store';
+import { enterText, failQueries, pickValue, press, restartApp, startAppWithPet } from '../../../test/app';
 import { createTestServices } from '../../../test/testServices';
-import { DEFAULT_TIME_ZONE, setTimeZone } from '../../../test/time';
 import { addDose, addDoseDueOn } from '../../../test/vaccines';
-import { currentDosesQuery } from '../../data/repositories/vaccines';
+import {
+  createServicesWithPermission,
+  listCurrentDoses,
+  listReminderInstants,
+  seedUpcomingDose,
+} from '../../../test/vaccineScreens';
 import { toLocalInstant } from '../../domain/dates';
 
 const FORM_URL = '/vaccines/edit';
 const HISTORY_URL = '/vaccines/history?vaccineKey=rabies';
-
-function listCurrentDoses(services, pet) {
-  return withStore(services, (store) =>
-    store.database.read((session) => currentDosesQuery.run(session, pet.id)),
-  );
-}
-
-function listReminderInstants(services) {
-  return [...services.notifications.pending.values()].map(({ trigger }) => new Date(trigger.timestamp));
-}
-
-function createServicesWithPermission(permission) {
-  const services = createTestServices();
-  services.notifications.permission = permission;
-  return services;
-}
 
 function getDueDateRow() {
   return screen.getByRole('button', { name: /^Next due, / });
@@ -44,12 +21,6 @@ function getDueDateRow() {
 function seedOverdueDose(store, pet) {
   return addDoseDueOn(store, pet, '2026-06-13');
 }
-
-function seedUpcomingDose(store, pet) {
-  return addDoseDueOn(store, pet, '2026-06-20');
-}
-
-afterEach(() => setTimeZone(DEFAULT_TIME_ZONE));
 
 describe('the dose form', () => {
   test('acceptance 3: a rabies dose given 2024-03-01 is due 2025-03-01 and has a lead-day reminder', async () => {
@@ -260,125 +231,5 @@ describe('the panel and the history', () => {
     await press(/^20 June 2025/);
     await press('Delete');
     expect(await screen.findByText('No vaccines yet')).toBeOnTheScreen();
-  });
-});
-
-describe('the notification permission', () => {
-  test('acceptance 12: with the permission denied, a dose is saved and the banner shows', async () => {
-    const { services } = await startAppWithPet({ url: '/health' });
-    services.notifications.promptAnswer = 'denied';
-    await press('Add dose');
-    await press('Save');
-    expect(screen.getByText('Reminders are off')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Rabies.*OK/ })).toBeOnTheScreen();
-  });
-
-  test('is not requested at start-up or on foreground', async () => {
-    const { services } = await startAppWithPet({ seed: seedUpcomingDose });
-    await moveToForeground(services);
-    expect(services.notifications.permission).toBe('undetermined');
-  });
-
-  test('is not requested by a save that produces no reminder', async () => {
-    const { services } = await startAppWithPet({ url: FORM_URL });
-    await pickValue('Given on', '2020-01-01');
-    await press('Save');
-    expect(services.notifications.permission).toBe('undetermined');
-  });
-
-  test('granted in the system settings, it schedules the reminders and hides the banner', async () => {
-    const { services } = await startAppWithPet({
-      services: createServicesWithPermission('denied'),
-      url: '/health',
-      seed: seedUpcomingDose,
-    });
-    services.device.openSystemSettings.mockImplementation(
-      async () => void (services.notifications.permission = 'granted'),
-    );
-    await press('Open settings');
-    await moveToForeground(services);
-    expect(listReminderInstants(services)).toHaveLength(3);
-    expect(screen.queryByText('Reminders are off')).toBeNull();
-  });
-});
-
-describe('reminders', () => {
-  function createTap(petId) {
-    return { actionId: null, deliveredAt: new Date(), data: { source: 'vaccines', petId } };
-  }
-
-  async function tapReminder(services, petId) {
-    await act(() => services.notifications.respond(createTap(petId)));
-    await waitUntilIdle();
-  }
-
-  function seedSecondPet(store) {
-    return addPet(store, { id: 'tofu', name: 'Tofu', createdAt: '2026-12-01T00:00:00Z' });
-  }
-
-  function expectVaccinesOfSecondPet() {
-    expect(screen.getByRole('tab', { name: 'Vaccines', selected: true })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Switch pet. Showing Tofu' })).toBeOnTheScreen();
-  }
-
-  test('a failing scheduler does not fail a save', async () => {
-    const { services } = await startAppWithPet({ url: '/health' });
-    jest
-      .spyOn(services.notifications, 'listPendingIds')
-      .mockRejectedValue(new Error('The scheduler is unavailable.'));
-    await press('Add dose');
-    await press('Save');
-    expect(screen.getByRole('button', { name: /^Rabies.*OK/ })).toBeOnTheScreen();
-  });
-
-  test('a new time zone takes effect on foreground', async () => {
-    setTimeZone('Asia/Shanghai');
-    const { services } = await startAppWithPet({
-      services: createServicesWithPermission('granted'),
-      seed: seedUpcomingDose,
-    });
-    setTimeZone('America/Chicago');
-    await moveToForeground(services);
-    expect(listReminderInstants(services)[0]).toEqual(new Date('2026-06-17T14:00:00Z'));
-  });
-
-  test.each(['/', '/health?tab=weight'])('a tap at %s opens the vaccines of its pet', async (url) => {
-    const { services } = await startAppWithPet({ url, seed: seedSecondPet });
-    await tapReminder(services, 'tofu');
-    expectVaccinesOfSecondPet();
-  });
-
-  test('a tap closes the screens above the tabs', async () => {
-    const { services } = await startAppWithPet({
-      url: '/health',
-      seed: (store, pet) => Promise.all([seedSecondPet(store), seedUpcomingDose(store, pet)]),
-    });
-    await press(/^Rabies/);
-    await tapReminder(services, 'tofu');
-    expectVaccinesOfSecondPet();
-  });
-
-  test('a tap that launches the app opens the vaccines of its pet', async () => {
-    const services = createTestServices();
-    services.notifications.respond(createTap('tofu'));
-    await startAppWithPet({ services, seed: seedSecondPet });
-    await waitUntilIdle();
-    expectVaccinesOfSecondPet();
-  });
-
-  test('a tap for a deleted pet opens Home', async () => {
-    const { services } = await startAppWithPet({ url: '/health' });
-    await tapReminder(services, 'deleted');
-    expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
-  });
-
-  test('a form that is kept open after a tap still saves for its own pet', async () => {
-    const { services, pet } = await startAppWithPet({ url: '/health', seed: seedSecondPet });
-    await press('Add dose');
-    await enterText('Note', 'Batch 7');
-    await tapReminder(services, 'tofu');
-    await press('Keep editing');
-    await press('Save');
-    expect(await listCurrentDoses(services, pet)).toHaveLength(1);
   });
 });

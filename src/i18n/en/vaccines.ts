@@ -58,7 +58,7 @@ export const vaccines = {
     vaccine: 'Vaccine',
     other: 'Other…',
     customName: 'Vaccine name',
-    customNamePlaceholder: 'Lyme disease, heartworm…',
+    customNamePlaceholder: 'Lyme disease…',
     dates: 'Dates',
     givenOn: 'Given on',
     nextDueOn: 'Next due',

@@ -58,7 +58,7 @@ export const vaccines: Catalog['vaccines'] = {
     vaccine: '疫苗',
     other: '其他…',
     customName: '疫苗名称',
-    customNamePlaceholder: '莱姆病疫苗、心丝虫预防…',
+    customNamePlaceholder: '如心丝虫预防',
     dates: '日期',
     givenOn: '接种日期',
     nextDueOn: '下次到期',
