@@ -33,26 +33,18 @@ function DoseRow({ dose, state, lastGiven, onOpen }: DoseRowProps): ReactElement
   const { icon, tone } = DOSE_APPEARANCES[state];
   const { name, log } = dose;
   const time = describeDoseTime(dose, formatter);
-  const history = log
-    ? t(`medications.loggedAt.${log.status}`, { when: describeLogTime(log, formatter) })
-    : describeLastGiven(lastGiven, formatter);
+  const history =
+    log?.status === 'given'
+      ? t('medications.givenAt', { when: describeLogTime(log, formatter) })
+      : describeLastGiven(lastGiven, formatter);
 
   return (
     <Column>
       <ListRow
         leading={<IconTile icon={icon} tone={tone} />}
-        title={joinDetails(name, dose.dose)}
-        subtitle={history}
-        trailing={
-          <Pill
-            tone={tone}
-            label={
-              state === 'overdue' || state === 'due'
-                ? joinDetails(time, t(`medications.states.${state}`))
-                : time
-            }
-          />
-        }
+        title={name}
+        subtitle={`${joinDetails(time, dose.dose)}\n${history}`}
+        trailing={<Pill tone={tone} label={t(`medications.states.${dose.isExtra ? 'extra' : state}`)} />}
         onPress={onOpen}
       />
       {!log && (

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toCalendarDate, toLocalInstant, toTimeOfDay } from '../../domain/dates';
@@ -21,11 +21,10 @@ import { useDeleteWithUndo } from '../common';
 import { describeDateTime, joinDetails } from './doseText';
 import { useDoseLogging } from './useDoseLogging';
 
-/** An unlogged dose starts at its scheduled time, or at `now` while that time is still ahead. */
+/** Today's unlogged dose starts at `now`: an earlier time would overstate the gap before the next dose. */
 function getInitialInstant({ log, date, time }: Dose, now: Date): Date {
   if (log) return new Date(log.loggedAt);
-  const scheduledAt = toLocalInstant(date, time);
-  return scheduledAt < now ? scheduledAt : now;
+  return date < toCalendarDate(now) ? toLocalInstant(date, time) : now;
 }
 
 /** Logs a dose at a chosen time, corrects its log, or removes it. */
@@ -33,7 +32,7 @@ export function DoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): R
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { clock } = usePlatform();
-  const { showToast } = useToast();
+  const { showToast, dismissToast } = useToast();
   const { submitLog } = useDoseLogging();
   const deleteWithUndo = useDeleteWithUndo();
   const { log, scheduleId, isExtra } = dose;
@@ -43,6 +42,9 @@ export function DoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): R
   const date = toCalendarDate(loggedAt);
   const time = toTimeOfDay(loggedAt);
   const isInFuture = status === 'given' && loggedAt > clock.getNow();
+
+  // A toast would cover the Save button.
+  useEffect(() => dismissToast(), [dismissToast]);
 
   async function saveLog(): Promise<void> {
     if (log?.status === status && Date.parse(log.loggedAt) === loggedAt.getTime()) return onClose();

@@ -11,11 +11,13 @@ import { DOSE_APPEARANCES } from './doseAppearance';
 interface HistoryDayRowProps {
   day: DoseDay;
   now: Date;
+  /** False before the schedule was entered, when an unlogged dose does not count as missed. */
+  isTracked: boolean;
   onOpenDose(dose: Dose): void;
 }
 
 /** One day of the history, with a button for each dose. */
-export function HistoryDayRow({ day, now, onOpenDose }: HistoryDayRowProps): ReactElement {
+export function HistoryDayRow({ day, now, isTracked, onOpenDose }: HistoryDayRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { colors } = useTheme();
@@ -37,7 +39,7 @@ export function HistoryDayRow({ day, now, onOpenDose }: HistoryDayRowProps): Rea
       <Row wrap gap={6} style={styles.texts}>
         {day.doses.map((dose) => {
           const state = !dose.log && day.date < toCalendarDate(now) ? 'missed' : getDoseState(dose, now);
-          const { icon, tone } = DOSE_APPEARANCES[state];
+          const { icon, tone } = DOSE_APPEARANCES[state === 'missed' && !isTracked ? 'untracked' : state];
           const time = formatter.formatTime(dose.time);
           const stateText = t(`medications.states.${dose.isExtra ? 'extra' : state}`);
           return (

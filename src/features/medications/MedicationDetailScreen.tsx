@@ -124,7 +124,12 @@ function ScheduleHistory({
         ListHeaderComponent={summary}
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === days.length - 1}>
-            <HistoryDayRow day={item} now={now} onOpenDose={setOpenDose} />
+            <HistoryDayRow
+              day={item}
+              now={now}
+              isTracked={item.date >= (schedule.trackedFrom ?? item.date)}
+              onOpenDose={setOpenDose}
+            />
           </RowGroupItem>
         )}
       />

@@ -50,6 +50,24 @@ function ScheduleRow({
   );
 }
 
+function NoMedicationState({ title }: { title: string }): ReactElement {
+  const { t } = useTranslation();
+  const { name, archivedOn } = useCurrentPet();
+  const addAction = {
+    label: t('medications.form.addTitle'),
+    onPress: () => router.push('/medications/edit'),
+  };
+  return (
+    <EmptyState
+      tone="badges"
+      icon={PillIcon}
+      title={title}
+      message={t(archivedOn ? 'medications.empty.archivedMessage' : 'medications.empty.message', { name })}
+      action={archivedOn ? undefined : addAction}
+    />
+  );
+}
+
 function CurrentMedications({ medications }: { medications: Medication[] }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -114,19 +132,7 @@ export function MedicationsPanel(): ReactElement {
   if (medications.length === 0 && endedSchedules.length === 0) {
     return (
       <ScrollContent>
-        <EmptyState
-          tone="badges"
-          icon={PillIcon}
-          title={t('medications.empty.title')}
-          message={t(pet.archivedOn ? 'medications.empty.archivedMessage' : 'medications.empty.message', {
-            name: pet.name,
-          })}
-          action={
-            pet.archivedOn
-              ? undefined
-              : { label: t('medications.form.addTitle'), onPress: () => router.push('/medications/edit') }
-          }
-        />
+        <NoMedicationState title={t('medications.empty.title')} />
       </ScrollContent>
     );
   }
@@ -139,6 +145,9 @@ export function MedicationsPanel(): ReactElement {
       ListHeaderComponent={
         <Column gap={16} style={{ paddingBottom: 8 }}>
           <CurrentMedications medications={medications} />
+          {medications.length === 0 && !pet.archivedOn && (
+            <NoMedicationState title={t('medications.empty.noneRunningTitle')} />
+          )}
           {endedSchedules.length > 0 && <SectionTitle>{t('medications.panel.ended')}</SectionTitle>}
         </Column>
       }

@@ -5,7 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from '../../data/hooks';
 import { updateDeviceState } from '../../data/write';
 import { toLocalInstant } from '../../domain/dates';
-import { hasEnded, iterateUpcomingDoses, type Medication } from '../../domain/medications/doses';
+import {
+  hasEnded,
+  iterateUpcomingDoses,
+  listCurrentDoses,
+  type Medication,
+} from '../../domain/medications/doses';
 import { describeFrequency } from '../../i18n/describeMedication';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -21,6 +26,9 @@ function MedicationGaps({ medication, onEdit }: { medication: Medication; onEdit
   const now = useNow();
   const { schedule, petName, lastGiven } = medication;
   const [nextDose] = iterateUpcomingDoses(medication, now);
+  const dueDose = listCurrentDoses(medication, now).find(
+    ({ log, date, time }) => !log && toLocalInstant(date, time) <= now,
+  );
   const title = `${petName} · ${schedule.name}`;
   return (
     <Card>
@@ -31,6 +39,13 @@ function MedicationGaps({ medication, onEdit }: { medication: Medication; onEdit
             ? t('medications.timeZone.sinceLast', { gap: describeGap(lastGiven, now, formatter) })
             : t('medications.neverGiven')}
         </Text>
+        {dueDose && (
+          <Text variant="label">
+            {t('medications.timeZone.unloggedDose', {
+              when: describeDateTime(dueDose.date, dueDose.time, formatter),
+            })}
+          </Text>
+        )}
         {nextDose && lastGiven && (
           <Text variant="label">
             {t('medications.timeZone.nextDose', {

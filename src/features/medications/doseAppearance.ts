@@ -7,12 +7,16 @@ import X from 'lucide-react-native/icons/x';
 import type { DoseState } from '../../domain/medications/doses';
 import type { IconComponent, Tone } from '../../ui';
 
-/** `missed` is an unlogged dose of an earlier day. */
-export const DOSE_APPEARANCES: Record<DoseState | 'missed', { icon: IconComponent; tone: Tone }> = {
+/** `missed` is an unlogged dose of an earlier day, and `untracked` one from before the schedule was entered. */
+export const DOSE_APPEARANCES: Record<
+  DoseState | 'missed' | 'untracked',
+  { icon: IconComponent; tone: Tone }
+> = {
   given: { icon: Check, tone: 'health' },
   skipped: { icon: X, tone: 'neutral' },
   upcoming: { icon: Clock, tone: 'badges' },
   due: { icon: Pill, tone: 'warning' },
   overdue: { icon: Pill, tone: 'danger' },
   missed: { icon: CircleDashed, tone: 'warning' },
+  untracked: { icon: CircleDashed, tone: 'neutral' },
 };
