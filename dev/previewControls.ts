@@ -13,6 +13,8 @@ export const FAULTS = [
   'printHang',
   /** Every view capture rejects. */
   'viewCapture',
+  /** Every share sheet is cancelled. */
+  'shareCancel',
   /** The next commit or file write rejects with a full disk. The fault then clears itself. */
   'diskFull',
 ] as const;

@@ -4,7 +4,7 @@ import type { PreviewOptions } from '../previewOptions';
 import { BlobStore } from './blobStore';
 import { createDatabaseDriver } from './database';
 import { createDeviceService, createLocationService } from './device';
-import { addDatabaseFaults, FaultInjector } from './faults';
+import { addDatabaseFaults, addSharingFaults, FaultInjector } from './faults';
 import { createFileSystem } from './fileSystem';
 import { mapTileCache, MapView } from './map';
 import { createNotifications } from './notifications';
@@ -33,7 +33,7 @@ export async function createPreviewServices(
       photoPicker: createPhotoPicker(blobs, options),
       notifications: notifications.service,
       location: createLocationService(options),
-      sharing: createSharingService(blobs, options),
+      sharing: addSharingFaults(createSharingService(blobs, options), faults),
       documents: createDocumentService(blobs),
       viewCapture: createViewCapture(blobs, faults),
       pdfPrinter: createPdfPrinter(blobs, faults),

@@ -1,4 +1,5 @@
 import type { DatabaseConnection, DatabaseDriver } from '../../src/platform/database';
+import type { SharingService } from '../../src/platform/sharing';
 import type { Fault } from '../previewControls';
 
 export class FaultInjector {
@@ -16,6 +17,10 @@ export class FaultInjector {
   clearFault(fault: Fault): void {
     this.activeFaults.delete(fault);
     this.clearEvents.dispatchEvent(new Event(fault));
+  }
+
+  isActive(fault: Fault): boolean {
+    return this.activeFaults.has(fault);
   }
 
   throwIfActive(fault: Fault): void {
@@ -56,5 +61,13 @@ export function addDatabaseFaults(driver: DatabaseDriver, faults: FaultInjector)
       return addConnectionFaults(await driver.open(name), faults);
     },
     remove: (name) => driver.remove(name),
+  };
+}
+
+export function addSharingFaults(service: SharingService, faults: FaultInjector): SharingService {
+  return {
+    ...service,
+    shareFiles: async (paths, mimeType) =>
+      faults.isActive('shareCancel') ? 'cancelled' : service.shareFiles(paths, mimeType),
   };
 }

@@ -2,8 +2,7 @@ import type { DeviceState } from '../../domain/schemas';
 import type { Session } from '../database';
 import { ENTITIES, listPhotoUris, TABLE_NAMES } from '../entities';
 import { deleteUnreferencedPhotos } from '../photoCleanup';
-import { OWNER_RECORD_KINDS } from '../repositories/pets';
-import { findRow } from '../repositories/records';
+import { OWNER_RECORD_KINDS, petsQuery } from '../repositories/pets';
 import { readDeviceState, writeValues } from '../repositories/settings';
 import type { Store } from '../store';
 import { deleteImportFiles, deleteStaleBackupFiles } from './cleanup';
@@ -83,7 +82,9 @@ async function deriveDeviceState(
   now: Date,
 ): Promise<Partial<DeviceState>> {
   const { selectedPetId, lastExportedAt } = await readDeviceState(session);
-  const selectedPet = selectedPetId === null ? null : await findRow(session, 'pets', selectedPetId);
+  const pets = await petsQuery.run(session, null);
+  const selectedPet =
+    pets.find((pet) => pet.id === selectedPetId) ?? pets.find((pet) => pet.archivedOn === null);
   const fileTime = Math.min(Date.parse(exportedAt), now.getTime());
   const isFileLater = lastExportedAt === null || fileTime > Date.parse(lastExportedAt);
   return {

@@ -105,7 +105,7 @@ function ExportAttempt({ includePhotos, destination, onRetry }: ExportAttemptPro
       tone="warning"
       icon={TriangleAlert}
       title={t('backup.export.failedTitle')}
-      message={t(`common.errors.${state.errorCode}`)}
+      message={t(state.errorCode === 'diskFull' ? 'common.errors.diskFull' : 'backup.export.failedMessage')}
       buttons={
         <>
           <Button label={t('common.tryAgain')} onPress={() => onRetry(includePhotos)} />

@@ -1,7 +1,7 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,7 @@ import type { ImportSummary } from '../../data/backup/importBackup';
 import type { DataCounts } from '../../data/backup/summary';
 import { toCalendarDate } from '../../domain/dates';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Banner, Button, goBack, Hint } from '../../ui';
+import { Button, goBack, Hint } from '../../ui';
 import { CountsComparison, CountsList } from './CountsTable';
 import { startExport } from './exportRoute';
 import { StatusScreen } from './StatusScreen';
@@ -37,7 +37,7 @@ export function ImportConfirmation({
       headerTitle={t('backup.import.title')}
       icon={replacesData ? null : ArchiveRestore}
       title={t(replacesData ? 'backup.import.replaceTitle' : 'backup.import.restoreTitle')}
-      message={t('backup.import.exportedOn', {
+      message={t(replacesData ? 'backup.import.replaceWarning' : 'backup.import.exportedOn', {
         date: formatter.formatDate(toCalendarDate(new Date(summary.exportedAt))),
       })}
       buttons={
@@ -65,14 +65,7 @@ export function ImportConfirmation({
       {missingPhotoCount > 0 && (
         <Hint icon={ImageOff}>{t('backup.import.missingPhotos', { count: missingPhotoCount })}</Hint>
       )}
-      {replacesData && (
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          title={lastExportText}
-          message={t('backup.import.replaceWarning')}
-        />
-      )}
+      {replacesData && <Hint icon={Smartphone}>{lastExportText}</Hint>}
     </StatusScreen>
   );
 }

@@ -84,7 +84,9 @@ export function ImportScreen(): ReactElement {
           tone="warning"
           icon={TriangleAlert}
           title={t('backup.import.failedTitle')}
-          message={t(`common.errors.${state.errorCode}`)}
+          message={t(
+            state.errorCode === 'diskFull' ? 'common.errors.diskFull' : 'backup.import.failedMessage',
+          )}
           buttons={<Button label={t('common.tryAgain')} onPress={chooseFile} />}
         />
       );
