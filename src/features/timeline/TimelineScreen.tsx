@@ -40,14 +40,17 @@ function TimelineResults({
     { keepsPreviousResult: true },
   );
 
+  // Each selection gets a new list, which starts at its first row, once its own rows have arrived.
+  const selectionKey = [pet.id, filterName, latestYear, ...words].join(' ');
+  const [listKey, setListKey] = useState(selectionKey);
+  if (!query.isPreviousResult && listKey !== selectionKey) setListKey(selectionKey);
+
   // The previous selection's empty state says nothing about this one.
   if (!query.data || (query.isPreviousResult && query.data.length === 0))
     return <QueryFallback queries={[query]} heights={[32, 220, 32, 180]} />;
   if (query.data.length > 0) {
-    // The key starts each new selection at its first row.
-    const key = [pet.id, filterName, latestYear, ...words].join(' ');
     return (
-      <TimelineList key={key} rows={query.data} labels={labels} words={words} onEndReached={query.loadMore} />
+      <TimelineList key={listKey} rows={query.data} labels={labels} words={words} onEndReached={query.loadMore} />
     );
   }
   const state = terms.length > 0 ? 'noMatch' : 'empty';
