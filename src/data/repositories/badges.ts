@@ -37,7 +37,7 @@ export function listRulesAffectedBy(kind: EntityKind): BadgeRule[] {
 }
 
 /** Returns the value of the rule's metric, capped at its threshold so that the count stops early. */
-export async function measureProgress(
+async function measureProgress(
   session: Session,
   rule: BadgeRule,
   petId: string,

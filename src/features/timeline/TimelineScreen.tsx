@@ -50,7 +50,13 @@ function TimelineResults({
     return <QueryFallback queries={[query]} heights={[32, 220, 32, 180]} />;
   if (query.data.length > 0) {
     return (
-      <TimelineList key={listKey} rows={query.data} labels={labels} words={words} onEndReached={query.loadMore} />
+      <TimelineList
+        key={listKey}
+        rows={query.data}
+        labels={labels}
+        words={words}
+        onEndReached={query.loadMore}
+      />
     );
   }
   const state = terms.length > 0 ? 'noMatch' : 'empty';
