@@ -1,8 +1,10 @@
-import { and, eq, getTableColumns, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import type { AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import type { CalendarDate } from '../../domain/dates';
+import type { CalendarDate, DateRange } from '../../domain/dates';
+import { ALL_DATES } from '../../domain/medications/periods';
 import type { IllnessCase, IllnessEntry, MedicationSchedule } from '../../domain/schemas';
+import type { Session } from '../database';
 import { type Cursor, isOlderThan, orderNewestFirst, PAGE_SIZE, type PagedQuery, type Query } from '../query';
 import { illnessCases, illnessEntries, medicationSchedules } from '../tables';
 import { SCHEDULE_JSON } from './medications';
@@ -20,7 +22,7 @@ export type IllnessEvent = { date: CalendarDate; sortKey: string } & (
 );
 
 /** One case, or all of a pet's cases when `caseId` is null. */
-export interface CaseScope {
+interface CaseScope {
   petId: string;
   caseId: string | null;
 }
@@ -86,16 +88,23 @@ export const caseSummaryQuery: Query<string, CaseSummary | null> = {
   },
 };
 
-/** The keyset condition of one source of events. The separate date bound lets SQLite seek in the index. */
-function isAfterCursor(
+interface EventBounds {
+  range: DateRange;
+  cursor: Cursor | null;
+  /** Applies to each of the three sources of events. -1 means no limit. */
+  limit: number;
+}
+
+/** The condition for one source of events. The date range ends at the cursor, which lets SQLite seek in the index. */
+function isWithinBounds(
   kind: IllnessEvent['kind'],
   dateColumn: AnySQLiteColumn,
   idColumn: AnySQLiteColumn,
-  cursor: Cursor | null,
+  { range, cursor }: EventBounds,
 ): SQL | undefined {
-  if (cursor === null) return undefined;
+  if (cursor === null) return between(dateColumn, range.from, range.to);
   return and(
-    lte(dateColumn, cursor.date),
+    between(dateColumn, range.from, cursor.date),
     sql`(${dateColumn}, ${SORT_KEY_PREFIXES[kind]} || ${idColumn}) < (${cursor.date}, ${cursor.id})`,
   );
 }
@@ -105,69 +114,78 @@ function compareNewestFirst(first: IllnessEvent, second: IllnessEvent): number {
 }
 
 /** The starts of cases and medication schedules, and the entries, newest first. */
+export async function listIllnessEvents(
+  session: Session,
+  { petId, caseId }: CaseScope,
+  bounds: EventBounds,
+): Promise<IllnessEvent[]> {
+  const cases = await session
+    .select({ ...getTableColumns(illnessCases), ...CASE_SUMMARY_COLUMNS })
+    .from(illnessCases)
+    .where(
+      and(
+        caseId === null ? eq(illnessCases.petId, petId) : eq(illnessCases.id, caseId),
+        isWithinBounds('case', illnessCases.startedOn, illnessCases.id, bounds),
+      ),
+    )
+    .orderBy(...NEWEST_CASE_FIRST)
+    .limit(bounds.limit);
+  const schedules = await session
+    .select({ ...getTableColumns(medicationSchedules), caseTitle: illnessCases.title })
+    .from(medicationSchedules)
+    .leftJoin(illnessCases, eq(illnessCases.id, medicationSchedules.caseId))
+    .where(
+      and(
+        caseId === null ? eq(medicationSchedules.petId, petId) : eq(medicationSchedules.caseId, caseId),
+        isWithinBounds('schedule', medicationSchedules.startsOn, medicationSchedules.id, bounds),
+      ),
+    )
+    .orderBy(...orderNewestFirst(medicationSchedules.startsOn, medicationSchedules.id))
+    .limit(bounds.limit);
+  const entries = await session
+    .select({ ...getTableColumns(illnessEntries), caseTitle: illnessCases.title })
+    .from(illnessEntries)
+    .innerJoin(illnessCases, eq(illnessCases.id, illnessEntries.caseId))
+    .where(
+      and(
+        caseId === null ? eq(illnessEntries.petId, petId) : eq(illnessEntries.caseId, caseId),
+        isWithinBounds('entry', illnessEntries.date, illnessEntries.id, bounds),
+      ),
+    )
+    .orderBy(...orderNewestFirst(illnessEntries.date, illnessEntries.id))
+    .limit(bounds.limit);
+
+  const events: IllnessEvent[] = [
+    ...cases.map((illnessCase) => ({
+      kind: 'case' as const,
+      date: illnessCase.startedOn,
+      sortKey: SORT_KEY_PREFIXES.case + illnessCase.id,
+      illnessCase,
+    })),
+    ...schedules.map(({ caseTitle, ...schedule }) => ({
+      kind: 'schedule' as const,
+      date: schedule.startsOn,
+      sortKey: SORT_KEY_PREFIXES.schedule + schedule.id,
+      schedule,
+      caseTitle,
+    })),
+    ...entries.map(({ caseTitle, ...entry }) => ({
+      kind: 'entry' as const,
+      date: entry.date,
+      sortKey: SORT_KEY_PREFIXES.entry + entry.id,
+      entry,
+      caseTitle,
+    })),
+  ];
+  return events.sort(compareNewestFirst);
+}
+
 export const illnessTimelineQuery: PagedQuery<CaseScope, IllnessEvent> = {
   name: 'illnessTimeline',
   tables: ['illnessCases', 'illnessEntries', 'medicationSchedules'],
-  async run(session, { petId, caseId }, cursor) {
-    const cases = await session
-      .select({ ...getTableColumns(illnessCases), ...CASE_SUMMARY_COLUMNS })
-      .from(illnessCases)
-      .where(
-        and(
-          caseId === null ? eq(illnessCases.petId, petId) : eq(illnessCases.id, caseId),
-          isAfterCursor('case', illnessCases.startedOn, illnessCases.id, cursor),
-        ),
-      )
-      .orderBy(...NEWEST_CASE_FIRST)
-      .limit(PAGE_SIZE);
-    const schedules = await session
-      .select({ ...getTableColumns(medicationSchedules), caseTitle: illnessCases.title })
-      .from(medicationSchedules)
-      .leftJoin(illnessCases, eq(illnessCases.id, medicationSchedules.caseId))
-      .where(
-        and(
-          caseId === null ? eq(medicationSchedules.petId, petId) : eq(medicationSchedules.caseId, caseId),
-          isAfterCursor('schedule', medicationSchedules.startsOn, medicationSchedules.id, cursor),
-        ),
-      )
-      .orderBy(...orderNewestFirst(medicationSchedules.startsOn, medicationSchedules.id))
-      .limit(PAGE_SIZE);
-    const entries = await session
-      .select({ ...getTableColumns(illnessEntries), caseTitle: illnessCases.title })
-      .from(illnessEntries)
-      .innerJoin(illnessCases, eq(illnessCases.id, illnessEntries.caseId))
-      .where(
-        and(
-          caseId === null ? eq(illnessEntries.petId, petId) : eq(illnessEntries.caseId, caseId),
-          isAfterCursor('entry', illnessEntries.date, illnessEntries.id, cursor),
-        ),
-      )
-      .orderBy(...orderNewestFirst(illnessEntries.date, illnessEntries.id))
-      .limit(PAGE_SIZE);
-
-    const events: IllnessEvent[] = [
-      ...cases.map((illnessCase) => ({
-        kind: 'case' as const,
-        date: illnessCase.startedOn,
-        sortKey: SORT_KEY_PREFIXES.case + illnessCase.id,
-        illnessCase,
-      })),
-      ...schedules.map(({ caseTitle, ...schedule }) => ({
-        kind: 'schedule' as const,
-        date: schedule.startsOn,
-        sortKey: SORT_KEY_PREFIXES.schedule + schedule.id,
-        schedule,
-        caseTitle,
-      })),
-      ...entries.map(({ caseTitle, ...entry }) => ({
-        kind: 'entry' as const,
-        date: entry.date,
-        sortKey: SORT_KEY_PREFIXES.entry + entry.id,
-        entry,
-        caseTitle,
-      })),
-    ];
-    return events.sort(compareNewestFirst).slice(0, PAGE_SIZE);
+  async run(session, scope, cursor) {
+    const events = await listIllnessEvents(session, scope, { range: ALL_DATES, cursor, limit: PAGE_SIZE });
+    return events.slice(0, PAGE_SIZE);
   },
   getCursor: ({ date, sortKey }) => ({ date, id: sortKey }),
 };

@@ -1,20 +1,19 @@
 import { and, between, desc, eq } from 'drizzle-orm';
 
-import { addDays, addMonths, type CalendarDate, type DateRange } from '../../domain/dates';
+import { addMonths, type CalendarDate, type DateRange } from '../../domain/dates';
 import type { Adherence } from '../../domain/medications/adherence';
 import { ALL_DATES } from '../../domain/medications/periods';
 import type { MedicationSchedule } from '../../domain/schemas';
 import type { CurrentDose } from '../../domain/vaccines';
 import type { Session } from '../database';
-import { type Cursor, PAGE_SIZE, type Query } from '../query';
+import type { Query } from '../query';
 import { vaccineDoses } from '../tables';
 import {
-  type CaseScope,
   type CaseSummary,
   caseSummaryQuery,
   currentSchedulesQuery,
   type IllnessEvent,
-  illnessTimelineQuery,
+  listIllnessEvents,
   ongoingCasesQuery,
 } from './illness';
 import { scheduleAdherenceQuery } from './medications';
@@ -61,19 +60,6 @@ export interface ReportRecords {
   weights: Weight[];
   /** Newest first. */
   events: IllnessEvent[];
-}
-
-async function listEvents(session: Session, scope: CaseScope, range: DateRange): Promise<IllnessEvent[]> {
-  const events: IllnessEvent[] = [];
-  let cursor: Cursor | null = { date: addDays(range.to, 1), id: '' };
-  while (cursor !== null) {
-    const page: IllnessEvent[] = await illnessTimelineQuery.run(session, scope, cursor);
-    const eventsInRange = page.filter(({ date }) => date >= range.from);
-    events.push(...eventsInRange);
-    const lastEventOfFullPage = eventsInRange[PAGE_SIZE - 1];
-    cursor = lastEventOfFullPage ? illnessTimelineQuery.getCursor(lastEventOfFullPage) : null;
-  }
-  return events;
 }
 
 async function listMedications(
@@ -142,7 +128,7 @@ export const reportRecordsQuery: Query<ReportParameters, ReportRecords> = {
       vaccines: await listVaccines(session, petId, historyRange),
       latestWeight: await latestWeightQuery.run(session, petId),
       weights: await weightSeriesQuery.run(session, { petId, ...historyRange }),
-      events: await listEvents(session, { petId, caseId }, range),
+      events: await listIllnessEvents(session, { petId, caseId }, { range, cursor: null, limit: -1 }),
     };
   },
 };

@@ -146,6 +146,23 @@ describe('entries', () => {
 });
 
 describe('Vet view', () => {
+  test('dates the current dose and the dose before an edit', async () => {
+    const earlierPeriod = {
+      from: '2026-05-03',
+      to: '2026-05-09',
+      dose: '2 drops',
+      times: ['08:00'],
+      intervalDays: 1,
+    };
+    await startWithCase({
+      url: '/illness/vet-view',
+      seed: (store, illnessCase) =>
+        addCaseSchedule(store, illnessCase, { effectiveFrom: '2026-05-10', earlierPeriods: [earlierPeriod] }),
+    });
+    expect(await screen.findByText('From 10 May 2026')).toBeOnTheScreen();
+    expect(screen.getByText(/^Earlier: 2 drops .* 3 May 2026 to 9 May 2026$/)).toBeOnTheScreen();
+  });
+
   test('leads with the age, the latest weight and the allergies', async () => {
     await startWithCase({
       url: '/illness/vet-view',
