@@ -57,6 +57,13 @@ export const common = {
     cameraDenied:
       'Camera access is off. You can still choose from your library, or allow the camera in Settings.',
   },
+  images: {
+    progress: 'Preparing image {{number}} of {{total}}',
+    saved: 'Saved to your photos',
+    photoFailed: 'A photo could not be loaded. Try again, or choose another photo.',
+    captureFailed: 'The image could not be made. Your records are safe.',
+    libraryDenied: 'Saving to your photos is off. You can still share, or allow access in Settings.',
+  },
   errors: {
     loadTitle: 'This could not be loaded',
     dataIsSafe: 'Your records are safe on this phone.',

@@ -54,6 +54,13 @@ export const common: Catalog['common'] = {
     libraryDenied: '照片权限未开启。你可以先不加照片直接保存，或在系统设置中开启。',
     cameraDenied: '相机权限未开启。你仍可以从相册选择，或在系统设置中开启。',
   },
+  images: {
+    progress: '正在生成第 {{number}} 张，共 {{total}} 张',
+    saved: '已保存到相册',
+    photoFailed: '有照片没能加载。请重试，或换一张照片。',
+    captureFailed: '图片没能生成，你的记录不受影响。',
+    libraryDenied: '未允许保存到相册。你仍可以分享，或在系统设置中开启。',
+  },
   errors: {
     loadTitle: '内容没能加载',
     dataIsSafe: '你的记录都还好好地保存在这部手机上。',

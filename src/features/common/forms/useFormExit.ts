@@ -11,7 +11,7 @@ interface FormExit {
 }
 
 /** Asks before any navigation discards changes. `onDiscard` runs when the owner agrees. */
-export function useFormExit(hasChanges: boolean, onDiscard: () => void): FormExit {
+export function useFormExit(hasChanges: boolean, onDiscard?: () => void): FormExit {
   const { t } = useTranslation();
   const showDialog = useShowDialog();
   const [exit, setExit] = useState<{ navigate(): void } | null>(null);
@@ -24,7 +24,7 @@ export function useFormExit(hasChanges: boolean, onDiscard: () => void): FormExi
       cancelLabel: t('common.form.keepEditing'),
     });
     if (choice === null) return;
-    onDiscard();
+    onDiscard?.();
     setExit({ navigate: repeat });
   });
 

@@ -1,0 +1,90 @@
+import { readFileSync } from 'node:fs';
+
+import { expect, type Preview, test } from '../preview';
+
+/** Taps `buttonName`, and returns the size and the number of distinct colours of each exported image. */
+async function exportImages(preview: Preview, buttonName, outputName) {
+  const { page } = preview;
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download));
+  await preview.tap(buttonName);
+  await expect.poll(() => downloads.length, { timeout: 100_000 }).toBeGreaterThan(0);
+  await preview.getControl(buttonName).waitFor();
+
+  const images = [];
+  for (const download of downloads) {
+    const path = `dist/exports/${outputName}/${download.suggestedFilename()}`;
+    await download.saveAs(path);
+    images.push(
+      await page.evaluate(
+        async (base64) => {
+          const bitmap = await createImageBitmap(
+            await (await fetch(`data:image/png;base64,${base64}`)).blob(),
+          );
+          const context = new OffscreenCanvas(bitmap.width, bitmap.height).getContext('2d');
+          context.drawImage(bitmap, 0, 0);
+          const pixels = new Uint32Array(context.getImageData(0, 0, bitmap.width, bitmap.height).data.buffer);
+          return { width: bitmap.width, height: bitmap.height, colorCount: new Set(pixels).size };
+        },
+        readFileSync(path, 'base64'),
+      ),
+    );
+  }
+  return images;
+}
+
+function expectFullPages(images) {
+  for (const image of images) {
+    expect(image).toMatchObject({ width: 1080, height: 1440 });
+    expect(image.colorCount).toBeGreaterThan(100);
+  }
+}
+
+test('a full year exports seven pages', async ({ preview }) => {
+  await preview.open('/memoir?year=2025', { dataset: 'sample' });
+  const images = await exportImages(preview, 'Export and share', 'full');
+  expect(images).toHaveLength(7);
+  expectFullPages(images);
+});
+
+test('a year with one weight exports seven pages', async ({ preview }) => {
+  await preview.open('/health?tab=weight', { dataset: 'emptyPet' });
+  await preview.tap('Add weight');
+  await preview.enterText('Weight', '4.5');
+  await preview.tap('Save');
+  await preview.page.getByText('Saved').waitFor();
+  await preview.open('/memoir', { dataset: 'emptyPet' });
+  const images = await exportImages(preview, 'Export and share', 'sparse');
+  expect(images).toHaveLength(7);
+  expectFullPages(images);
+});
+
+test('a crowded year continues on more pages', async ({ preview }) => {
+  test.slow();
+  await preview.open('/memoir', { dataset: 'extreme' });
+  const images = await exportImages(preview, 'Export and share', 'crowded');
+  expect(images.length).toBeGreaterThan(7);
+  expectFullPages(images);
+});
+
+test.describe('in Chinese', () => {
+  test.use({ locale: 'zh-CN' });
+
+  test('a pet with Chinese text exports seven pages', async ({ preview }) => {
+    await preview.open('/', { dataset: 'sample' });
+    await preview.tap('切换宠物，当前是Mochi');
+    await preview.tap(/^汤圆/, 'radio');
+    await preview.getControl('切换宠物，当前是汤圆').waitFor();
+    await preview.tap(/^回忆录/);
+    const images = await exportImages(preview, '导出并分享', 'chinese');
+    expect(images).toHaveLength(7);
+    expectFullPages(images);
+  });
+});
+
+test('the profile card exports one image at three times its size on screen', async ({ preview }) => {
+  await preview.open('/profile-card', { dataset: 'sample' });
+  const images = await exportImages(preview, 'Share', 'card');
+  expect(images).toHaveLength(1);
+  expectFullPages(images);
+});

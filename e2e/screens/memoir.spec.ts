@@ -1,0 +1,66 @@
+import { test } from '../preview';
+
+const SECTION_NAMES = ['cover', 'days', 'health', 'map', 'moments', 'badges', 'note'];
+
+test('memoir pages', async ({ preview }) => {
+  await preview.open('/memoir', { dataset: 'sample' });
+  for (const name of SECTION_NAMES) {
+    await preview.tap(preview.t(`memoir.sections.${name}`), 'tab');
+    await preview.capture(`memoir-${name}`);
+  }
+});
+
+test('memoir editors', async ({ preview }) => {
+  const { t } = preview;
+  await preview.open('/memoir', { dataset: 'sample' });
+  await preview.tap(t('memoir.photos.title'));
+  await preview.capture('memoir-photos');
+  await preview.tap(t('common.close'));
+  await preview.tap(t('memoir.editNote'));
+  await preview.capture('memoir-note-edit');
+  await preview.tap(t('common.close'));
+  await preview.tap(t('memoir.changeYear', { year: 2026 }));
+  await preview.capture('memoir-years');
+  await preview.injectFault('queryError');
+  await preview.tap('2025', 'radio');
+  await preview.capture('memoir-error');
+});
+
+test('memoir export', async ({ preview }) => {
+  const { t } = preview;
+  await preview.open('/memoir', { dataset: 'sample' });
+  await preview.tap(t('memoir.export'));
+  await preview.capture('memoir-exporting');
+  await preview.page.reload();
+  await preview.getControl(t('memoir.editNote')).waitFor();
+  await preview.injectFault('viewCapture');
+  await preview.tap(t('memoir.export'));
+  await preview.getControl(t('common.tryAgain')).waitFor();
+  await preview.capture('memoir-export-failed');
+});
+
+test('memoir of an empty year', async ({ preview }) => {
+  await preview.open('/memoir', { dataset: 'emptyPet' });
+  await preview.capture('memoir-empty');
+  await preview.open('/memoir/photos/edit', { dataset: 'emptyPet' });
+  await preview.capture('memoir-photos-empty');
+});
+
+for (const [name, dataset] of [
+  ['profile-card', 'sample'],
+  ['profile-card-empty', 'emptyPet'],
+  ['profile-card-extreme', 'extreme'],
+]) {
+  test(name, async ({ preview }) => {
+    await preview.open('/profile-card', { dataset });
+    await preview.page.getByRole('progressbar').waitFor({ state: 'hidden' });
+    await preview.capture(name);
+  });
+}
+
+test('profile card without library access', async ({ preview }) => {
+  await preview.open('/profile-card', { dataset: 'emptyPet', deny: 'library' });
+  await preview.tap(preview.t('common.save'));
+  await preview.getControl(preview.t('common.openSettings')).waitFor();
+  await preview.capture('profile-card-denied');
+});

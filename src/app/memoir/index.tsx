@@ -1,0 +1,1 @@
+export { MemoirScreen as default } from '../../features/memoir';

@@ -1,0 +1,1 @@
+export { ClosingNoteScreen as default } from '../../../features/memoir';

@@ -1,0 +1,1 @@
+export { FeaturedPhotosScreen as default } from '../../../features/memoir';

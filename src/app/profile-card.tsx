@@ -1,0 +1,1 @@
+export { ProfileCardScreen as default } from '../features/profile-card';

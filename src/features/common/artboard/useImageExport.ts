@@ -1,0 +1,103 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getStorageErrorCode } from '../../../data/errors';
+import { createFileName } from '../../../domain/fileNames';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { useToast } from '../../../ui';
+import { usePageCapture } from './usePageCapture';
+
+const EXPORT_DIRECTORY_NAME = 'shared-images';
+
+export type ImageDestination = 'share' | 'library';
+
+export type ImageExportState =
+  | { status: 'idle' }
+  | { status: 'rendering'; completedCount: number; pageCount: number }
+  | {
+      status: 'failed';
+      destination: ImageDestination;
+      problem: 'photoFailed' | 'captureFailed' | 'diskFull' | 'libraryDenied';
+    };
+
+export interface ImageExport {
+  stage: ReactElement | null;
+  state: ImageExportState;
+  start(destination: ImageDestination): void;
+  cancel(): void;
+}
+
+interface ImageExportOptions {
+  pages: ReactElement[];
+  fileNameParts: string[];
+  /** Not called after a cancelled share. */
+  onExported?(): void;
+}
+
+/** Renders `pages` to PNG files, then shares them in one sheet or adds them to the photo library. */
+export function useImageExport({ pages, fileNameParts, onExported }: ImageExportOptions): ImageExport {
+  const { t } = useTranslation();
+  const { fileSystem, sharing } = usePlatform();
+  const { showToast } = useToast();
+  const { stage, capturePage } = usePageCapture();
+  const [state, setState] = useState<ImageExportState>({ status: 'idle' });
+  const runningExport = useRef<AbortController | null>(null);
+
+  useEffect(() => () => runningExport.current?.abort(), []);
+
+  /** Returns null when a page does not load or `signal` is aborted. */
+  async function renderFiles(signal: AbortSignal): Promise<string[] | null> {
+    const directory = `${fileSystem.cacheDirectory}/${EXPORT_DIRECTORY_NAME}`;
+    await fileSystem.remove(directory);
+    await fileSystem.createDirectory(directory);
+    const paths: string[] = [];
+    for (const page of pages) {
+      if (signal.aborted) return null;
+      setState({ status: 'rendering', completedCount: paths.length, pageCount: pages.length });
+      const capturePath = await capturePage(page);
+      if (capturePath === null) return null;
+      const pageNumber = pages.length > 1 ? String(paths.length + 1).padStart(2, '0') : '';
+      const path = `${directory}/${createFileName([...fileNameParts, pageNumber], 'png')}`;
+      await fileSystem.moveFile(capturePath, path);
+      paths.push(path);
+    }
+    return signal.aborted ? null : paths;
+  }
+
+  async function runExport(destination: ImageDestination, signal: AbortSignal): Promise<ImageExportState> {
+    const paths = await renderFiles(signal);
+    if (paths === null) return { status: 'failed', destination, problem: 'photoFailed' };
+    setState({ status: 'rendering', completedCount: paths.length, pageCount: paths.length });
+    const result = await (destination === 'share'
+      ? sharing.shareFiles(paths, 'image/png')
+      : sharing.saveImagesToLibrary(paths));
+    if (result === 'denied') return { status: 'failed', destination, problem: 'libraryDenied' };
+    if (result === 'saved') showToast({ message: t('common.images.saved') });
+    if (result !== 'cancelled') onExported?.();
+    return { status: 'idle' };
+  }
+
+  async function start(destination: ImageDestination): Promise<void> {
+    if (runningExport.current !== null) return;
+    const controller = new AbortController();
+    runningExport.current = controller;
+    const finalState = await runExport(destination, controller.signal).catch(
+      (error: unknown): ImageExportState => ({
+        status: 'failed',
+        destination,
+        problem: getStorageErrorCode(error) === 'diskFull' ? 'diskFull' : 'captureFailed',
+      }),
+    );
+    if (controller.signal.aborted) return;
+    runningExport.current = null;
+    setState(finalState);
+  }
+
+  function cancel(): void {
+    runningExport.current?.abort();
+    runningExport.current = null;
+    setState({ status: 'idle' });
+  }
+
+  return { stage, state, start, cancel };
+}

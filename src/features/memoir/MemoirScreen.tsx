@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import Feather from 'lucide-react-native/icons/feather';
+import Images from 'lucide-react-native/icons/images';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { saveMemoir } from '../../data/repositories/memoirs';
+import { getYear } from '../../domain/dates';
+import { usePlatform } from '../../platform/PlatformContext';
+import { Button, Header, Pair, Screen, ScrollContent } from '../../ui';
+import {
+  EmptyState,
+  ImageExportControls,
+  ImageExportProblem,
+  QueryFallback,
+  useCurrentDate,
+  useCurrentPet,
+  useImageExport,
+  useWrite,
+} from '../common';
+import { MemoirPager } from './MemoirPager';
+import { createMemoirPages } from './pages';
+import { useMemoirContent } from './useMemoirContent';
+import { YearPicker } from './YearPicker';
+
+function EmptyYear({ year }: { year: number }): ReactElement {
+  const { t } = useTranslation();
+  const { name } = useCurrentPet();
+  const isCurrentYear = year === getYear(useCurrentDate());
+  return (
+    <EmptyState
+      tone="expenses"
+      icon={Sparkles}
+      title={t('memoir.empty.title', { year })}
+      message={t(isCurrentYear ? 'memoir.empty.currentYear' : 'memoir.empty.pastYear', { name })}
+      action={{ label: t('memoir.empty.action'), onPress: () => router.push('/diary-entries/edit') }}
+    />
+  );
+}
+
+function EditButtons({ year }: { year: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Pair
+      first={
+        <Button
+          compact
+          variant="plain"
+          icon={Images}
+          label={t('memoir.photos.title')}
+          onPress={() => router.push({ pathname: '/memoir/photos/edit', params: { year } })}
+        />
+      }
+      second={
+        <Button
+          compact
+          variant="plain"
+          icon={Feather}
+          label={t('memoir.editNote')}
+          onPress={() => router.push({ pathname: '/memoir/note/edit', params: { year } })}
+        />
+      }
+    />
+  );
+}
+
+export function MemoirScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = usePlatform();
+  const pet = useCurrentPet();
+  const write = useWrite();
+  const query = useMemoirContent();
+  const { data: content, year } = query;
+  const pages = useMemo(() => (content?.hasRecords ? createMemoirPages(content, t) : []), [content, t]);
+  const imageExport = useImageExport({
+    pages: pages.map((page) => page.element),
+    fileNameParts: [pet.name, t('memoir.title'), String(year)],
+    onExported: () =>
+      write((writer) =>
+        saveMemoir(writer, { petId: pet.id, year }, { exportedAt: clock.getNow().toISOString() }),
+      ),
+  });
+
+  return (
+    <>
+      {imageExport.stage}
+      <Screen
+        scrolls={false}
+        header={<Header title={t('memoir.title')} trailing={<YearPicker year={year} />} />}
+        footer={
+          <>
+            <ImageExportProblem imageExport={imageExport} />
+            <ImageExportControls
+              imageExport={imageExport}
+              shareLabel={t('memoir.export')}
+              disabled={pages.length === 0}
+            />
+          </>
+        }
+      >
+        {content === undefined ? (
+          <QueryFallback queries={[query]} heights={[466, 48]} />
+        ) : (
+          <ScrollContent>
+            {content.hasRecords ? <MemoirPager key={year} pages={pages} /> : <EmptyYear year={year} />}
+            {content.hasRecords && <EditButtons year={year} />}
+          </ScrollContent>
+        )}
+      </Screen>
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLiveQuery } from '../../data/hooks';
+import { recordYearsQuery } from '../../data/repositories/memoirs';
+import { getYear } from '../../domain/dates';
+import { clampToArchiveDate, getStartDate } from '../../domain/petAge';
+import { Button, ChipGroup, Sheet } from '../../ui';
+import { useCurrentDate, useCurrentPet } from '../common';
+
+/** Offers every year from the start of the time together, or the first record, to the present. */
+export function YearPicker({ year }: { year: number }): ReactElement {
+  const { t } = useTranslation();
+  const pet = useCurrentPet();
+  const endDate = clampToArchiveDate(pet, useCurrentDate());
+  const recordYears = useLiveQuery(recordYearsQuery, pet.id).data ?? [];
+  const [isOpen, setIsOpen] = useState(false);
+  const knownYears = [year, getYear(endDate), getYear(getStartDate(pet) ?? endDate), ...recordYears];
+  const lastYear = Math.max(...knownYears);
+  const years = Array.from(
+    { length: lastYear - Math.min(...knownYears) + 1 },
+    (_, index) => lastYear - index,
+  );
+
+  function selectYear(selectedYear: number): void {
+    setIsOpen(false);
+    router.setParams({ year: selectedYear });
+  }
+
+  return (
+    <>
+      <Button
+        compact
+        variant="secondary"
+        icon={ChevronDown}
+        label={String(year)}
+        accessibilityLabel={t('memoir.changeYear', { year })}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('memoir.chooseYear')} onClose={() => setIsOpen(false)}>
+          <ChipGroup
+            label={t('memoir.chooseYear')}
+            options={years.map((value) => ({ value, label: String(value) }))}
+            value={year}
+            onChange={selectYear}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { ClosingNoteScreen } from './ClosingNoteScreen';
+export { FeaturedPhotosScreen } from './FeaturedPhotosScreen';
+export { MemoirScreen } from './MemoirScreen';

@@ -1,0 +1,76 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { groupBySize } from '../../../domain/textLayout';
+import { useFormatter } from '../../../i18n/FormatterContext';
+import { SceneIllustration } from '../../../ui';
+import { Medal } from '../../badges';
+import { ArtBox, ArtText, useArtScale } from '../../common';
+import type { MemoirContent } from '../memoirContent';
+import { IllustratedNote, PageFrame, Panel } from './PageFrame';
+
+const MAX_BADGES_PER_PAGE = 9;
+/** The first layout whose `maxCount` holds the page's badges is used. */
+const LAYOUTS = [
+  { maxCount: 1, cellWidth: 270, medalSize: 170, fontSize: 20 },
+  { maxCount: 4, cellWidth: 140, medalSize: 100, fontSize: 13.5 },
+] as const;
+const DENSE_LAYOUT = { cellWidth: 96, medalSize: 62, fontSize: 11 };
+
+function MedalGrid({ badges }: Pick<MemoirContent, 'badges'>): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const scale = useArtScale();
+  const { cellWidth, medalSize, fontSize } =
+    LAYOUTS.find(({ maxCount }) => badges.length <= maxCount) ?? DENSE_LAYOUT;
+  return (
+    <Panel fill padding={8}>
+      <ArtBox
+        style={{ flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: fontSize - 4 }}
+      >
+        {badges.map(({ badgeKey, date }) => (
+          <ArtBox key={badgeKey} style={{ width: cellWidth, alignItems: 'center' }}>
+            <Medal badgeKey={badgeKey} size={medalSize * scale} />
+            <ArtText font="display" size={fontSize} align="center" style={{ marginTop: 4 }}>
+              {t(`badges.items.${badgeKey}.name`)}
+            </ArtText>
+            <ArtText size={fontSize * 0.85} color="textMuted">
+              {formatter.formatDate(date, 'longWithoutYear')}
+            </ArtText>
+          </ArtBox>
+        ))}
+      </ArtBox>
+    </Panel>
+  );
+}
+
+export function createBadgePages(content: MemoirContent, t: TFunction): ReactElement[] {
+  const { pet, badges } = content;
+  const frameProps = {
+    content,
+    title: t('memoir.sections.badges'),
+    background: 'badgesTint',
+    accent: 'badges',
+  } as const;
+  if (badges.length === 0) {
+    return [
+      <PageFrame key="empty" {...frameProps}>
+        <IllustratedNote
+          illustration={<SceneIllustration scene="mountain" species={pet.species} />}
+          message={t('memoir.badges.empty')}
+        />
+      </PageFrame>,
+    ];
+  }
+  const badgesPerPage = Math.ceil(badges.length / Math.ceil(badges.length / MAX_BADGES_PER_PAGE));
+  return groupBySize(
+    badges,
+    () => 1,
+    () => badgesPerPage,
+  ).map((pageBadges, index) => (
+    <PageFrame key={index} {...frameProps}>
+      <MedalGrid badges={pageBadges} />
+    </PageFrame>
+  ));
+}

@@ -1,0 +1,1 @@
+export { ProfileCardScreen } from './ProfileCardScreen';
