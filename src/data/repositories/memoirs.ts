@@ -122,16 +122,16 @@ export const yearRecordsQuery: Query<MemoirKey, YearRecords> = {
       hasRecords: hasRecordsRow?.[0] === 1,
       memoir: await findMemoir(session, key),
       photos: [...new Map(photos.map((photo) => [photo.photoUri, photo])).values()],
-      vaccines: await select(
+      vaccines: await select<YearRecords['vaccines'][number]>(
         { presetKey: 'presetKey', customName: 'customName', doseCount: 'count(*)' },
         `${selectYear('vaccineDoses')} GROUP BY +vaccineKey ORDER BY min(givenOn)`,
       ),
-      cases: await select(
+      cases: await select<YearRecords['cases'][number]>(
         { title: 'title', status: 'status' },
         `${selectYear('illnessCases')} ORDER BY startedOn, id`,
       ),
       weights: await weightSeriesQuery.run(session, { petId: key.petId, ...range }),
-      checkIns: await select(
+      checkIns: await select<YearRecords['checkIns'][number]>(
         {
           placeName: 'placeName',
           city: 'trim(city)',
@@ -143,7 +143,7 @@ export const yearRecordsQuery: Query<MemoirKey, YearRecords> = {
         },
         `${selectYear('checkIns')} ORDER BY date, id`,
       ),
-      diaryEntries: await select(
+      diaryEntries: await select<YearRecords['diaryEntries'][number]>(
         { title: 'title', date: 'date' },
         `${selectYear('diaryEntries')} ORDER BY date, id`,
       ),

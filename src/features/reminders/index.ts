@@ -1,4 +1,3 @@
-export { useNotificationPermission } from '../common';
 export { NotificationPermissionBanner } from './NotificationPermissionBanner';
 export { useNotificationResponses } from './useNotificationResponses';
 export { useReminderSync } from './useReminderSync';

@@ -26,6 +26,7 @@ import {
 import { BackupSettingsSection } from '../backup';
 import { useSettings } from '../common';
 import { CurrencyRow } from './CurrencyRow';
+import { NotificationStatusRow } from './NotificationStatusRow';
 import { useUpdateSettings } from './useUpdateSettings';
 
 interface SettingChoiceProps<Name extends keyof Settings> {
@@ -80,6 +81,9 @@ export function SettingsScreen(): ReactElement {
       >
         <Hint>{t('settings.reminders.leadHint')}</Hint>
       </SettingChoice>
+      <RowGroup>
+        <NotificationStatusRow />
+      </RowGroup>
       <BackupSettingsSection />
       <SettingChoice
         name="theme"

@@ -66,3 +66,11 @@ test('the licence list names every dependency (run npm run licenses:generate)', 
     Object.keys(dependencies).sort(),
   );
 });
+
+test('a denied notification permission shows as off and leads to the system settings', async () => {
+  const services = createTestServices();
+  services.notifications.permission = 'denied';
+  await startAppWithPet({ services, url: '/settings' });
+  await press(/^Notifications.*Off$/);
+  expect(services.device.openSystemSettings).toHaveBeenCalledTimes(1);
+});

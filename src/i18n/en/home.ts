@@ -9,6 +9,7 @@ export const home = {
   addArrivalDate: 'Add arrival date',
   addArrivalDateHint: 'and count your days together',
   due: 'To do today',
+  dueFailed: 'What is due today could not be loaded. Your records are safe.',
   shortcuts: {
     diary: 'Diary',
     diaryCount_zero: 'No entries yet',

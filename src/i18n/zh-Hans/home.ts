@@ -10,6 +10,7 @@ export const home: Catalog['home'] = {
   addArrivalDate: '添加到家日期',
   addArrivalDateHint: '数一数相伴的日子',
   due: '今日待办',
+  dueFailed: '今日待办没能加载，你的记录不受影响。',
   shortcuts: {
     diary: '日记',
     diaryCount_zero: '还没有日记',

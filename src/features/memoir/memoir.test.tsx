@@ -1,0 +1,128 @@
+import { dirname, basename } from 'node:path';
+
+import { screen } from '@testing-library/react-native';
+
+import { enterText, press, restartApp, startAppWithPet, withStore } from '../../../test/app';
+import { finishExport } from '../../../test/images';
+import { addDiaryEntry } from '../../../test/memories';
+import { yearRecordsQuery } from '../../data/repositories/memoirs';
+
+function openMemoir({ pet = {}, photoUris = [] } = {}) {
+  return startAppWithPet({
+    url: '/memoir',
+    pet: { id: 'mochi', arrivalDate: '2024-01-01', ...pet },
+    seed: (store) => addDiaryEntry(store, 'mochi', { photoUris }),
+  });
+}
+
+async function readMemoir(services) {
+  const records = await withStore(services, (store) =>
+    store.database.read((session) => yearRecordsQuery.run(session, { petId: 'mochi', year: 2026 })),
+  );
+  return records.memoir;
+}
+
+async function exportMemoir(buttonName = 'Export and share') {
+  await press(buttonName);
+  await finishExport();
+}
+
+test('a year with no records says so and disables Export', async () => {
+  await openMemoir();
+  await press('2026, change year');
+  await press('2025', 'radio');
+  expect(screen.getByText('Nothing recorded in 2025')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Export and share' })).toBeDisabled();
+});
+
+test('Export opens one share sheet for all seven pages', async () => {
+  const { services } = await openMemoir();
+  await exportMemoir();
+  const fileNames = services.sharing.shareFiles.mock.calls.map(([paths]) =>
+    paths.map((path) => basename(path)),
+  );
+  expect(fileNames).toEqual([[1, 2, 3, 4, 5, 6, 7].map((number) => `Mochi-Memoir-2026-0${number}.png`)]);
+});
+
+test('a shared memoir records its export', async () => {
+  const { services } = await openMemoir();
+  await exportMemoir();
+  expect(await readMemoir(services)).toMatchObject({ exportedAt: '2026-06-14T15:00:00.000Z' });
+});
+
+test('a cancelled share is not an export', async () => {
+  const { services } = await openMemoir();
+  services.sharing.shareFiles.mockResolvedValue('cancelled');
+  await exportMemoir();
+  expect(services.sharing.shareFiles).toHaveBeenCalledTimes(1);
+  expect(await readMemoir(services)).toBeNull();
+});
+
+test('Export captures nothing until the page’s photos have loaded', async () => {
+  const { services } = await openMemoir({ photoUris: ['photos/a.jpg'] });
+  await exportMemoir();
+  expect(services.viewCapture.captureView).not.toHaveBeenCalled();
+});
+
+test('Cancel stops the export before the share sheet', async () => {
+  const { services } = await openMemoir();
+  await press('Export and share');
+  await press('Cancel');
+  await jest.advanceTimersByTimeAsync(2_000);
+  expect(services.sharing.shareFiles).not.toHaveBeenCalled();
+});
+
+test('a denied save permission leads to the system settings', async () => {
+  const { services } = await openMemoir();
+  services.sharing.saveImagesToLibrary.mockResolvedValue('denied');
+  await exportMemoir('Save');
+  await press('Open settings');
+  expect(services.device.openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+test.each(['<b>&"', '../x'])('a pet named %s exports inside the cache directory', async (name) => {
+  const { services } = await openMemoir({ pet: { name } });
+  await exportMemoir();
+  const [[[firstPath]]] = services.sharing.shareFiles.mock.calls;
+  expect(dirname(dirname(firstPath))).toBe(services.fileSystem.cacheDirectory);
+  expect(basename(firstPath)).toMatch(/^[bx]-Memoir-2026-01\.png$/);
+});
+
+test('an edited note survives a restart', async () => {
+  const { services } = await openMemoir();
+  await press('Edit note');
+  await enterText('Your note for 2026', 'Good dog.');
+  await press('Save');
+  await restartApp(services, '/memoir/note/edit');
+  expect(screen.getByLabelText('Your note for 2026')).toHaveDisplayValue('Good dog.');
+});
+
+test('a long note continues on more pages', async () => {
+  await openMemoir();
+  await press('Edit note');
+  await enterText('Your note for 2026', 'line\n'.repeat(30));
+  await press('Save');
+  expect(screen.getByText('Cover · 1 of 9')).toBeOnTheScreen();
+});
+
+test('the chosen photos are stored in the owner’s order', async () => {
+  const { services } = await openMemoir({ photoUris: ['photos/a.jpg', 'photos/b.jpg', 'photos/c.jpg'] });
+  await press('Choose photos');
+  await press('Move photo 3 earlier');
+  await press('Remove photo 1');
+  await press('Save');
+  expect(await readMemoir(services)).toMatchObject({ featuredPhotoUris: ['photos/c.jpg', 'photos/b.jpg'] });
+});
+
+test('a tenth photo is refused', async () => {
+  const photoUris = Array.from({ length: 9 }, (_, index) => `photos/${index}.jpg`);
+  await startAppWithPet({
+    url: '/memoir/photos/edit',
+    async seed(store, pet) {
+      await addDiaryEntry(store, pet.id, { photoUris });
+      await addDiaryEntry(store, pet.id, { date: '2026-01-02', photoUris: ['photos/old.jpg'] });
+    },
+  });
+  await press('Photo from 2 January', 'checkbox');
+  expect(screen.getByText('Up to 9 photos')).toBeOnTheScreen();
+});
