@@ -12,7 +12,7 @@ export async function settleImages(eventName: 'load' | 'error' = 'load') {
 
 /** Advances time until the running image export has ended. */
 export async function finishExport() {
-  for (let round = 0; round < 200 && screen.queryByRole('button', { name: 'Cancel' }); round += 1) {
+  for (let round = 0; round < 1_000 && screen.queryByRole('button', { name: 'Cancel' }); round += 1) {
     await act(() => jest.advanceTimersByTimeAsync(50));
   }
   await waitUntilIdle();

@@ -1,3 +1,4 @@
+import { addCheckIn } from '../../../test/checkIns';
 import { addDiaryEntry } from '../../../test/memories';
 import { addPet, openTestStore } from '../../../test/store';
 import { saveMemoir, yearRecordsQuery } from '../../data/repositories/memoirs';
@@ -22,20 +23,6 @@ async function loadContent(year, seed = async () => undefined, petFields = {}) {
     yearRecordsQuery.run(session, { petId: pet.id, year }),
   );
   return createMemoirContent(pet, year, records, formatter);
-}
-
-function addCheckIn(store, petId, fields) {
-  return saveRecord(store, 'checkIns', {
-    petId,
-    placeName: 'Park',
-    placeType: 'park',
-    city: '',
-    date: '2026-06-01',
-    description: '',
-    favorite: false,
-    photoUris: [],
-    ...fields,
-  });
 }
 
 test('a year holds the records from 1 January to 31 December', async () => {

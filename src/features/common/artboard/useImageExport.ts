@@ -52,22 +52,21 @@ export function useImageExport({ pages, fileNameParts, onExported }: ImageExport
     await fileSystem.createDirectory(directory);
     const paths: string[] = [];
     for (const page of pages) {
-      if (signal.aborted) return null;
-      setState({ status: 'rendering', completedCount: paths.length, pageCount: pages.length });
       const capturePath = await capturePage(page);
-      if (capturePath === null) return null;
+      if (capturePath === null || signal.aborted) return null;
       const pageNumber = pages.length > 1 ? String(paths.length + 1).padStart(2, '0') : '';
       const path = `${directory}/${createFileName([...fileNameParts, pageNumber], 'png')}`;
       await fileSystem.moveFile(capturePath, path);
+      if (signal.aborted) return null;
       paths.push(path);
+      setState({ status: 'rendering', completedCount: paths.length, pageCount: pages.length });
     }
-    return signal.aborted ? null : paths;
+    return paths;
   }
 
   async function runExport(destination: ImageDestination, signal: AbortSignal): Promise<ImageExportState> {
     const paths = await renderFiles(signal);
     if (paths === null) return { status: 'failed', destination, problem: 'photoFailed' };
-    setState({ status: 'rendering', completedCount: paths.length, pageCount: paths.length });
     const result = await (destination === 'share'
       ? sharing.shareFiles(paths, 'image/png')
       : sharing.saveImagesToLibrary(paths));
@@ -81,6 +80,7 @@ export function useImageExport({ pages, fileNameParts, onExported }: ImageExport
     if (runningExport.current !== null) return;
     const controller = new AbortController();
     runningExport.current = controller;
+    setState({ status: 'rendering', completedCount: 0, pageCount: pages.length });
     const finalState = await runExport(destination, controller.signal).catch(
       (error: unknown): ImageExportState => ({
         status: 'failed',
