@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { renderRouter } from 'expo-router/testing-library';
 
 import { PlatformContext } from '../src/platform/PlatformContext';
+import { waitForFileOperations } from './fileOperations';
 import { addPet, openTestStore } from './store';
 import { createTestServices } from './testServices';
 
@@ -17,7 +18,12 @@ export async function withStore(services, task) {
 
 /** Lets file and database work, and the renders that follow it, finish. */
 export async function waitUntilIdle() {
-  for (let round = 0; round < 6; round += 1) await act(() => jest.advanceTimersByTimeAsync(1));
+  for (let round = 0; round < 6; round += 1) {
+    await act(async () => {
+      await waitForFileOperations();
+      await jest.advanceTimersByTimeAsync(1);
+    });
+  }
 }
 
 /** Starts the real router and screens on `services`. */

@@ -6,6 +6,17 @@
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="data:," />
     <style>
+      /* A phone falls back to a bold Chinese system font for the two bold families. */
+      @font-face {
+        font-family: Fraunces_600SemiBold;
+        src: local('Noto Sans CJK SC Bold'), local('PingFang SC Semibold');
+        unicode-range: U+2E80-9FFF, U+FF00-FFEF;
+      }
+      @font-face {
+        font-family: Figtree_600SemiBold;
+        src: local('Noto Sans CJK SC Bold'), local('PingFang SC Semibold');
+        unicode-range: U+2E80-9FFF, U+FF00-FFEF;
+      }
       html,
       body,
       #root {

@@ -59,9 +59,22 @@ test('a year with one weight exports seven pages', async ({ preview }) => {
   expectFullPages(images);
 });
 
+test('a year in one city exports seven pages', async ({ preview }) => {
+  await preview.open('/memoir?year=2024', { dataset: 'sample' });
+  const images = await exportImages(preview, 'Export and share', 'one-city');
+  expect(images).toHaveLength(7);
+  expectFullPages(images);
+});
+
 test('a crowded year continues on more pages', async ({ preview }) => {
   test.slow();
   await preview.open('/memoir', { dataset: 'extreme' });
+  await preview.tap('Edit note');
+  await preview.enterText(
+    'Your note for 2026',
+    'We walked by the WEST LAKE at dawn, 你一直摇着尾巴。 '.repeat(30),
+  );
+  await preview.tap('Save');
   const images = await exportImages(preview, 'Export and share', 'crowded');
   expect(images.length).toBeGreaterThan(7);
   expectFullPages(images);

@@ -11,14 +11,17 @@ import type { MemoirContent } from '../memoirContent';
 import { IllustratedNote, PageFrame, Panel } from './PageFrame';
 
 const MAX_BADGES_PER_PAGE = 9;
+/** A page with at most this many badges also tells each one's story. */
+const MAX_STORY_COUNT = 2;
 /** The first layout whose `maxCount` holds the page's badges is used. */
 const LAYOUTS = [
   { maxCount: 1, cellWidth: 270, medalSize: 170, fontSize: 20 },
+  { maxCount: 2, cellWidth: 290, medalSize: 96, fontSize: 15 },
   { maxCount: 4, cellWidth: 140, medalSize: 100, fontSize: 13.5 },
 ] as const;
 const DENSE_LAYOUT = { cellWidth: 96, medalSize: 62, fontSize: 11 };
 
-function MedalGrid({ badges }: Pick<MemoirContent, 'badges'>): ReactElement {
+function MedalGrid({ pet, badges }: Pick<MemoirContent, 'pet' | 'badges'>): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const scale = useArtScale();
@@ -38,6 +41,11 @@ function MedalGrid({ badges }: Pick<MemoirContent, 'badges'>): ReactElement {
             <ArtText size={fontSize * 0.85} color="textMuted">
               {formatter.formatDate(date, 'longWithoutYear')}
             </ArtText>
+            {badges.length <= MAX_STORY_COUNT && (
+              <ArtText size={fontSize * 0.75} color="badges" align="center" style={{ marginTop: 2 }}>
+                {t(`badges.items.${badgeKey}.story`, { name: pet.name })}
+              </ArtText>
+            )}
           </ArtBox>
         ))}
       </ArtBox>
@@ -70,7 +78,7 @@ export function createBadgePages(content: MemoirContent, t: TFunction): ReactEle
     () => badgesPerPage,
   ).map((pageBadges, index) => (
     <PageFrame key={index} {...frameProps}>
-      <MedalGrid badges={pageBadges} />
+      <MedalGrid pet={pet} badges={pageBadges} />
     </PageFrame>
   ));
 }

@@ -40,7 +40,16 @@ export function createNotePages(content: MemoirContent, t: TFunction): ReactElem
       background="brand"
       accent="brandAccent"
     >
-      <ArtBox style={{ flex: 1, padding: PADDING, borderRadius: 18, backgroundColor: LIGHT_COLORS.onBrand }}>
+      <ArtBox
+        style={{
+          flex: 1,
+          justifyContent: pages.length === 1 ? 'center' : 'flex-start',
+          padding: PADDING,
+          paddingBottom: 2 * PADDING,
+          borderRadius: 18,
+          backgroundColor: LIGHT_COLORS.onBrand,
+        }}
+      >
         <ArtText size={fontSize} style={{ lineHeight: fontSize * LINE_SPACING }}>
           {text}
         </ArtText>
