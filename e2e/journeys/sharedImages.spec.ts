@@ -60,7 +60,11 @@ test('a year with one weight exports seven pages', async ({ preview }) => {
 });
 
 test('a year in one city exports seven pages', async ({ preview }) => {
-  await preview.open('/memoir?year=2024', { dataset: 'sample' });
+  await preview.open('/check-ins/detail?id=check-in-east-lake', { dataset: 'sample' });
+  await preview.tap('Edit');
+  await preview.tap('Delete');
+  await preview.getControl('Undo').waitFor();
+  await preview.open('/memoir?year=2023', { dataset: 'sample' });
   const images = await exportImages(preview, 'Export and share', 'one-city');
   expect(images).toHaveLength(7);
   expectFullPages(images);
