@@ -12,3 +12,15 @@ for (const [name, dataset] of [
     await preview.capture(`${name}-end`);
   });
 }
+
+for (const [name, fault] of [
+  ['home-loading', 'queryHang'],
+  ['home-error', 'queryError'],
+]) {
+  test(name, async ({ preview }) => {
+    await preview.open('/settings', { dataset: 'sample' });
+    await preview.injectFault(fault);
+    await preview.tap(preview.t('common.back'));
+    await preview.capture(name);
+  });
+}

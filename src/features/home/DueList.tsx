@@ -3,30 +3,36 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, RowGroup, Section } from '../../ui';
+import { DueMedicationRow, useDueMedications } from '../medications';
 import { DueVaccineRow, useDueVaccines } from '../vaccines';
 
 /** What is due today or overdue for every pet. It renders nothing when there is nothing to do. */
 export function DueList(): ReactElement | null {
   const { t } = useTranslation();
+  const medications = useDueMedications();
   const vaccines = useDueVaccines();
-  const vaccineDoses = vaccines.data ?? [];
+  const failedQuery = [medications, vaccines].find((query) => query.isError);
 
   // An empty list would read as "nothing is due".
-  if (vaccines.isError) {
+  if (failedQuery) {
     return (
       <Banner
         tone="warning"
         icon={CircleAlert}
         message={t('home.dueFailed')}
-        actions={[{ label: t('common.tryAgain'), onPress: vaccines.retry }]}
+        actions={[{ label: t('common.tryAgain'), onPress: failedQuery.retry }]}
       />
     );
   }
-  if (vaccineDoses.length === 0) return null;
+  if (!medications.data || !vaccines.data || medications.data.length + vaccines.data.length === 0)
+    return null;
   return (
     <Section title={t('home.due')}>
       <RowGroup>
-        {vaccineDoses.map((dose) => (
+        {medications.data.map((item) => (
+          <DueMedicationRow key={item.id} item={item} />
+        ))}
+        {vaccines.data.map((dose) => (
           <DueVaccineRow key={dose.id} dose={dose} />
         ))}
       </RowGroup>

@@ -5,10 +5,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Button, Icon, ListRow, RowGroup, Sheet } from '../../ui';
+import { Button, Icon, ListRow, Pill, Row, RowGroup, Sheet } from '../../ui';
 import { describePet, PetAvatar, useCurrentPet, usePets, useSelectPet } from '../common';
 
-export function PetSwitcherSheet({ onClose }: { onClose(): void }): ReactElement {
+interface PetSwitcherSheetProps {
+  overduePetIds: string[];
+  onClose(): void;
+}
+
+export function PetSwitcherSheet({ overduePetIds, onClose }: PetSwitcherSheetProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const pets = usePets();
@@ -25,7 +30,12 @@ export function PetSwitcherSheet({ onClose }: { onClose(): void }): ReactElement
             leading={<PetAvatar pet={pet} size={48} />}
             title={pet.name}
             subtitle={describePet(pet, formatter)}
-            trailing={pet.id === currentPet.id && <Icon icon={Check} color="primary" />}
+            trailing={
+              <Row gap={8}>
+                {overduePetIds.includes(pet.id) && <Pill tone="danger" label={t('pets.switcher.overdue')} />}
+                {pet.id === currentPet.id && <Icon icon={Check} color="primary" />}
+              </Row>
+            }
             onPress={() => {
               onClose();
               void selectPet(pet.id);

@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 
 import { useTheme } from '../../ui';
 import { PetSwitcherContext } from '../common';
-import { PetSwitcherSheet } from '../pets';
+import { PetSwitcher } from './PetSwitcher';
 import { TabBar, TABS } from './TabBar';
 
 export function TabsLayout(): ReactElement {
@@ -20,7 +20,7 @@ export function TabsLayout(): ReactElement {
           <Tabs.Screen key={routeName} name={routeName} />
         ))}
       </Tabs>
-      {isSwitcherOpen && <PetSwitcherSheet onClose={() => setIsSwitcherOpen(false)} />}
+      {isSwitcherOpen && <PetSwitcher onClose={() => setIsSwitcherOpen(false)} />}
     </PetSwitcherContext>
   );
 }

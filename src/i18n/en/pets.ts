@@ -4,7 +4,7 @@ export const pets = {
     message: 'Vaccines, vet visits, trips and first times, all kept on this phone.',
     addFirstPet: 'Add your first pet',
   },
-  switcher: { title: 'Your pets', addPet: 'Add another pet' },
+  switcher: { title: 'Your pets', addPet: 'Add another pet', overdue: 'Overdue' },
   form: {
     addTitle: 'Add a pet',
     editTitle: 'Edit pet',

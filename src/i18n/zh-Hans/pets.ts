@@ -6,7 +6,7 @@ export const pets: Catalog['pets'] = {
     message: '疫苗、就诊、旅行和每一个第一次，都只保存在这部手机上。',
     addFirstPet: '添加第一只宠物',
   },
-  switcher: { title: '我的宠物', addPet: '再添加一只' },
+  switcher: { title: '我的宠物', addPet: '再添加一只', overdue: '有逾期' },
   form: {
     addTitle: '添加宠物',
     editTitle: '编辑资料',
