@@ -11,6 +11,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
   subtitle?: string;
+  /** A line below the subtitle that is never truncated. */
+  note?: string;
   leading?: ReactNode;
   /** A value or a pill, never a control. It moves below the title when the text is large. */
   trailing?: ReactNode;
@@ -20,6 +22,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
 export function ListRow({
   title,
   subtitle,
+  note,
   leading,
   trailing,
   showsChevron,
@@ -38,6 +41,11 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {note !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {note}
+          </Text>
+        )}
         {isLargeText && trailing}
       </Column>
       {!isLargeText && trailing ? <View style={styles.trailing}>{trailing}</View> : null}

@@ -43,7 +43,8 @@ function DoseRow({ dose, state, lastGiven, onOpen }: DoseRowProps): ReactElement
       <ListRow
         leading={<IconTile icon={icon} tone={tone} />}
         title={name}
-        subtitle={`${joinDetails(time, dose.dose)}\n${history}`}
+        subtitle={joinDetails(time, dose.dose)}
+        note={history}
         trailing={<Pill tone={tone} label={t(`medications.states.${dose.isExtra ? 'extra' : state}`)} />}
         onPress={onOpen}
       />

@@ -14,7 +14,7 @@ import { createRowQuery } from '../../data/repositories/records';
 import { addDays, type CalendarDate } from '../../domain/dates';
 import { type Dose, getScheduleState } from '../../domain/medications/doses';
 import { ALL_DATES, getEarlierDate } from '../../domain/medications/periods';
-import type { MedicationSchedule } from '../../domain/schemas';
+import type { IllnessCase, MedicationSchedule } from '../../domain/schemas';
 import { describeSchedule, describeScheduleDates } from '../../i18n/describeMedication';
 import { useFormatter } from '../../i18n/FormatterContext';
 import {
@@ -42,10 +42,8 @@ import { useNow } from './useNow';
 const ADHERENCE_DAY_COUNT = 30;
 const STATE_TONES = { planned: 'map', running: 'badges', ended: 'neutral' } as const;
 
-function CaseLink({ caseId }: { caseId: string }): ReactElement | null {
+function CaseLink({ illnessCase }: { illnessCase: IllnessCase }): ReactElement {
   const { t } = useTranslation();
-  const illnessCase = useLiveQuery(createRowQuery('illnessCases'), caseId).data;
-  if (!illnessCase) return null;
   return (
     <RowGroup>
       <ListRow
@@ -53,7 +51,7 @@ function CaseLink({ caseId }: { caseId: string }): ReactElement | null {
         leading={<IconTile icon={Stethoscope} tone="health" />}
         title={illnessCase.title}
         subtitle={t('medications.form.case')}
-        onPress={() => router.push(getRecordHref('illnessCases', caseId))}
+        onPress={() => router.push(getRecordHref('illnessCases', illnessCase.id))}
       />
     </RowGroup>
   );
@@ -80,11 +78,17 @@ function ScheduleHistory({
   const statusQuery = useLiveQuery(medicationQuery, { scheduleId, today }, options);
   const adherenceQuery = useLiveQuery(scheduleAdherenceQuery, { petId, scheduleId, today, range }, options);
   const historyQuery = usePagedQuery(doseHistoryQuery, { scheduleId, lastDate }, options);
+  const caseQuery = useLiveQuery(createRowQuery('illnessCases'), schedule.caseId ?? '', options);
   const adherence = adherenceQuery.data?.[0]?.adherence;
   const days = historyQuery.data;
 
-  if (!statusQuery.data || !adherence || !days)
-    return <QueryFallback queries={[statusQuery, adherenceQuery, historyQuery]} heights={[120, 168, 200]} />;
+  if (!statusQuery.data || !adherence || !days || caseQuery.data === undefined)
+    return (
+      <QueryFallback
+        queries={[statusQuery, adherenceQuery, historyQuery, caseQuery]}
+        heights={[120, 168, 200]}
+      />
+    );
 
   const summary = (
     <Column gap={16} style={{ paddingBottom: 8 }}>
@@ -106,7 +110,7 @@ function ScheduleHistory({
         adherence={adherence}
         lastGiven={statusQuery.data.lastGiven}
       />
-      {schedule.caseId !== null && <CaseLink caseId={schedule.caseId} />}
+      {caseQuery.data && <CaseLink illnessCase={caseQuery.data} />}
       {days.length > 0 && (
         <Section title={t('medications.detail.history')}>
           <Hint>{t('medications.detail.historyHint')}</Hint>

@@ -33,10 +33,12 @@ import { WeekCard } from './WeekCard';
 function ScheduleRow({
   schedule,
   subtitle,
+  note,
   isEnded,
 }: {
   schedule: MedicationSchedule;
   subtitle: string;
+  note?: string;
   isEnded?: boolean;
 }): ReactElement {
   return (
@@ -45,6 +47,7 @@ function ScheduleRow({
       leading={<IconTile icon={PillIcon} tone={isEnded ? 'neutral' : 'badges'} />}
       title={schedule.name}
       subtitle={subtitle}
+      note={note}
       onPress={() => router.push(getRecordHref('medicationSchedules', schedule.id))}
     />
   );
@@ -103,7 +106,8 @@ function CurrentMedications({ medications }: { medications: Medication[] }): Rea
             <ScheduleRow
               key={medication.schedule.id}
               schedule={medication.schedule}
-              subtitle={`${describeSchedule(medication.schedule, formatter)}\n${describeProgress(medication)}`}
+              subtitle={describeSchedule(medication.schedule, formatter)}
+              note={describeProgress(medication)}
             />
           ))}
         </RowGroup>
