@@ -3,7 +3,7 @@ import { addDays, type CalendarDate, countDaysBetween, type DateRange, type Time
 import { type DosingPeriod, type MedicationSchedule, MIN_DATE } from '../schemas';
 
 /** The end of an open-ended period. It leaves room to add an interval within a four-digit year. */
-export const OPEN_END: CalendarDate = '9000-01-01';
+const OPEN_END: CalendarDate = '9000-01-01';
 export const ALL_DATES: DateRange = { from: MIN_DATE, to: OPEN_END };
 
 export interface ScheduledDose {

@@ -24,7 +24,7 @@ import {
 } from '../../ui';
 import { EmptyState, getRecordHref, QueryFallback, useCurrentDate, useCurrentPet } from '../common';
 import { CurrentDoses } from './CurrentDoses';
-import { describeDateTime, describeLastGiven, joinDetails } from './doseText';
+import { describeDateTime, describeLastGiven } from './doseText';
 import { useCurrentMedications } from './useCurrentMedications';
 import { useExactAlarms } from './useExactAlarms';
 import { useNow } from './useNow';
@@ -38,7 +38,7 @@ function ScheduleRow({
 }: {
   schedule: MedicationSchedule;
   subtitle: string;
-  note?: string;
+  note: string;
   isEnded?: boolean;
 }): ReactElement {
   return (
@@ -160,7 +160,8 @@ export function MedicationsPanel(): ReactElement {
           <ScheduleRow
             isEnded
             schedule={item}
-            subtitle={joinDetails(item.dose, describeScheduleDates(item, formatter))}
+            subtitle={item.dose}
+            note={describeScheduleDates(item, formatter)}
           />
         </RowGroupItem>
       )}

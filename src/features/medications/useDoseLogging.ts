@@ -24,7 +24,7 @@ export function useDoseLogging(): DoseLogging {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { clock, haptics } = usePlatform();
-  const { showToast, dismissToast } = useToast();
+  const { showToast } = useToast();
   const showDialog = useShowDialog();
   const write = useWrite();
   const pets = usePets();
@@ -43,8 +43,6 @@ export function useDoseLogging(): DoseLogging {
       return null;
     }
 
-    // The previous dose's Undo would cover the answer buttons.
-    dismissToast();
     haptics.playFeedback('warning');
     const { log } = outcome;
     const parameters = {

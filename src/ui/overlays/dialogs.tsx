@@ -1,10 +1,18 @@
-import { type ComponentProps, type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import {
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createRequiredContext } from '../../platform/createRequiredContext';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
+import { useToast } from './toasts';
 
 interface DialogOptions<Choice extends string> {
   title: string;
@@ -33,6 +41,12 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
     [],
   );
   const [dialog] = queue;
+  const { dismissToast } = useToast();
+
+  // A toast is drawn above the dialog, where it would cover the first choice.
+  useEffect(() => {
+    if (dialog) dismissToast();
+  }, [dialog, dismissToast]);
 
   function closeDialog(choice: string | null): void {
     setQueue((dialogs) => dialogs.filter((candidate) => candidate !== dialog));
