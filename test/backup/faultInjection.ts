@@ -1,7 +1,7 @@
 import type { StorageServices } from '../../src/platform/services';
 
 /** Called around each file or database operation. It may throw, or end the process. */
-export type OperationHook = (moment: 'before' | 'after') => void;
+type OperationHook = (moment: 'before' | 'after') => void;
 
 const HANDLE_FACTORIES = ['open', 'openReader', 'openWriter'];
 const SYNCHRONOUS_METHODS = ['getDisplayUri'];

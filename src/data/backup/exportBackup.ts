@@ -9,7 +9,7 @@ import { writeBackup, type WrittenBackup } from './writeBackup';
 
 const WRITE_PROGRESS_SHARE = 0.5;
 
-export interface ExportOptions extends TaskOptions {
+interface ExportOptions extends TaskOptions {
   includePhotos: boolean;
 }
 

@@ -28,7 +28,7 @@ export interface BackupHeader {
 }
 
 /** Receives the valid contents of a file, in file order. */
-export interface BackupSink {
+interface BackupSink {
   addRecords(kind: EntityKind, records: BackupRecord[]): Promise<void>;
   addPhoto(photo: BackupPhoto, location: BackupLocation): Promise<void>;
 }

@@ -18,7 +18,7 @@ export interface DataCounts {
   photoCount: number;
 }
 
-export interface ExportSizeEstimate {
+interface ExportSizeEstimate {
   recordBytes: number;
   photoBytes: number;
 }
