@@ -40,7 +40,7 @@ test('a pet, a vaccine, a weight and an expense are all there after a reload', a
 
   await page.reload();
   await expect(preview.getControl(/^Vaccines/)).toContainText('External parasite');
-  await expect(preview.getControl(/^Month spend/)).toContainText('$19.99');
+  await expect(preview.getControl(/^Month spend/)).toContainText('£19.99');
   await expect(preview.getControl(/days together/)).toContainText(/^10days together/);
   await expect(preview.getControl('Mochi’s profile').locator('img')).toHaveJSProperty('naturalWidth', 296);
   await preview.tap(/^Vaccines/);
