@@ -12,7 +12,8 @@ import type { CityRow, CityTable } from '../src/domain/geography/cities';
 import { foldCityName } from '../src/domain/geography/foldCityName';
 import { GEONAMES_IDS, MISSING_CITIES, PROVINCES } from './cities/chineseNames';
 
-const OUTPUT_DIRECTORY = 'src/domain/geography';
+const CITY_TABLE_PATH = 'assets/geography/cities.generated.txt';
+const ALIASES_PATH = 'src/domain/geography/cityAliases.generated.json';
 const MIN_POPULATION = 50_000;
 /** GeoNames' codes for a section of a city and for historical, abandoned or destroyed places. */
 const EXCLUDED_FEATURE_CODE = /^PPL[XHQW]$/;
@@ -147,14 +148,14 @@ function createAliases(cities: SourceCity[]): [string, string][] {
 }
 
 /** Writes `value` as one JSON string. Hermes stores a string at one byte a character only if it is all ASCII. */
-function writePackedJson(fileName: string, value: unknown): void {
+function writePackedJson(path: string, value: unknown): void {
   const asciiJson = JSON.stringify(value).replace(
     /[\u0080-\uffff]/g,
     (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
-  writeFileSync(`${OUTPUT_DIRECTORY}/${fileName}`, `${JSON.stringify(asciiJson)}\n`);
+  writeFileSync(path, `${JSON.stringify(asciiJson)}\n`);
 }
 
 const cities = listCities();
-writePackedJson('cities.generated.json', createCityTable(cities));
-writePackedJson('cityAliases.generated.json', createAliases(cities));
+writeFileSync(CITY_TABLE_PATH, `${JSON.stringify(createCityTable(cities))}\n`);
+writePackedJson(ALIASES_PATH, createAliases(cities));

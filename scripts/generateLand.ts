@@ -12,7 +12,7 @@ import { LAND_PRECISION } from '../src/domain/geography/land';
 
 type LandTopology = Topology<{ land: GeometryCollection }>;
 
-const OUTPUT_PATH = 'src/domain/geography/land.generated.json';
+const OUTPUT_PATH = 'assets/geography/land.generated.txt';
 /** The share of the 1:10m points that the fine outlines keep. */
 const FINE_POINT_SHARE = 0.2;
 /** Coasts beyond this latitude hold many points and few check-ins, so they keep less detail. */

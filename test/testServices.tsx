@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { TextInput } from 'react-native';
 
+import { readAssetText } from './assets';
 import { FakeNotifications } from './services/fakeNotifications';
 import { MapView } from './services/map';
 import { createImageFile, createTestStorageServices } from './store';
@@ -51,6 +52,7 @@ export function createTestServices({ now = undefined, locale = {} } = {}) {
 
   return {
     ...storageServices,
+    assets: { readText: jest.fn(async (name) => readAssetText(name)) },
     device: {
       appVersion: '1.0.0',
       getLocale: () => ({ languageTag: 'en-GB', currency: 'USD', decimalSeparator: '.', ...locale }),

@@ -1,6 +1,7 @@
 import type { PlatformServices } from '../../src/platform/services';
 import type { PreviewControls } from '../previewControls';
 import type { PreviewOptions } from '../previewOptions';
+import { assetService } from './assets';
 import { BlobStore } from './blobStore';
 import { createDatabaseDriver } from './database';
 import { createDeviceService, createLocationService } from './device';
@@ -28,6 +29,7 @@ export async function createPreviewServices(
         getNow: () => new Date(),
         getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
       },
+      assets: assetService,
       device: createDeviceService(options),
       haptics: { playFeedback: () => undefined },
       photoPicker: createPhotoPicker(blobs, options),

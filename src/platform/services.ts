@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { AssetService } from './assets';
 import type { DatabaseDriver } from './database';
 import type { Clock, DeviceService, Haptics } from './device';
 import type { FileSystem } from './fileSystem';
@@ -20,6 +21,7 @@ export interface StorageServices {
 
 /** Every device capability that the app uses. An entry point builds them and passes them in. */
 export interface PlatformServices extends StorageServices {
+  assets: AssetService;
   device: DeviceService;
   haptics: Haptics;
   photoPicker: PhotoPicker;

@@ -5,7 +5,7 @@ import { foldCityName } from './foldCityName';
 
 export type CityRow = [name: string, regionIndex: number, lat: number, lng: number, chineseName?: string];
 
-/** The content of `cities.generated.json`. Rows are ordered by descending population. */
+/** The content of the `cities` asset. Rows are ordered by descending population. */
 export interface CityTable {
   regions: [name: string, chineseName: string][];
   rows: CityRow[];
@@ -17,18 +17,17 @@ export interface BundledCity {
   coordinates: Coordinates;
 }
 
-interface CityIndex extends CityTable {
+export interface CityIndex extends CityTable {
   /** Parallel to `rows`. */
   foldedNames: string[];
 }
 
 const HAN_CHARACTER = /[\u4e00-\u9fff]/;
 
-let cityIndex: CityIndex | undefined;
+export const EMPTY_CITY_INDEX: CityIndex = { regions: [], rows: [], foldedNames: [] };
 
-function loadCityIndex(): CityIndex {
-  // An import would load the data at start-up.
-  const table = JSON.parse(require('./cities.generated.json') as string) as CityTable;
+export function parseCityIndex(json: string): CityIndex {
+  const table = JSON.parse(json) as CityTable;
   // Unicode normalization is a call into the operating system on Hermes, so all names share one call.
   const foldedNames = foldCityName(table.rows.map(([name]) => name).join('\n')).split('\n');
   return { ...table, foldedNames };
@@ -47,10 +46,14 @@ function toBundledCity({ regions }: CityIndex, row: CityRow, isChinese: boolean)
  * Returns up to `maxCount` cities whose name in either language starts with `text`: complete matches first,
  * then the most populous. Names are Chinese when `language` or `text` is.
  */
-export function searchCities(text: string, language: Language, maxCount: number): BundledCity[] {
+export function searchCities(
+  index: CityIndex,
+  text: string,
+  language: Language,
+  maxCount: number,
+): BundledCity[] {
   const term = foldCityName(normalizeCityName(text));
   if (term === '') return [];
-  const index = (cityIndex ??= loadCityIndex());
   const isChineseTerm = HAN_CHARACTER.test(term);
   const completeMatches: CityRow[] = [];
   const prefixMatches: CityRow[] = [];
@@ -68,8 +71,11 @@ export function searchCities(text: string, language: Language, maxCount: number)
 const MAX_CITY_DISTANCE_DEGREES = 0.27;
 
 /** Returns the city whose centre is nearest to `position`, or null in the countryside and at sea. */
-export function findNearestCity(position: Coordinates, language: Language): BundledCity | null {
-  const index = (cityIndex ??= loadCityIndex());
+export function findNearestCity(
+  index: CityIndex,
+  position: Coordinates,
+  language: Language,
+): BundledCity | null {
   const longitudeScale = Math.cos((position.lat * Math.PI) / 180);
   let nearestRow: CityRow | null = null;
   let nearestDistance = MAX_CITY_DISTANCE_DEGREES;

@@ -1,9 +1,10 @@
 import { geoArea, geoContains } from 'd3-geo';
 
-import { getLandOutlines } from './land';
+import { readAssetText } from '../../../test/assets';
+import { parseLandOutlines } from './land';
 
 describe.each(['coarse', 'fine'] as const)('%s land outlines', (detail) => {
-  const land = getLandOutlines(detail);
+  const land = parseLandOutlines(readAssetText('land'))[detail];
 
   test('cover 29% of the globe', () => {
     expect(geoArea(land) / (4 * Math.PI)).toBeCloseTo(0.29, 2);

@@ -5,28 +5,27 @@ import type { MultiPolygon } from 'geojson';
 export const LAND_PRECISION = 3;
 
 /** `coarse` (about 5,000 points) suits a continent or the world; `fine` (about 85,000) suits a region. */
-export type LandDetail = 'coarse' | 'fine';
+type LandDetail = 'coarse' | 'fine';
 
 /** Polygons as lists of rings. Each ring is an encoded polyline of longitude, latitude pairs. */
 type EncodedOutlines = Record<LandDetail, string[][]>;
 
-const decodedOutlines: Partial<Record<LandDetail, MultiPolygon>> = {};
+export type LandOutlines = Record<LandDetail, MultiPolygon>;
 
-function decodeOutlines(detail: LandDetail): MultiPolygon {
-  // An import would load the data at start-up.
-  const outlines = require('./land.generated.json') as EncodedOutlines;
+function decodePolygons(polygons: string[][]): MultiPolygon {
   return {
     type: 'MultiPolygon',
-    coordinates: outlines[detail].map((rings) => rings.map((ring) => decode(ring, LAND_PRECISION))),
+    coordinates: polygons.map((rings) => rings.map((ring) => decode(ring, LAND_PRECISION))),
   };
 }
 
 /**
- * Returns the world's land without borders, decoding it on first use.
+ * Decodes the `land` asset: the world's land without borders.
  *
  * The result suits both d3-geo and MapLibre: exterior rings are clockwise, and a ring that crosses the
  * antimeridian continues beyond longitude 180 instead of jumping to -180.
  */
-export function getLandOutlines(detail: LandDetail): MultiPolygon {
-  return (decodedOutlines[detail] ??= decodeOutlines(detail));
+export function parseLandOutlines(json: string): LandOutlines {
+  const { coarse, fine } = JSON.parse(json) as EncodedOutlines;
+  return { coarse: decodePolygons(coarse), fine: decodePolygons(fine) };
 }

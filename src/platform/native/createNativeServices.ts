@@ -1,4 +1,5 @@
 import type { PlatformServices } from '../services';
+import { assetService } from './assets';
 import { clock } from './clock';
 import { createDatabaseDriver } from './database';
 import { device } from './device';
@@ -22,6 +23,7 @@ export function createNativeServices(): PlatformServices {
     fileSystem,
     imageResizer,
     clock,
+    assets: assetService,
     device,
     haptics,
     photoPicker,

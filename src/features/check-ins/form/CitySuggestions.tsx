@@ -5,6 +5,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
+import { useCityIndex } from '../../../data/geography';
 import { useLiveQuery } from '../../../data/hooks';
 import { visitedCitiesQuery } from '../../../data/repositories/checkIns';
 import { formatCoordinates } from '../../../domain/geography/coordinates';
@@ -23,6 +24,7 @@ export function CitySuggestions(): ReactElement | null {
   const setFormText = useSetFormText();
   const text = useFormText('city');
   const position = useFormCoordinates();
+  const cityIndex = useCityIndex();
   const visitedCities = useLiveQuery(visitedCitiesQuery, useCurrentPet().id).data ?? [];
   const [acceptedName, setAcceptedName] = useState(text);
   const [suppliedCoordinates, setSuppliedCoordinates] = useState('');
@@ -33,14 +35,14 @@ export function CitySuggestions(): ReactElement | null {
     setAcceptedName(city.name);
     // Coordinates that the previous pick supplied follow the new one. The owner's own are kept.
     if (!['', suppliedCoordinates].includes(getValues('coordinates').trim())) return;
-    const center = locateCity(city);
+    const center = locateCity(cityIndex, city);
     const coordinatesText = center ? formatCoordinates(center) : '';
     setFormText('coordinates', coordinatesText);
     setSuppliedCoordinates(coordinatesText);
   }
 
   const isAccepted = text !== '' && text === acceptedName;
-  const suggestions = isAccepted ? [] : suggestCities({ text, position, visitedCities, language });
+  const suggestions = isAccepted ? [] : suggestCities(cityIndex, { text, position, visitedCities, language });
   if (suggestions.length === 0) return null;
   return (
     <Column gap={8} role="group" aria-label={t('checkIns.form.citySuggestions')}>

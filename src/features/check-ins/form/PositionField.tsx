@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useCityIndex } from '../../../data/geography';
 import { useLiveQuery } from '../../../data/hooks';
 import { visitedCitiesQuery } from '../../../data/repositories/checkIns';
 import type { MapCamera } from '../../../domain/geography/camera';
@@ -30,6 +31,7 @@ export function PositionField(): ReactElement {
   const setFormText = useSetFormText();
   const position = useFormCoordinates();
   const placeType = useWatch<CheckInFormValues, 'placeType'>({ name: 'placeType' });
+  const cityIndex = useCityIndex();
   const visitedCities = useLiveQuery(visitedCitiesQuery, useCurrentPet().id).data ?? [];
   const [pickerCamera, setPickerCamera] = useState<MapCamera | null>(null);
   const [locationStatus, setLocationStatus] = useState<'idle' | 'locating' | 'denied' | 'unavailable'>(
@@ -45,8 +47,13 @@ export function PositionField(): ReactElement {
   /** Starts at the form's position, else at the typed or latest city, else in the device's time zone. */
   function openPicker(): void {
     if (position) return setPickerCamera({ center: position, zoom: POSITION_ZOOM });
-    const [city] = suggestCities({ text: getValues('city'), position, visitedCities, language: 'en' });
-    const center = city && locateCity(city);
+    const [city] = suggestCities(cityIndex, {
+      text: getValues('city'),
+      position,
+      visitedCities,
+      language: 'en',
+    });
+    const center = city && locateCity(cityIndex, city);
     setPickerCamera(center ? { center, zoom: CITY_ZOOM } : getTimeZoneCamera(clock.getNow()));
   }
 

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useCityIndex } from '../../../data/geography';
 import type { MapCamera } from '../../../domain/geography/camera';
 import { findNearestCity } from '../../../domain/geography/cities';
 import { type Coordinates, formatCoordinates } from '../../../domain/geography/coordinates';
@@ -30,7 +31,7 @@ export function PositionPicker({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [center, setCenter] = useState(initialCamera.center);
-  const nearestCity = findNearestCity(center, useLanguage());
+  const nearestCity = findNearestCity(useCityIndex(), center, useLanguage());
 
   return (
     <MapOverlay

@@ -1,5 +1,9 @@
+import { readAssetText } from '../../../../test/assets';
 import { getCityKey } from '../../../domain/cityKey';
+import { parseCityIndex } from '../../../domain/geography/cities';
 import { locateCity, suggestCities } from './suggestCities';
+
+const cityIndex = parseCityIndex(readAssetText('cities'));
 
 function createVisitedCity(name, lat = null, lng = null) {
   return { name, cityKey: getCityKey(name), lat, lng, checkInCount: 1, lastVisitedOn: '2026-06-01' };
@@ -7,7 +11,7 @@ function createVisitedCity(name, lat = null, lng = null) {
 
 function suggestNames(text, visitedNames = [], position = null) {
   const visitedCities = visitedNames.map((name) => createVisitedCity(name));
-  return suggestCities({ text, position, visitedCities, language: 'en' }).map(({ name }) => name);
+  return suggestCities(cityIndex, { text, position, visitedCities, language: 'en' }).map(({ name }) => name);
 }
 
 test('earlier cities come before bundled ones', () => {
@@ -30,13 +34,16 @@ test('empty text with a position suggests the city around it', () => {
 });
 
 test('a visited city is located at its centre, not at the earlier place', () => {
-  expect(locateCity(createVisitedCity('杭州', 30.2, 120.1))).toEqual({ lat: 30.29, lng: 120.16 });
+  expect(locateCity(cityIndex, createVisitedCity('杭州', 30.2, 120.1))).toEqual({ lat: 30.29, lng: 120.16 });
 });
 
 test('a visited namesake is located at the one that was visited', () => {
-  expect(locateCity(createVisitedCity('London', 43, -81.2))).toEqual({ lat: 42.98, lng: -81.23 });
+  expect(locateCity(cityIndex, createVisitedCity('London', 43, -81.2))).toEqual({ lat: 42.98, lng: -81.23 });
 });
 
 test('a visited village is located at its latest check-in', () => {
-  expect(locateCity(createVisitedCity('Little Snoring', 52.85, 0.9))).toEqual({ lat: 52.85, lng: 0.9 });
+  expect(locateCity(cityIndex, createVisitedCity('Little Snoring', 52.85, 0.9))).toEqual({
+    lat: 52.85,
+    lng: 0.9,
+  });
 });

@@ -1,6 +1,11 @@
 import type { VisitedCity } from '../../../data/repositories/checkIns';
 import { getCityKey, normalizeCityName } from '../../../domain/cityKey';
-import { type BundledCity, findNearestCity, searchCities } from '../../../domain/geography/cities';
+import {
+  type BundledCity,
+  type CityIndex,
+  findNearestCity,
+  searchCities,
+} from '../../../domain/geography/cities';
 import { type Coordinates, getCoordinates } from '../../../domain/geography/coordinates';
 import { foldCityName } from '../../../domain/geography/foldCityName';
 import type { Language } from '../../../domain/schemas';
@@ -18,15 +23,15 @@ interface SuggestionInput {
 }
 
 /** Returns the owner's earlier cities that match `text`, then bundled ones. Empty text matches by `position`. */
-export function suggestCities({
-  text,
-  position,
-  visitedCities,
-  language,
-}: SuggestionInput): CitySuggestion[] {
+export function suggestCities(
+  cityIndex: CityIndex,
+  { text, position, visitedCities, language }: SuggestionInput,
+): CitySuggestion[] {
   const term = foldCityName(normalizeCityName(text));
-  const nearestCity = term === '' && position ? findNearestCity(position, language) : null;
-  const bundledCities = nearestCity ? [nearestCity] : searchCities(text, language, MAX_SUGGESTION_COUNT);
+  const nearestCity = term === '' && position ? findNearestCity(cityIndex, position, language) : null;
+  const bundledCities = nearestCity
+    ? [nearestCity]
+    : searchCities(cityIndex, text, language, MAX_SUGGESTION_COUNT);
   const bundledKeys = bundledCities.map(({ name }) => getCityKey(name));
 
   const isBundledMatch = ({ cityKey }: VisitedCity): boolean => bundledKeys.includes(cityKey);
@@ -46,10 +51,10 @@ export function suggestCities({
 const SAME_CITY_DEGREES = 1;
 
 /** Returns the city's centre. A visited city that is not bundled gives the position of its latest check-in. */
-export function locateCity(suggestion: CitySuggestion): Coordinates | null {
+export function locateCity(cityIndex: CityIndex, suggestion: CitySuggestion): Coordinates | null {
   if ('coordinates' in suggestion) return suggestion.coordinates;
   const latest = getCoordinates(suggestion);
-  const centers = searchCities(suggestion.name, 'en', MAX_SUGGESTION_COUNT)
+  const centers = searchCities(cityIndex, suggestion.name, 'en', MAX_SUGGESTION_COUNT)
     .filter(({ name }) => getCityKey(name) === suggestion.cityKey)
     .map(({ coordinates }) => coordinates);
   if (latest === null) return centers.length === 1 ? centers[0]! : null;

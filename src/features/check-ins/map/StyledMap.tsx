@@ -1,8 +1,10 @@
+import type { MultiPolygon } from 'geojson';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useLandOutlines } from '../../../data/geography';
 import type { MapViewProps } from '../../../platform/map';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { Text, useTheme } from '../../../ui';
@@ -12,6 +14,8 @@ import { MAP_COLORS } from './mapColors';
 import { getMapStyle } from './mapStyle';
 
 const TRANSITION_DURATION_MS = 450;
+/** Pins and street tiles still show when the land outlines cannot be read. */
+const NO_LAND: MultiPolygon = { type: 'MultiPolygon', coordinates: [] };
 
 interface StyledMapProps extends Omit<MapViewProps, 'mapStyle' | 'transitionDurationMs'> {
   /** Lifts the attribution above a panel that covers the bottom of the map. */
@@ -25,15 +29,19 @@ export function StyledMap({ bottomInset = 0, ...mapProps }: StyledMapProps): Rea
   const { colors, colorScheme } = useTheme();
   const { onlineTilesEnabled } = useSettings();
   const language = useLanguage();
+  const landQuery = useLandOutlines();
+  const land = landQuery.isError ? NO_LAND : landQuery.data?.fine;
   const isAnimated = !useReducedMotion() && mapProps.isInteractive;
 
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: MAP_COLORS[colorScheme].land }]}>
-      <MapView
-        {...mapProps}
-        mapStyle={getMapStyle({ colorScheme, language, onlineTilesEnabled })}
-        transitionDurationMs={isAnimated ? TRANSITION_DURATION_MS : 0}
-      />
+      {land && (
+        <MapView
+          {...mapProps}
+          mapStyle={getMapStyle({ colorScheme, language, onlineTilesEnabled }, land)}
+          transitionDurationMs={isAnimated ? TRANSITION_DURATION_MS : 0}
+        />
+      )}
       {onlineTilesEnabled && (
         <View
           style={[styles.attribution, { bottom: bottomInset + 6, backgroundColor: `${colors.surface}D9` }]}

@@ -1,7 +1,10 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 
+import { readAssetText } from '../../../../test/assets';
+import { parseLandOutlines } from '../../../domain/geography/land';
 import { getMapStyle } from './mapStyle';
 
+const land = parseLandOutlines(readAssetText('land')).fine;
 const options = { colorScheme: 'light', language: 'en', onlineTilesEnabled: true } as const;
 
 function listHosts(style) {
@@ -13,13 +16,13 @@ test.each([
   { ...options, colorScheme: 'dark', language: 'zh-Hans' },
   { ...options, onlineTilesEnabled: false },
 ] as const)('the style for %j follows the MapLibre specification', (styleOptions) => {
-  expect(validateStyleMin(getMapStyle(styleOptions))).toEqual([]);
+  expect(validateStyleMin(getMapStyle(styleOptions, land))).toEqual([]);
 });
 
 test('online tiles come from one host', () => {
-  expect(listHosts(getMapStyle(options))).toEqual(['tiles.openfreemap.org']);
+  expect(listHosts(getMapStyle(options, land))).toEqual(['tiles.openfreemap.org']);
 });
 
 test('with online tiles off, the style names no host', () => {
-  expect(listHosts(getMapStyle({ ...options, onlineTilesEnabled: false }))).toEqual([]);
+  expect(listHosts(getMapStyle({ ...options, onlineTilesEnabled: false }, land))).toEqual([]);
 });

@@ -1,4 +1,5 @@
-import { getLandOutlines } from '../../../domain/geography/land';
+import type { MultiPolygon } from 'geojson';
+
 import type { Language } from '../../../domain/schemas';
 import type { MapStyle } from '../../../platform/map';
 import { MAP_COLORS } from './mapColors';
@@ -15,7 +16,10 @@ export interface MapStyleOptions {
   onlineTilesEnabled: boolean;
 }
 
-function createMapStyle({ colorScheme, language, onlineTilesEnabled }: MapStyleOptions): MapStyle {
+function createMapStyle(
+  { colorScheme, language, onlineTilesEnabled }: MapStyleOptions,
+  land: MultiPolygon,
+): MapStyle {
   const colors = MAP_COLORS[colorScheme];
 
   const outlineZoomRange = onlineTilesEnabled ? { maxzoom: STREET_ZOOM } : {};
@@ -25,7 +29,7 @@ function createMapStyle({ colorScheme, language, onlineTilesEnabled }: MapStyleO
       land: {
         type: 'geojson',
         maxzoom: 10,
-        data: { type: 'Feature', properties: {}, geometry: getLandOutlines('fine') },
+        data: { type: 'Feature', properties: {}, geometry: land },
       },
     },
     layers: [
@@ -52,14 +56,16 @@ function createMapStyle({ colorScheme, language, onlineTilesEnabled }: MapStyleO
   };
 }
 
-let latestStyle: { key: string; style: MapStyle } | undefined;
+let latestStyle: { key: string; land: MultiPolygon; style: MapStyle } | undefined;
 
 /**
- * Returns the bundled land outlines, under street tiles when `onlineTilesEnabled` is set. Without it the style
- * contains no URL. Every map gets the same object while the options stay the same.
+ * Returns `land`, under street tiles when `onlineTilesEnabled` is set. Without it the style
+ * contains no URL. Every map gets the same object while the arguments stay the same.
  */
-export function getMapStyle(options: MapStyleOptions): MapStyle {
+export function getMapStyle(options: MapStyleOptions, land: MultiPolygon): MapStyle {
   const key = JSON.stringify(options);
-  if (latestStyle?.key !== key) latestStyle = { key, style: createMapStyle(options) };
+  if (latestStyle?.key !== key || latestStyle.land !== land) {
+    latestStyle = { key, land, style: createMapStyle(options, land) };
+  }
   return latestStyle.style;
 }
