@@ -30,6 +30,7 @@ function definePhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver.js',
     testMatch: ['**/*.test.tsx'],
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/startup/'],
     transform: { '\\.mjs$': 'babel-jest' },
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/setupScreens.ts'],
     moduleNameMapper: {
@@ -47,7 +48,19 @@ const logicProject = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
 };
 
+/** The start-up test needs the phone bundle's order of module evaluation. */
+const startupProject = {
+  ...definePhoneProject('ios'),
+  displayName: 'startup',
+  testMatch: ['<rootDir>/test/startup/*.test.tsx'],
+  testPathIgnorePatterns: [],
+  transform: {
+    '(?<!node_modules.*)/src/.+\\.tsx?$': '<rootDir>/test/startup/transformer.js',
+    '\\.mjs$': 'babel-jest',
+  },
+};
+
 module.exports = {
   testTimeout: 120_000,
-  projects: [logicProject, definePhoneProject('ios'), definePhoneProject('android')],
+  projects: [logicProject, definePhoneProject('ios'), definePhoneProject('android'), startupProject],
 };

@@ -1,3 +1,4 @@
+import metroConfig from '../metro.config';
 import { listBundleViolations, MAX_BYTECODE_BYTES, rankSourceOwners } from '../scripts/phoneBundle';
 
 const BUNDLE = { bytecodeBytes: MAX_BYTECODE_BYTES, sources: [], sourcesContent: [] };
@@ -28,4 +29,9 @@ it('ranks packages and project directories by source length', () => {
     ['@scope/name', 4],
     ['src/ui', 3],
   ]);
+});
+
+it('bundles with the transform that test/startup/transformer.js applies', async () => {
+  const { transform } = await metroConfig.transformer.getTransformOptions();
+  expect(transform).toEqual({ experimentalImportSupport: false, inlineRequires: true });
 });
