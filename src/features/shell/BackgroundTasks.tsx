@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { deleteStaleBackupFiles } from '../../data/backup/cleanup';
+import { getSharedImageDirectory } from '../../data/cacheFiles';
 import { useStore } from '../../data/hooks';
 import { deleteUnreferencedPhotos } from '../../data/photoCleanup';
 import { deleteReportFile } from '../../data/reportFiles';
@@ -35,8 +36,10 @@ export function BackgroundTasks(): null {
   }, [store]);
 
   useEffect(() => {
-    // This is not delayed, so it cannot delete a report made in this launch.
-    deleteReportFile(store.services.fileSystem).catch(ignoreFailure);
+    // This is not delayed, so it cannot delete a report or an image made in this launch.
+    const { fileSystem } = store.services;
+    deleteReportFile(fileSystem).catch(ignoreFailure);
+    fileSystem.remove(getSharedImageDirectory(fileSystem)).catch(ignoreFailure);
   }, [store]);
 
   return null;

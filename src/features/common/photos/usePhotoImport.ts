@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { deletePickerCopies } from '../../../data/cacheFiles';
 import { getStorageErrorCode, type StorageErrorCode } from '../../../data/errors';
 import { useStore } from '../../../data/hooks';
 import type { PhotoSource, PickedPhoto } from '../../../platform/photos';
@@ -19,7 +20,7 @@ export function usePhotoImport(
   remainingCount: number,
   onAdded: (photoUri: string, photo: PickedPhoto) => void,
 ): PhotoImport {
-  const { photoPicker } = usePlatform();
+  const { fileSystem, photoPicker } = usePlatform();
   const { photos } = useStore();
   const setFormBusy = useSetFormBusy();
   const [isImporting, setIsImporting] = useState(false);
@@ -38,6 +39,7 @@ export function usePhotoImport(
         setProblem(getStorageErrorCode(error));
       }
     }
+    await deletePickerCopies(fileSystem, pickedPhotos);
     setIsImporting(false);
     setFormBusy(false);
   }
