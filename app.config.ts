@@ -71,6 +71,7 @@ const config: ExpoConfig = {
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   plugins: [
+    './plugins/withoutAndroidDataExtraction',
     'expo-router',
     '@maplibre/maplibre-react-native',
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'], supportsRTL: false }],

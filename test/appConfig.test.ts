@@ -1,8 +1,13 @@
 import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+
+import { XML } from 'expo/config-plugins';
 
 import englishTexts from '../assets/locales/en.json';
 import chineseTexts from '../assets/locales/zh-Hans.json';
 import { dependencies } from '../package.json';
+import withoutAndroidDataExtraction from '../plugins/withoutAndroidDataExtraction';
+import { createTemporaryDirectory } from './temporaryDirectory';
 
 /** Added by the development client, whose build phase removes it from release builds. */
 const DEVELOPMENT_USAGE_KEY = 'NSLocalNetworkUsageDescription';
@@ -42,6 +47,24 @@ it('depends on no update, analytics or crash reporting service', () => {
 describe('Android', () => {
   it('turns backup off', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+
+  it('names the data extraction rules', () => {
+    expect(manifest.application[0].$['android:dataExtractionRules']).toBe('@xml/data_extraction_rules');
+  });
+
+  // Introspection skips the mods that write files, so this runs the mod itself.
+  it.each(['cloud-backup', 'device-transfer'])('excludes every storage domain from %s', async (section) => {
+    const platformProjectRoot = createTemporaryDirectory();
+    const { mods } = withoutAndroidDataExtraction({});
+    await mods.android.dangerous({ modRequest: { projectRoot: process.cwd(), platformProjectRoot } });
+
+    const path = join(platformProjectRoot, 'app/src/main/res/xml/data_extraction_rules.xml');
+    const rules = await XML.readXMLAsync({ path });
+    const domains = ['root', 'file', 'database', 'sharedpref', 'external'];
+    expect(rules['data-extraction-rules'][section]).toEqual([
+      { exclude: domains.map((domain) => ({ $: { domain, path: '.' } })) },
+    ]);
   });
 
   it('turns updates off', () => {
