@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';
-import { reloadOnTimeZoneChange } from './src/platform/native/clock';
 import { createNativeServices } from './src/platform/native/createNativeServices';
+import { reloadOnTimeZoneChange } from './src/platform/native/timeZoneReload';
 
 const services = createNativeServices();
 reloadOnTimeZoneChange(services.device);

@@ -64,6 +64,7 @@ export function createTestServices({ now = undefined, locale = {} } = {}) {
       pressBackButton: backButton.emit,
       openSystemSettings: jest.fn(async () => undefined),
       dialPhoneNumber: jest.fn(async () => undefined),
+      deferReload: jest.fn(() => jest.fn()),
       keepAwakeDuring: jest.fn((task) => task()),
     },
     haptics: { playFeedback: jest.fn() },

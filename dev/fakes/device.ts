@@ -53,6 +53,8 @@ export function createDeviceService({ fontScale }: Pick<PreviewOptions, 'fontSca
     },
     openSystemSettings: async () => console.info('A phone opens the system settings here.'),
     dialPhoneNumber: async (phoneNumber) => console.info(`A phone dials ${phoneNumber} here.`),
+    /** A browser follows a time zone change without a reload. */
+    deferReload: () => () => undefined,
     keepAwakeDuring: (task) => task(),
   };
 }

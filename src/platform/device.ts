@@ -25,6 +25,8 @@ export interface DeviceService {
   interceptBackButton(listener: () => void): () => void;
   openSystemSettings(): Promise<void>;
   dialPhoneNumber(phoneNumber: string): Promise<void>;
+  /** Defers the app's reload after a time zone change until the returned function is called. */
+  deferReload(): () => void;
   /** Keeps the screen on until `task` settles. */
   keepAwakeDuring<Result>(task: () => Promise<Result>): Promise<Result>;
 }

@@ -181,3 +181,12 @@ describe('with 5,000 entries', () => {
     for (const image of images) expect([image.props.source].flat()[0].uri).toContain('/thumbnails/');
   });
 });
+
+test('a form defers a time zone reload until its changes are saved', async () => {
+  const { services } = await openNewEntry();
+  await enterText('Title', 'Rain again');
+  const [{ value: endDeferral }] = services.device.deferReload.mock.results;
+  expect(endDeferral).not.toHaveBeenCalled();
+  await press('Save');
+  expect(endDeferral).toHaveBeenCalledTimes(1);
+});

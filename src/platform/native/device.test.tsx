@@ -1,9 +1,9 @@
 import { AppState, Linking } from 'react-native';
 
 import { nativeModules, reloadApp } from '../../../test/nativeModules';
-import { reloadOnTimeZoneChange } from './clock';
 import { device } from './device';
 import { haptics } from './haptics';
+import { reloadOnTimeZoneChange } from './timeZoneReload';
 
 const { ExpoLocalization, ExpoKeepAwake, ExpoHaptics } = nativeModules;
 
@@ -34,6 +34,32 @@ it.each([
   ExpoLocalization.getCalendars.mockReturnValue([{ timeZone }]);
   emitAppState('active');
   expect(reloadApp).toHaveBeenCalledTimes(reloadCount);
+});
+
+describe('resumed in another time zone during a deferral', () => {
+  let endDeferral;
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    ExpoLocalization.getCalendars.mockReturnValue([{ timeZone: 'Asia/Shanghai' }]);
+    reloadOnTimeZoneChange(device);
+    endDeferral = device.deferReload();
+    ExpoLocalization.getCalendars.mockReturnValue([{ timeZone: 'America/Chicago' }]);
+    emitAppState('active');
+  });
+
+  it('does not reload', () => {
+    jest.runOnlyPendingTimers();
+    expect(reloadApp).not.toHaveBeenCalled();
+    endDeferral();
+    jest.clearAllTimers();
+  });
+
+  it('reloads after the deferral ends', () => {
+    endDeferral();
+    jest.runOnlyPendingTimers();
+    expect(reloadApp).toHaveBeenCalledTimes(1);
+  });
 });
 
 it.each([

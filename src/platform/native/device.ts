@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 import { Appearance, AppState, BackHandler, Linking, useWindowDimensions } from 'react-native';
 
 import type { DeviceService } from '../device';
+import { deferReload } from './timeZoneReload';
 
 /** Returns the first number in free text, without an extension, a second number or a `(0)` trunk prefix. */
 function extractDialableNumber(text: string): string {
@@ -39,6 +40,7 @@ export const device: DeviceService = {
   },
   openSystemSettings: () => Linking.openSettings(),
   dialPhoneNumber: (phoneNumber) => Linking.openURL(`tel:${extractDialableNumber(phoneNumber)}`),
+  deferReload,
   async keepAwakeDuring(task) {
     // Overlapping tasks need a tag each. Android rejects both calls without an activity, which must not fail the task.
     const tag = `task-${++keepAwakeCount}`;

@@ -2,6 +2,7 @@ import { usePreventRemove } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePlatform } from '../../../platform/PlatformContext';
 import { useShowDialog } from '../../../ui';
 
 interface FormExit {
@@ -13,6 +14,7 @@ interface FormExit {
 /** Asks before any navigation discards changes. `onDiscard` runs when the owner agrees. */
 export function useFormExit(hasChanges: boolean, onDiscard?: () => void): FormExit {
   const { t } = useTranslation();
+  const { device } = usePlatform();
   const showDialog = useShowDialog();
   const [exit, setExit] = useState<{ navigate(): void } | null>(null);
 
@@ -27,6 +29,9 @@ export function useFormExit(hasChanges: boolean, onDiscard?: () => void): FormEx
     onDiscard?.();
     setExit({ navigate: repeat });
   });
+
+  // A reload would discard the changes without asking.
+  useEffect(() => (hasChanges ? device.deferReload() : undefined), [device, hasChanges]);
 
   useEffect(() => exit?.navigate(), [exit]);
 
