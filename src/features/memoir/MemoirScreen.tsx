@@ -5,6 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLandOutlines } from '../../data/geography';
 import { saveMemoir } from '../../data/repositories/memoirs';
 import { getYear } from '../../domain/dates';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -71,7 +72,10 @@ export function MemoirScreen(): ReactElement {
   const pet = useCurrentPet();
   const write = useWrite();
   const query = useMemoirContent();
-  const { data: content, year } = query;
+  const { year } = query;
+  const landQuery = useLandOutlines();
+  // Waiting for the land outlines keeps an export from capturing the map page without its map.
+  const content = landQuery.data && query.data;
   const pages = useMemo(() => (content?.hasRecords ? createMemoirPages(content, t) : []), [content, t]);
   const imageExport = useImageExport({
     pages: pages.map((page) => page.element),
@@ -100,7 +104,7 @@ export function MemoirScreen(): ReactElement {
         }
       >
         {content === undefined ? (
-          <QueryFallback queries={[query]} heights={[466, 48]} />
+          <QueryFallback queries={[query, landQuery]} heights={[466, 48]} />
         ) : (
           <ScrollContent>
             {content.hasRecords ? <MemoirPager key={year} pages={pages} /> : <EmptyYear year={year} />}

@@ -1,6 +1,6 @@
 import { dirname, basename } from 'node:path';
 
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, press, restartApp, startAppWithPet, withStore } from '../../../test/app';
 import { finishExport } from '../../../test/images';
@@ -70,6 +70,18 @@ test('Cancel stops the export before the share sheet', async () => {
   await press('Cancel');
   await jest.advanceTimersByTimeAsync(2_000);
   expect(services.sharing.shareFiles).not.toHaveBeenCalled();
+});
+
+test('Cancel leaves no captured page in the cache', async () => {
+  const { services } = await openMemoir();
+  const capturePath = await services.viewCapture.captureView();
+  const { promise: capture, resolve: finishCapture } = Promise.withResolvers();
+  services.viewCapture.captureView.mockClear().mockReturnValue(capture);
+  await press('Export and share');
+  await waitFor(() => expect(services.viewCapture.captureView).toHaveBeenCalled());
+  await press('Cancel');
+  finishCapture(capturePath);
+  await waitFor(async () => expect(await services.fileSystem.getSize(capturePath)).toBeNull());
 });
 
 test('a denied save permission leads to the system settings', async () => {

@@ -1,13 +1,12 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getSharedImageDirectory } from '../../../data/cacheFiles';
 import { getStorageErrorCode } from '../../../data/errors';
 import { createFileName } from '../../../domain/fileNames';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useToast } from '../../../ui';
 import { usePageCapture } from './usePageCapture';
-
-const EXPORT_DIRECTORY_NAME = 'shared-images';
 
 export type ImageDestination = 'share' | 'library';
 
@@ -47,13 +46,17 @@ export function useImageExport({ pages, fileNameParts, onExported }: ImageExport
 
   /** Returns null when a page does not load or `signal` is aborted. */
   async function renderFiles(signal: AbortSignal): Promise<string[] | null> {
-    const directory = `${fileSystem.cacheDirectory}/${EXPORT_DIRECTORY_NAME}`;
+    const directory = getSharedImageDirectory(fileSystem);
     await fileSystem.remove(directory);
     await fileSystem.createDirectory(directory);
     const paths: string[] = [];
     for (const page of pages) {
       const capturePath = await capturePage(page);
-      if (capturePath === null || signal.aborted) return null;
+      if (capturePath === null) return null;
+      if (signal.aborted) {
+        await fileSystem.remove(capturePath);
+        return null;
+      }
       const pageNumber = pages.length > 1 ? String(paths.length + 1).padStart(2, '0') : '';
       const path = `${directory}/${createFileName([...fileNameParts, pageNumber], 'png')}`;
       await fileSystem.moveFile(capturePath, path);

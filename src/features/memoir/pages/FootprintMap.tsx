@@ -2,6 +2,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import { type ReactElement, useMemo } from 'react';
 import Svg, { Circle, G, Path, Polyline, Rect } from 'react-native-svg';
 
+import { useLandOutlines } from '../../../data/geography';
 import type { Coordinates } from '../../../domain/geography/coordinates';
 import { LIGHT_COLORS } from '../../../ui';
 import { ArtBox, ArtIcon, ArtText, useArtScale } from '../../common';
@@ -18,12 +19,16 @@ interface FootprintMapProps {
   height: number;
 }
 
-export function FootprintMap({ places, height }: FootprintMapProps): ReactElement {
+export function FootprintMap({ places, height }: FootprintMapProps): ReactElement | null {
   const scale = useArtScale();
-  const { landPath, gridPath, pins } = useMemo(
-    () => computeMapGeometry(places, CONTENT_WIDTH, height),
-    [places, height],
+  const land = useLandOutlines().data;
+  const geometry = useMemo(
+    () => land && computeMapGeometry(land, places, CONTENT_WIDTH, height),
+    [land, places, height],
   );
+  if (geometry === undefined) return null;
+
+  const { landPath, gridPath, pins } = geometry;
   const haloRadii = pins.length === 1 ? RIPPLE_RADII : [10];
   return (
     <ArtBox style={{ height, borderRadius: 18, overflow: 'hidden' }}>

@@ -1,7 +1,12 @@
+import { readAssetText } from '../../../../test/assets';
+import { parseLandOutlines } from '../../../domain/geography/land';
 import { computeMapGeometry } from './mapGeometry';
+
+const land = parseLandOutlines(readAssetText('land'));
 
 function computePins(...positions) {
   return computeMapGeometry(
+    land,
     positions.map(([lat, lng], index) => ({ name: `City ${index}`, coordinates: { lat, lng } })),
     312,
     240,

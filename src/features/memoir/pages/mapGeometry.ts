@@ -2,7 +2,7 @@ import { geoGraticule, geoMercator, geoPath } from 'd3-geo';
 
 import { getBounds } from '../../../domain/geography/camera';
 import type { Coordinates } from '../../../domain/geography/coordinates';
-import { getLandOutlines } from '../../../domain/geography/land';
+import type { LandOutlines } from '../../../domain/geography/land';
 import { estimateTextWidth } from '../../../domain/textLayout';
 
 export const LABEL_FONT_SIZE = 10;
@@ -73,8 +73,9 @@ function clampLatitude(lat: number): number {
   return Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
 }
 
-/** Fits the land outlines to `places`, of which there is at least one. */
+/** Fits `land` to `places`, of which there is at least one. */
 export function computeMapGeometry(
+  land: LandOutlines,
   places: { name: string; coordinates: Coordinates }[],
   width: number,
   height: number,
@@ -110,7 +111,7 @@ export function computeMapGeometry(
     return { name, x, y };
   });
   return {
-    landPath: drawPath(getLandOutlines(visibleSpan > COARSE_SPAN_DEGREES ? 'coarse' : 'fine')) ?? '',
+    landPath: drawPath(visibleSpan > COARSE_SPAN_DEGREES ? land.coarse : land.fine) ?? '',
     gridPath: drawPath(geoGraticule().step([gridStep, gridStep]).precision(45)()) ?? '',
     pins: placeLabels(pins, width, height),
   };
