@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro registers an asset at its `require`. */
 import type { AssetName } from './assets';
 
 /** The argument of `Asset.fromModule` for each asset. The files hold JSON, but Metro compiles `.json` into the bundle. */
