@@ -82,3 +82,26 @@ test('a backfilled dose gets the dose text of its day', async () => {
   const store = await openStoreWithSchedule({ earlierPeriods });
   expect(await giveDose(store, '2026-06-01 07:00')).toMatchObject({ log: { dose: '1 unit' } });
 });
+
+describe('an hour after a dose of another schedule', () => {
+  async function logAfterOtherSchedule({ isOtherPet = false, ...fields }) {
+    const store = await openTestStore();
+    const pet = await addPet(store);
+    await addSchedule(store, pet, { times: ['09:00'] });
+    const other = { id: 'other', times: ['08:00'], ...fields };
+    await addSchedule(store, isOtherPet ? await addPet(store, { name: 'Momo' }) : pet, other);
+    const loggedAt = new Date('2026-06-14T08:00');
+    await giveDose(store, `2026-06-14 ${other.times[0]}`, { scheduleId: 'other', loggedAt });
+    return giveDose(store, '2026-06-14 09:00');
+  }
+
+  test.each([
+    ['has the same name and has ended', { name: 'INSULIN', endsOn: '2026-06-14' }, 'tooSoon'],
+    ['has the same name and time', { times: ['09:00'] }, 'tooSoon'],
+    ['runs alongside at another time', {}, 'logged'],
+    ['has another name', { name: 'Drops', times: ['09:00'] }, 'logged'],
+    ['belongs to another pet', { isOtherPet: true, times: ['09:00'] }, 'logged'],
+  ])('that %s (%j), the outcome is %s', async (_, fields, type) => {
+    expect(await logAfterOtherSchedule(fields)).toMatchObject({ type });
+  });
+});

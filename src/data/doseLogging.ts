@@ -1,11 +1,11 @@
-import { and, desc, eq, gt, lt, ne } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, lt, lte, ne, or, sql } from 'drizzle-orm';
 
 import { type DoseKey, getIntervalMinutes, MILLISECONDS_PER_MINUTE } from '../domain/medications/doses';
 import { listDoses } from '../domain/medications/periods';
-import type { MedicationLog } from '../domain/schemas';
+import type { MedicationLog, MedicationSchedule } from '../domain/schemas';
 import type { Session } from './database';
 import { findRow } from './repositories/records';
-import { medicationLogs } from './tables';
+import { medicationLogs, medicationSchedules } from './tables';
 import type { Writer } from './writer';
 
 export interface DoseLogRequest extends DoseKey, Pick<MedicationLog, 'status'> {
@@ -31,21 +31,30 @@ function findLog(session: Session, key: DoseKey): Promise<MedicationLog | undefi
     .get();
 }
 
-/** Compares UTC instants, so a clock change or a flight cannot hide a recent dose. */
+/**
+ * Compares UTC instants, so a clock change or a flight cannot hide a recent dose. The pet's other schedules of the
+ * same name count when they have ended, as after a change of dose, or when their dose has the same time of day.
+ */
 function findNearbyGivenLog(
   session: Session,
+  schedule: Pick<MedicationSchedule, 'petId' | 'name'>,
   request: DoseLogRequest,
   distanceMs: number,
   excludedId = '',
 ): Promise<MedicationLog | undefined> {
-  const { id, scheduleId, status, loggedAt } = medicationLogs;
+  const { id, scheduleId, time, status, loggedAt } = medicationLogs;
+  const { petId, name, endsOn } = medicationSchedules;
   const timestamp = request.loggedAt.getTime();
   return session
-    .select()
-    .from(medicationLogs)
+    .select(getTableColumns(medicationLogs))
+    .from(medicationSchedules)
+    .crossJoin(medicationLogs)
     .where(
       and(
-        eq(scheduleId, request.scheduleId),
+        eq(petId, schedule.petId),
+        sql`${name} = ${schedule.name} COLLATE NOCASE`,
+        eq(scheduleId, medicationSchedules.id),
+        or(eq(scheduleId, request.scheduleId), lte(endsOn, request.date), eq(time, request.time)),
         eq(status, 'given'),
         gt(loggedAt, new Date(timestamp - distanceMs).toISOString()),
         lt(loggedAt, new Date(timestamp + distanceMs).toISOString()),
@@ -70,7 +79,13 @@ export async function logDose(writer: Writer, request: DoseLogRequest): Promise<
   if (status === 'given' && !request.isConfirmed) {
     const intervalMinutes = getIntervalMinutes(period ?? schedule, isExtra ? null : time);
     const halfIntervalMs = (intervalMinutes * MILLISECONDS_PER_MINUTE) / 2;
-    const nearbyLog = await findNearbyGivenLog(writer.session, request, halfIntervalMs, existingLog?.id);
+    const nearbyLog = await findNearbyGivenLog(
+      writer.session,
+      schedule,
+      request,
+      halfIntervalMs,
+      existingLog?.id,
+    );
     if (nearbyLog) return { type: 'tooSoon', log: nearbyLog };
   }
 
