@@ -36,6 +36,21 @@ test('nothing fires before a schedule starts', () => {
   expect(formatTriggers(reminders).slice(0, 2)).toEqual(['2026-06-20 08:00', '2026-06-20 20:00']);
 });
 
+describe('an open-ended twice-daily schedule that is entered before its first day', () => {
+  const medications = [createMedication({ startsOn: '2026-06-20' })];
+  const planWithLimit = (now) => planReminders({ now: new Date(now), leadDays: 3, doses: [], medications });
+
+  test('asks the owner to open the app in its last reminder', () => {
+    const reminders = planWithLimit(NOW);
+    expect(formatTriggers(reminders).at(-1)).toBe('2026-07-09 20:00');
+    expect(reminders.at(-1).lines.at(-1)).toEqual({ key: 'reminders.openApp' });
+  });
+
+  test('repeats without end once the app is opened for its first dose', () => {
+    expect(formatTriggers(planWithLimit('2026-06-20T08:00'))).toEqual(['daily 08:00', 'daily 20:00']);
+  });
+});
+
 test('a time that replaces a given dose does not fire on the day of the edit', () => {
   const earlierPeriods = [
     { from: '2026-06-10', to: '2026-06-14', dose: '', times: ['08:00', '20:00'], intervalDays: 1 },
