@@ -17,6 +17,7 @@ export * from './illustrations/PetArtwork';
 export * from './illustrations/SceneIllustration';
 export * from './illustrations/SpotIllustration';
 export * from './layout';
+export * from './LayoutShiftGuard';
 export * from './List';
 export * from './ListRow';
 export * from './overlays/dialogs';

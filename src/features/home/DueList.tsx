@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, RowGroup, Section } from '../../ui';
+import { Banner, LayoutShiftGuard, RowGroup, Section } from '../../ui';
 import { DueMedicationRow, useDueMedications } from '../medications';
 import { DueVaccineRow, useDueVaccines } from '../vaccines';
 
@@ -28,14 +28,16 @@ export function DueList(): ReactElement | null {
     return null;
   return (
     <Section title={t('home.due')}>
-      <RowGroup>
-        {medications.data.map((item) => (
-          <DueMedicationRow key={item.id} item={item} />
-        ))}
-        {vaccines.data.map((dose) => (
-          <DueVaccineRow key={dose.id} dose={dose} />
-        ))}
-      </RowGroup>
+      <LayoutShiftGuard itemCount={medications.data.length + vaccines.data.length}>
+        <RowGroup>
+          {medications.data.map((item) => (
+            <DueMedicationRow key={item.id} item={item} />
+          ))}
+          {vaccines.data.map((dose) => (
+            <DueVaccineRow key={dose.id} dose={dose} />
+          ))}
+        </RowGroup>
+      </LayoutShiftGuard>
     </Section>
   );
 }

@@ -11,7 +11,17 @@ import type { CalendarDate } from '../../domain/dates';
 import type { Pet } from '../../domain/schemas';
 import { type CurrentDose, getVaccineState } from '../../domain/vaccines';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Card, IconTile, ListRow, Pill, RowGroup, ScrollContent, Section, useTheme } from '../../ui';
+import {
+  Card,
+  IconTile,
+  LayoutShiftGuard,
+  ListRow,
+  Pill,
+  RowGroup,
+  ScrollContent,
+  Section,
+  useTheme,
+} from '../../ui';
 import { EmptyState, joinDetails, QueryFallback, useCurrentDate, useCurrentPet } from '../common';
 import {
   describeDueDate,
@@ -100,6 +110,7 @@ export function VaccinesPanel(): ReactElement {
 
   const listDoses = (section: SectionName): CurrentDose[] =>
     doses.filter((dose) => getSectionName(dose, pet, today) === section);
+  const dueNowDoses = listDoses('dueNow');
   const renderRow = (dose: CurrentDose, section: SectionName): ReactElement => (
     <VaccineRow
       key={dose.vaccineKey}
@@ -111,14 +122,18 @@ export function VaccinesPanel(): ReactElement {
 
   return (
     <ScrollContent>
-      {listDoses('dueNow').map((dose) => (
-        <Card key={dose.vaccineKey} style={{ padding: 0, paddingTop: 3, gap: 0 }}>
-          {renderRow(dose, 'dueNow')}
-          <View style={{ paddingHorizontal: 16, paddingBottom: 16 }}>
-            <GivenTodayButton dose={dose} petName={pet.name} />
-          </View>
-        </Card>
-      ))}
+      {dueNowDoses.length > 0 && (
+        <LayoutShiftGuard gap={16} itemCount={dueNowDoses.length}>
+          {dueNowDoses.map((dose) => (
+            <Card key={dose.vaccineKey} style={{ padding: 0, paddingTop: 3, gap: 0 }}>
+              {renderRow(dose, 'dueNow')}
+              <View style={{ paddingHorizontal: 16, paddingBottom: 16 }}>
+                <GivenTodayButton dose={dose} petName={pet.name} />
+              </View>
+            </Card>
+          ))}
+        </LayoutShiftGuard>
+      )}
       {LIST_SECTIONS.filter((section) => listDoses(section).length > 0).map((section) => (
         <Section key={section} title={t(`vaccines.sections.${section}`)}>
           <RowGroup>{listDoses(section).map((dose) => renderRow(dose, section))}</RowGroup>
