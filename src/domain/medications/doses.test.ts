@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { createMedication, formatDoses } from '../../../test/medications';
 import { addDays } from '../dates';
 import { getAdherenceRatio } from './adherence';
-import { getDoseState, getIntervalMinutes, listCurrentDoses } from './doses';
+import { getCurrentDoseState, getDoseState, getIntervalMinutes, listCurrentDoses } from './doses';
 import { countDoses, listDoses } from './periods';
 
 test.each([
@@ -70,6 +70,28 @@ describe('an unlogged dose of an earlier day', () => {
   test('is not due when it predates the entry of the schedule', () => {
     const medication = createMedication({ times: ['09:00'], intervalDays: 30, trackedFrom: '2026-06-14' });
     expect(listDueDoses(medication, '2026-06-14T10:00')).toEqual([]);
+  });
+});
+
+describe('today’s unlogged 08:00 dose of a twice-daily schedule', () => {
+  function getMorningState(time) {
+    const medication = createMedication();
+    const now = new Date(`2026-06-14T${time}`);
+    return getCurrentDoseState(medication, listCurrentDoses(medication, now)[0], now);
+  }
+
+  test.each([
+    ['13:59', 'overdue'],
+    ['14:00', 'missed'],
+  ])('at %s is %s', (time, expected) => {
+    expect(getMorningState(time)).toBe(expected);
+  });
+
+  test('is missed once a dose was given after its time', () => {
+    const medication = createMedication({}, ['2026-06-13 20:00']);
+    medication.lastGiven.loggedAt = new Date('2026-06-14T08:05').toISOString();
+    const now = new Date('2026-06-14T09:00');
+    expect(getCurrentDoseState(medication, listCurrentDoses(medication, now)[0], now)).toBe('missed');
   });
 });
 

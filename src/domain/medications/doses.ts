@@ -29,7 +29,8 @@ export interface DoseDay {
   doses: Dose[];
 }
 
-export type DoseState = MedicationLog['status'] | 'upcoming' | 'due' | 'overdue';
+type DoseState = MedicationLog['status'] | 'upcoming' | 'due' | 'overdue';
+export type CurrentDoseState = DoseState | 'missed';
 
 export function getDoseId({ scheduleId, date, time, isExtra }: DoseKey): string {
   return `${date} ${time} ${isExtra} ${scheduleId}`;
@@ -111,22 +112,36 @@ export function isStopped({ endsOn, effectiveFrom }: MedicationSchedule): boolea
   return endsOn !== null && effectiveFrom !== null && endsOn < effectiveFrom;
 }
 
-/** The last dose before today stays due until half-way to the next one. Later, giving it would double that one. */
-function findCarriedOverDose({ schedule, recentLogs, lastGiven }: Medication, now: Date): Dose | null {
+function findNextDoseTimestamp(schedule: MedicationSchedule, { date, time }: Dose): number | null {
+  for (const dose of iterateDoses(schedule, date)) {
+    if (dose.date > date || dose.time > time) return toLocalInstant(dose.date, dose.time).getTime();
+  }
+  return null;
+}
+
+/** True from half-way to the next dose, or once another was given after its time. Giving it then would double one. */
+function hasExpired({ schedule, lastGiven }: Medication, dose: Dose, now: Date): boolean {
+  const dueAt = toLocalInstant(dose.date, dose.time).getTime();
+  if (lastGiven && Date.parse(lastGiven.loggedAt) >= dueAt) return true;
+  const nextDueAt =
+    findNextDoseTimestamp(schedule, dose) ??
+    dueAt + getIntervalMinutes(schedule, null) * MILLISECONDS_PER_MINUTE;
+  return now.getTime() >= (dueAt + nextDueAt) / 2;
+}
+
+/** Like `getDoseState`, but an unlogged dose that has expired is `missed`, and is no longer offered as due. */
+export function getCurrentDoseState(medication: Medication, dose: Dose, now: Date): CurrentDoseState {
+  return !dose.log && hasExpired(medication, dose, now) ? 'missed' : getDoseState(dose, now);
+}
+
+/** Returns the last dose before today while it is unlogged and has not expired. */
+function findCarriedOverDose(medication: Medication, now: Date): Dose | null {
+  const { schedule, recentLogs } = medication;
   if (isStopped(schedule)) return null;
-  const today = toCalendarDate(now);
-  const date = findLastDoseDate(schedule, addDays(today, -1));
+  const date = findLastDoseDate(schedule, addDays(toCalendarDate(now), -1));
   if (date === null || date < (schedule.trackedFrom ?? date)) return null;
   const dose = listDayDoses(schedule, recentLogs, date).at(-1);
-  if (!dose || dose.log) return null;
-
-  const dueAt = toLocalInstant(date, dose.time).getTime();
-  if (lastGiven && Date.parse(lastGiven.loggedAt) >= dueAt) return null;
-  const [nextDose] = iterateDoses(schedule, today);
-  const intervalMs = nextDose
-    ? toLocalInstant(nextDose.date, nextDose.time).getTime() - dueAt
-    : getIntervalMinutes(schedule, null) * MILLISECONDS_PER_MINUTE;
-  return now.getTime() < dueAt + intervalMs / 2 ? dose : null;
+  return !dose || dose.log || hasExpired(medication, dose, now) ? null : dose;
 }
 
 /** Returns today's doses, logged or not, after any that is still due from an earlier day. */

@@ -6,6 +6,7 @@ export * from './artboard/primitives';
 export * from './artboard/useImageExport';
 export * from './contexts';
 export * from './describePet';
+export * from './DueRow';
 export * from './forms/RecordForm';
 export * from './forms/useFormExit';
 export * from './forms/useRecordForm';

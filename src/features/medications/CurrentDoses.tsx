@@ -5,23 +5,24 @@ import { useTranslation } from 'react-i18next';
 import {
   compareDoses,
   type Dose,
-  type DoseState,
+  type CurrentDoseState,
   getDoseId,
-  getDoseState,
+  getCurrentDoseState,
   listCurrentDoses,
   type Medication,
 } from '../../domain/medications/doses';
 import type { MedicationLog } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Button, Column, IconTile, ListRow, Pair, Pill, RowGroup, Section } from '../../ui';
+import { Button, Column, IconTile, LayoutShiftGuard, ListRow, Pair, Pill, RowGroup, Section } from '../../ui';
+import { joinDetails } from '../common';
 import { DOSE_APPEARANCES } from './doseAppearance';
 import { DoseSheet } from './DoseSheet';
-import { describeDoseTime, describeLastGiven, describeLogTime, joinDetails } from './doseText';
+import { describeDoseTime, describeLastGiven, describeLogTime } from './doseText';
 import { useDoseLogging } from './useDoseLogging';
 
 interface DoseRowProps {
   dose: Dose;
-  state: DoseState;
+  state: CurrentDoseState;
   lastGiven: MedicationLog | null;
   onOpen(): void;
 }
@@ -48,7 +49,7 @@ function DoseRow({ dose, state, lastGiven, onOpen }: DoseRowProps): ReactElement
         trailing={<Pill tone={tone} label={t(`medications.states.${dose.isExtra ? 'extra' : state}`)} />}
         onPress={onOpen}
       />
-      {!log && (
+      {!log && state !== 'missed' && (
         <Column style={{ paddingHorizontal: 16, paddingBottom: 14 }}>
           <Pair
             gap={8}
@@ -89,25 +90,25 @@ export function CurrentDoses({
   const { t } = useTranslation();
   const [openDose, setOpenDose] = useState<Dose | null>(null);
   const rows = medications
-    .flatMap((medication) =>
-      listCurrentDoses(medication, now).map((dose) => ({ dose, lastGiven: medication.lastGiven })),
-    )
+    .flatMap((medication) => listCurrentDoses(medication, now).map((dose) => ({ dose, medication })))
     .sort((left, right) => compareDoses(left.dose, right.dose));
   if (rows.length === 0) return null;
 
   return (
     <Section title={t('common.today')}>
-      <RowGroup>
-        {rows.map(({ dose, lastGiven }) => (
-          <DoseRow
-            key={getDoseId(dose)}
-            dose={dose}
-            state={getDoseState(dose, now)}
-            lastGiven={lastGiven}
-            onOpen={() => setOpenDose(dose)}
-          />
-        ))}
-      </RowGroup>
+      <LayoutShiftGuard itemCount={rows.length}>
+        <RowGroup>
+          {rows.map(({ dose, medication }) => (
+            <DoseRow
+              key={getDoseId(dose)}
+              dose={dose}
+              state={getCurrentDoseState(medication, dose, now)}
+              lastGiven={medication.lastGiven}
+              onOpen={() => setOpenDose(dose)}
+            />
+          ))}
+        </RowGroup>
+      </LayoutShiftGuard>
       {openDose && <DoseSheet dose={openDose} onClose={() => setOpenDose(null)} />}
     </Section>
   );

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toCalendarDate, toLocalInstant, toTimeOfDay } from '../../domain/dates';
-import type { Dose } from '../../domain/medications/doses';
+import { type Dose, getDoseId, listCurrentDoses, type Medication } from '../../domain/medications/doses';
 import { MEDICATION_LOG_STATUSES, type MedicationLog } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -17,14 +17,18 @@ import {
   TimeRow,
   useToast,
 } from '../../ui';
-import { useDeleteWithUndo } from '../common';
-import { describeDateTime, joinDetails } from './doseText';
+import { joinDetails, useDeleteWithUndo } from '../common';
+import { describeDateTime } from './doseText';
+import { useCurrentMedications } from './useCurrentMedications';
 import { useDoseLogging } from './useDoseLogging';
 
-/** Today's unlogged dose starts at `now`: an earlier time would overstate the gap before the next dose. */
-function getInitialInstant({ log, date, time }: Dose, now: Date): Date {
-  if (log) return new Date(log.loggedAt);
-  return date < toCalendarDate(now) ? toLocalInstant(date, time) : now;
+/** A dose of today, or one that is still due, starts at `now`: an earlier time would overstate the gap to the next. */
+function getInitialInstant(dose: Dose, medication: Medication | undefined, now: Date): Date {
+  const { log, date, time } = dose;
+  if (log?.status === 'given') return new Date(log.loggedAt);
+  const currentDoseIds = medication ? listCurrentDoses(medication, now).map(getDoseId) : [];
+  const isCurrent = date >= toCalendarDate(now) || currentDoseIds.includes(getDoseId(dose));
+  return isCurrent ? now : toLocalInstant(date, time);
 }
 
 /** Logs a dose at a chosen time, corrects its log, or removes it. */
@@ -36,8 +40,9 @@ export function DoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): R
   const { submitLog } = useDoseLogging();
   const deleteWithUndo = useDeleteWithUndo();
   const { log, scheduleId, isExtra } = dose;
+  const medication = useCurrentMedications().data?.find(({ schedule }) => schedule.id === scheduleId);
   const [status, setStatus] = useState<MedicationLog['status']>(log?.status ?? 'given');
-  const [loggedAt, setLoggedAt] = useState(() => getInitialInstant(dose, clock.getNow()));
+  const [loggedAt, setLoggedAt] = useState(() => getInitialInstant(dose, medication, clock.getNow()));
   const [isSaving, setIsSaving] = useState(false);
   const date = toCalendarDate(loggedAt);
   const time = toTimeOfDay(loggedAt);
@@ -47,7 +52,9 @@ export function DoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): R
   useEffect(() => dismissToast(), [dismissToast]);
 
   async function saveLog(): Promise<void> {
-    if (log?.status === status && Date.parse(log.loggedAt) === loggedAt.getTime()) return onClose();
+    const isUnchanged =
+      log?.status === status && (status === 'skipped' || Date.parse(log.loggedAt) === loggedAt.getTime());
+    if (isUnchanged) return onClose();
     setIsSaving(true);
     // A new extra dose has no scheduled time, so it is filed under the time at which it was given.
     const key = isExtra && !log ? { date, time } : { date: dose.date, time: dose.time };
@@ -73,6 +80,7 @@ export function DoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): R
     <Sheet title={dose.name} onClose={onClose}>
       <Text color="textMuted">
         {joinDetails(
+          medication?.petName,
           dose.dose,
           isExtra
             ? t('medications.sheet.extra')

@@ -3,24 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { toCalendarDate } from '../../domain/dates';
-import { type Dose, type DoseDay, getDoseId, getDoseState } from '../../domain/medications/doses';
+import {
+  type Dose,
+  type DoseDay,
+  getCurrentDoseState,
+  getDoseId,
+  type Medication,
+} from '../../domain/medications/doses';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Column, Icon, RADII, Row, Text, Touchable, useTheme } from '../../ui';
 import { DOSE_APPEARANCES } from './doseAppearance';
 
 interface HistoryDayRowProps {
+  medication: Medication;
   day: DoseDay;
   now: Date;
-  /** False before the schedule was entered, when an unlogged dose does not count as missed. */
-  isTracked: boolean;
   onOpenDose(dose: Dose): void;
 }
 
 /** One day of the history, with a button for each dose. */
-export function HistoryDayRow({ day, now, isTracked, onOpenDose }: HistoryDayRowProps): ReactElement {
+export function HistoryDayRow({ medication, day, now, onOpenDose }: HistoryDayRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { colors } = useTheme();
+  // Before the schedule was entered, an unlogged dose does not count as missed.
+  const isTracked = day.date >= (medication.schedule.trackedFrom ?? day.date);
   const dateText = formatter.formatRelativeDate(day.date);
   const doseText = [...new Set(day.doses.map(({ dose }) => dose))]
     .filter(Boolean)
@@ -38,7 +45,10 @@ export function HistoryDayRow({ day, now, isTracked, onOpenDose }: HistoryDayRow
       </Column>
       <Row wrap gap={6} style={styles.texts}>
         {day.doses.map((dose) => {
-          const state = !dose.log && day.date < toCalendarDate(now) ? 'missed' : getDoseState(dose, now);
+          const state =
+            !dose.log && day.date < toCalendarDate(now)
+              ? 'missed'
+              : getCurrentDoseState(medication, dose, now);
           const { icon, tone } = DOSE_APPEARANCES[state === 'missed' && !isTracked ? 'untracked' : state];
           const time = formatter.formatTime(dose.time);
           const stateText = t(`medications.states.${dose.isExtra ? 'extra' : state}`);

@@ -80,9 +80,10 @@ function ScheduleHistory({
   const historyQuery = usePagedQuery(doseHistoryQuery, { scheduleId, lastDate }, options);
   const caseQuery = useLiveQuery(createRowQuery('illnessCases'), schedule.caseId ?? '', options);
   const adherence = adherenceQuery.data?.[0]?.adherence;
+  const medication = statusQuery.data;
   const days = historyQuery.data;
 
-  if (!statusQuery.data || !adherence || !days || caseQuery.data === undefined)
+  if (!medication || !adherence || !days || caseQuery.data === undefined)
     return (
       <QueryFallback
         queries={[statusQuery, adherenceQuery, historyQuery, caseQuery]}
@@ -108,7 +109,7 @@ function ScheduleHistory({
             : t('medications.detail.wholeCourse')
         }
         adherence={adherence}
-        lastGiven={statusQuery.data.lastGiven}
+        lastGiven={medication.lastGiven}
       />
       {caseQuery.data && <CaseLink illnessCase={caseQuery.data} />}
       {days.length > 0 && (
@@ -128,12 +129,7 @@ function ScheduleHistory({
         ListHeaderComponent={summary}
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === days.length - 1}>
-            <HistoryDayRow
-              day={item}
-              now={now}
-              isTracked={item.date >= (schedule.trackedFrom ?? item.date)}
-              onOpenDose={setOpenDose}
-            />
+            <HistoryDayRow day={item} now={now} medication={medication} onOpenDose={setOpenDose} />
           </RowGroupItem>
         )}
       />

@@ -16,7 +16,7 @@ import { useFormatter } from '../../i18n/FormatterContext';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Button, Card, Column, Sheet, Text } from '../../ui';
 import { useCurrentDate, useDeviceState, useWrite } from '../common';
-import { describeDateTime, describeGap } from './doseText';
+import { describeDateTime, describeGap, describeTimeSinceLastDose } from './doseText';
 import { useCurrentMedications } from './useCurrentMedications';
 import { useNow } from './useNow';
 
@@ -34,11 +34,7 @@ function MedicationGaps({ medication, onEdit }: { medication: Medication; onEdit
     <Card>
       <Column gap={2}>
         <Text strong>{title}</Text>
-        <Text variant="heading">
-          {lastGiven
-            ? t('medications.timeZone.sinceLast', { gap: describeGap(lastGiven, now, formatter) })
-            : t('medications.neverGiven')}
-        </Text>
+        <Text variant="heading">{describeTimeSinceLastDose(lastGiven, now, formatter)}</Text>
         {dueDose && (
           <Text variant="label">
             {t('medications.timeZone.unloggedDose', {

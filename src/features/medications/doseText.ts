@@ -51,12 +51,19 @@ export function describeLastGiven(lastGiven: MedicationLog | null, formatter: Fo
     : t('medications.neverGiven');
 }
 
+export function describeTimeSinceLastDose(
+  lastGiven: MedicationLog | null,
+  now: Date,
+  formatter: Formatter,
+): string {
+  const { t } = formatter.options;
+  return lastGiven
+    ? t('medications.sinceLastDose', { gap: describeGap(lastGiven, now, formatter) })
+    : t('medications.neverGiven');
+}
+
 /** `8:00`, with the date when that is not today. */
 export function describeDoseTime({ date, time }: Dose, formatter: Formatter): string {
   const timeText = formatter.formatTime(time);
   return date === formatter.options.today ? timeText : `${formatter.formatRelativeDate(date)} ${timeText}`;
-}
-
-export function joinDetails(...details: string[]): string {
-  return details.filter(Boolean).join(' · ');
 }

@@ -3,6 +3,6 @@ export { MedicationDetailScreen } from './MedicationDetailScreen';
 export { MedicationEditScreen } from './MedicationEditScreen';
 export { MedicationsPanel } from './MedicationsPanel';
 export { TimeZoneCheck } from './TimeZoneCheck';
-export { type DueMedication, useDueMedications } from './useDueMedications';
+export { useDueMedications } from './useDueMedications';
 export { useExactAlarmPrompt } from './useExactAlarms';
 export { useMedicationResponseHandler } from './useMedicationResponseHandler';

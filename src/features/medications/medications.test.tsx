@@ -102,6 +102,46 @@ describe('logging', () => {
   });
 });
 
+describe('the dose sheet', () => {
+  const readLogInstants = (services) => readRows(services, 'SELECT loggedAt FROM medicationLogs');
+
+  test('changes a skipped dose to given at the present time, not the time of the skip', async () => {
+    const seed = (store) => giveDose(store, '2026-06-14 08:00', { status: 'skipped' });
+    const { services } = await startWithInsulin({ url: DETAIL_URL, seed });
+    await press(/8:00 Skipped, Today/);
+    await press('Given', 'radio');
+    await press('Save');
+    expect(await readLogInstants(services)).toEqual([['2026-06-14T15:00:00.000Z']]);
+  });
+
+  test('logs a dose that is still due from yesterday at the present time', async () => {
+    const services = createTestServices({ now: '2026-06-14T01:00' });
+    await startWithInsulin({ services });
+    await press(/^Insulin.*Yesterday 20:00/);
+    await press('Save');
+    expect(await readLogInstants(services)).toEqual([['2026-06-14T06:00:00.000Z']]);
+  });
+});
+
+describe('an unlogged morning dose in the evening', () => {
+  const startInEvening = (url) =>
+    startWithInsulin({ url, services: createTestServices({ now: '2026-06-14T19:00' }) });
+
+  test('has no Given button in Health', async () => {
+    await startInEvening(PANEL_URL);
+    expect(await screen.findByText('Not logged')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: MORNING_BUTTON })).toBeNull();
+  });
+
+  test('is filled in from Home', async () => {
+    const { services } = await startInEvening('/');
+    await press(/^Fill in: Insulin for Mochi/);
+    await press('Skipped', 'radio');
+    await press('Save');
+    expect(await readLogs(services)).toEqual([['2026-06-14', '08:00', 'skipped']]);
+  });
+});
+
 describe('the detail screen', () => {
   test('backfills a missed dose at its scheduled time', async () => {
     const { services } = await startWithInsulin({ url: DETAIL_URL });

@@ -1,9 +1,10 @@
 import type { QueryState } from '../../data/hooks';
 import {
   compareDoses,
+  type CurrentDoseState,
   type Dose,
+  getCurrentDoseState,
   getDoseId,
-  getDoseState,
   listCurrentDoses,
 } from '../../domain/medications/doses';
 import type { MedicationLog, Pet } from '../../domain/schemas';
@@ -17,9 +18,7 @@ export interface DueMedication {
   pet: Pet;
   dose: Dose;
   lastGiven: MedicationLog | null;
-  isOverdue: boolean;
-  /** True until the dose's time has come. */
-  isUpcoming: boolean;
+  state: CurrentDoseState;
 }
 
 /** Lists the unlogged doses that are due today or overdue, of all pets that are not archived, earliest first. */
@@ -37,8 +36,7 @@ export function useDueMedications(): QueryState<DueMedication[]> {
         pet,
         dose,
         lastGiven: medication.lastGiven,
-        isOverdue: getDoseState(dose, now) === 'overdue',
-        isUpcoming: getDoseState(dose, now) === 'upcoming',
+        state: getCurrentDoseState(medication, dose, now),
       }));
   });
   return { ...query, data: dueMedications?.sort((left, right) => compareDoses(left.dose, right.dose)) };

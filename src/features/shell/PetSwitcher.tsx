@@ -12,7 +12,9 @@ export function PetSwitcher({ onClose }: { onClose(): void }): ReactElement {
   const medications = useDueMedications().data ?? [];
   const overduePetIds = [
     ...vaccineDoses.filter((dose) => dose.nextDueOn < today).map((dose) => dose.petId),
-    ...medications.filter((medication) => medication.isOverdue).map((medication) => medication.pet.id),
+    ...medications
+      .filter((medication) => medication.state === 'overdue')
+      .map((medication) => medication.pet.id),
   ];
   return <PetSwitcherSheet overduePetIds={overduePetIds} onClose={onClose} />;
 }

@@ -13,10 +13,13 @@ export const medications = {
   skip: 'Skip',
   markGiven: 'Given: {{name}}, {{time}}',
   markGivenForPet: 'Given: {{name}} for {{pet}}, {{time}}',
+  fillIn: 'Fill in',
+  fillInForPet: 'Fill in: {{name}} for {{pet}}, {{time}}',
   markSkipped: 'Skip: {{name}}, {{time}}',
   logged: { given: '{{name}} marked as given', skipped: '{{name}} marked as skipped' },
   givenAt: 'Given {{when}}',
   lastGiven: 'Last given {{when}}',
+  sinceLastDose: 'Last dose {{gap}} ago',
   neverGiven: 'Not given yet',
   nextDose: 'Next dose {{when}}',
   when: {
@@ -111,7 +114,6 @@ export const medications = {
     title: 'You’re in a new time zone',
     message:
       'Doses keep their clock times, so the next one may come sooner or later than usual. Check the gaps, and ask your vet if you are unsure.',
-    sinceLast: 'Last dose {{gap}} ago',
     nextDose: 'The next is {{when}}, {{gap}} after the last.',
     unloggedDose: 'The dose due {{when}} is not logged.',
     change: 'Change times',

@@ -15,10 +15,13 @@ export const medications: Catalog['medications'] = {
   skip: '跳过',
   markGiven: '已给药：{{name}}，{{time}}',
   markGivenForPet: '已给药：{{pet}}的{{name}}，{{time}}',
+  fillIn: '补记',
+  fillInForPet: '补记：{{pet}}的{{name}}，{{time}}',
   markSkipped: '跳过：{{name}}，{{time}}',
   logged: { given: '已记录给药：{{name}}', skipped: '已跳过：{{name}}' },
   givenAt: '{{when}} 已给药',
   lastGiven: '上次给药：{{when}}',
+  sinceLastDose: '距上次给药 {{gap}}',
   neverGiven: '还没有给过药',
   nextDose: '下次给药：{{when}}',
   when: {
@@ -104,7 +107,6 @@ export const medications: Catalog['medications'] = {
   timeZone: {
     title: '你到了新的时区',
     message: '给药时间按当地钟点不变，所以下一次可能比平时早或晚。请核对间隔，不确定时先问医生。',
-    sinceLast: '距上次给药 {{gap}}',
     nextDose: '下一次是{{when}}，与上次相隔 {{gap}}。',
     unloggedDose: '{{when}} 这一次还没有记录。',
     change: '修改时间',
