@@ -1,7 +1,7 @@
 import { addPet, openTestStore } from '../../../test/store';
 import { PAGE_SIZE } from '../query';
 import { saveRecord } from '../write';
-import { expenseSummaryQuery, monthExpensesQuery } from './expenses';
+import { expenseSummaryQuery, expenseYearsQuery, monthExpensesQuery } from './expenses';
 
 const parameters = { petId: 'mochi', month: '2026-06', today: '2026-06-14' };
 let store;
@@ -54,4 +54,10 @@ test('pages list each expense of one day once, newest first', async () => {
   const firstPage = await runQuery(monthExpensesQuery);
   const secondPage = await runQuery(monthExpensesQuery, monthExpensesQuery.getCursor(firstPage.at(-1)));
   expect([...firstPage, ...secondPage].map(({ amountCents }) => amountCents)).toEqual(amounts.reverse());
+});
+
+test('the expense years list each year with an expense once', async () => {
+  for (const date of ['2011-12-31', '2012-01-01', '2012-12-31', '2026-06-01']) await addExpense(date, 100);
+  const years = await store.database.read((session) => expenseYearsQuery.run(session, 'mochi'));
+  expect(years).toEqual([2011, 2012, 2026]);
 });

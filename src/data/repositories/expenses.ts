@@ -76,16 +76,34 @@ export const monthSpendQuery: Query<MonthParameters, MonthSpend> = {
   },
 };
 
-/** An absent bound leaves that end of the range open. */
-export const monthlyTotalsQuery: Query<{ petId: string } & Partial<DateRange>, MonthlyTotals> = {
+export const monthlyTotalsQuery: Query<{ petId: string } & DateRange, MonthlyTotals> = {
   name: 'monthlyExpenseTotals',
   tables: ['expenses'],
-  async run(session, { petId, from = '0000-01-01', to = '9999-12-31' }) {
+  async run(session, { petId, from, to }) {
     const rows = await session.connection.query(
       `SELECT substr(date, 1, 7) AS month, sum(amountCents) ${IN_RANGE} GROUP BY month`,
       [petId, from, to],
     );
     return Object.fromEntries(rows);
+  },
+};
+
+/** The years that have an expense. It steps through the index from one year to the next. */
+export const expenseYearsQuery: Query<string, number[]> = {
+  name: 'expenseYears',
+  tables: ['expenses'],
+  async run(session, petId) {
+    const rows = await session.connection.query(
+      `WITH RECURSIVE firstOfYear (date) AS (
+         SELECT min(date) FROM expenses WHERE petId = ?1
+         UNION ALL
+         SELECT (SELECT min(date) FROM expenses WHERE petId = ?1 AND date > substr(firstOfYear.date, 1, 4) || '-12-31')
+         FROM firstOfYear WHERE date IS NOT NULL
+       )
+       SELECT date FROM firstOfYear WHERE date IS NOT NULL`,
+      [petId],
+    );
+    return (rows as [CalendarDate][]).map(([date]) => getYear(date));
   },
 };
 

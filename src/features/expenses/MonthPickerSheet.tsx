@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useLiveQuery } from '../../data/hooks';
-import { monthlyTotalsQuery } from '../../data/repositories/expenses';
-import { type CalendarMonth, getMonth, getYear } from '../../domain/dates';
+import { expenseYearsQuery, monthlyTotalsQuery } from '../../data/repositories/expenses';
+import { type CalendarMonth, getMonth, getYear, getYearRange } from '../../domain/dates';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Button, ChipGroup, LoadingState, RADII, Row, Sheet, Text, Touchable, useTheme } from '../../ui';
 import { LoadErrorState } from '../common';
@@ -65,13 +65,21 @@ export function MonthPickerSheet({
 }: MonthPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const currentMonth = getMonth(useFormatter().options.today);
-  const { data: totals, isError, retry } = useLiveQuery(monthlyTotalsQuery, { petId });
   const [year, setYear] = useState(getYear(selectedMonth));
-  const years = new Set([currentMonth, selectedMonth, ...Object.keys(totals ?? {})].map(getYear));
+  const yearsQuery = useLiveQuery(expenseYearsQuery, petId);
+  const totalsQuery = useLiveQuery(
+    monthlyTotalsQuery,
+    { petId, ...getYearRange(year) },
+    { keepsPreviousResult: true },
+  );
+  const years = new Set([getYear(currentMonth), getYear(selectedMonth), ...(yearsQuery.data ?? [])]);
+  const totals = yearsQuery.data && totalsQuery.data;
+  const failedQuery = [yearsQuery, totalsQuery].find((query) => query.isError);
 
   return (
     <Sheet title={t('expenses.months.title')} onClose={onClose}>
-      {!totals && (isError ? <LoadErrorState onRetry={retry} /> : <LoadingState heights={[44, 248]} />)}
+      {!totals &&
+        (failedQuery ? <LoadErrorState onRetry={failedQuery.retry} /> : <LoadingState heights={[44, 248]} />)}
       {totals && (
         <>
           <ChipGroup
