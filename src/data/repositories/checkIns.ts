@@ -1,4 +1,4 @@
-import { and, between, count, desc, eq, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, between, count, eq, isNotNull, or, type SQL, sql } from 'drizzle-orm';
 
 import type { CalendarDate } from '../../domain/dates';
 import type { Bounds } from '../../domain/geography/camera';
@@ -73,6 +73,19 @@ export const checkInCountQuery: Query<CheckInFilter, number> = {
   },
 };
 
+/** Home runs this at launch, so it avoids the query builder that `checkInCountQuery` needs. */
+export const favoriteCountQuery: Query<string, number> = {
+  name: 'favoriteCount',
+  tables: ['checkIns'],
+  async run(session, petId) {
+    const [row] = await session.connection.query(
+      'SELECT count(*) FROM checkIns WHERE petId = ? AND favorite = 1',
+      [petId],
+    );
+    return Number(row?.[0]);
+  },
+};
+
 /** Every matching check-in that has coordinates. */
 export const checkInPinsQuery: Query<CheckInFilter, CheckInPin[]> = {
   name: 'checkInPins',
@@ -120,21 +133,25 @@ export const cityCountQuery: Query<string, number> = {
 export const visitedCitiesQuery: Query<string, VisitedCity[]> = {
   name: 'visitedCities',
   tables: ['checkIns'],
-  run(session, petId) {
-    // With one max() in a query, SQLite takes the bare columns from the row that holds the maximum.
-    const lastVisitedOn = sql<CalendarDate>`max(${checkIns.date})`;
-    return session
-      .select({
-        cityKey: sql<string>`${checkIns.cityKey}`,
-        name: sql<string>`trim(${checkIns.city})`,
-        lat: checkIns.lat,
-        lng: checkIns.lng,
-        checkInCount: count(),
+  async run(session, petId) {
+    const checkInsOfCity = 'checkIns WHERE petId = ?1 AND cityKey = visited.cityKey';
+    const rows = await session.connection.query(
+      `${CITY_KEYS_SQL}
+       SELECT visited.cityKey, trim(city), lat, lng, (SELECT count(*) FROM ${checkInsOfCity}), date
+       FROM visited CROSS JOIN checkIns AS latest
+         ON latest.rowid = (SELECT rowid FROM ${checkInsOfCity} ORDER BY date DESC LIMIT 1)
+       ORDER BY date DESC, visited.cityKey`,
+      [petId],
+    );
+    return (rows as [string, string, number | null, number | null, number, CalendarDate][]).map(
+      ([cityKey, name, lat, lng, checkInCount, lastVisitedOn]) => ({
+        cityKey,
+        name,
+        lat,
+        lng,
+        checkInCount,
         lastVisitedOn,
-      })
-      .from(checkIns)
-      .where(and(eq(checkIns.petId, petId), isNotNull(checkIns.cityKey)))
-      .groupBy(checkIns.cityKey)
-      .orderBy(desc(lastVisitedOn), checkIns.cityKey);
+      }),
+    );
   },
 };

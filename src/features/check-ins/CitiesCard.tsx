@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLiveQuery } from '../../data/hooks';
-import { checkInCountQuery, cityCountQuery } from '../../data/repositories/checkIns';
+import { cityCountQuery, favoriteCountQuery } from '../../data/repositories/checkIns';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { StatCard, type StatCardContent } from '../../ui';
 import { useCurrentPet } from '../common';
@@ -14,7 +14,7 @@ export function CitiesCard(): ReactElement {
   const formatter = useFormatter();
   const pet = useCurrentPet();
   const cityCount = useLiveQuery(cityCountQuery, pet.id);
-  const favoriteCount = useLiveQuery(checkInCountQuery, { petId: pet.id, favoritesOnly: true });
+  const favoriteCount = useLiveQuery(favoriteCountQuery, pet.id);
 
   function getContent(): StatCardContent | undefined {
     if (cityCount.isError || favoriteCount.isError)

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useLiveQuery } from '../../data/hooks';
-import { checkInCountQuery, cityCountQuery } from '../../data/repositories/checkIns';
+import { cityCountQuery, favoriteCountQuery } from '../../data/repositories/checkIns';
 import type { PlaceType } from '../../domain/schemas';
 import { Chip, ChipGroup, SCREEN_MARGIN, Sheet } from '../../ui';
 import { useCurrentPet } from '../common';
@@ -31,7 +31,7 @@ export function FilterChips({
   const { t } = useTranslation();
   const petId = useCurrentPet().id;
   const cityCount = useLiveQuery(cityCountQuery, petId).data;
-  const favoriteCount = useLiveQuery(checkInCountQuery, { petId, favoritesOnly: true }).data;
+  const favoriteCount = useLiveQuery(favoriteCountQuery, petId).data;
   const [isTypeSheetOpen, setIsTypeSheetOpen] = useState(false);
   const { placeType, favoritesOnly, city, area } = filters;
 
