@@ -9,7 +9,7 @@ import { replayHistory } from './history';
 import { storeSamplePhotos } from './photos';
 import { seedSampleData } from './sampleData';
 
-export const DATASET_NAMES = ['sample', 'emptyPet', 'extreme', 'oneYear', 'fifteenYears'] as const;
+export const DATASET_NAMES = ['sample', 'emptyPet', 'extreme', 'oneYear', 'fifteenYears', 'onePet'] as const;
 
 type DatasetName = (typeof DATASET_NAMES)[number];
 
@@ -32,6 +32,7 @@ const SEEDERS: Record<DatasetName, (store: Store) => Promise<unknown>> = {
   extreme: async (store) => replayHistory(store, listExtremeHistory(await storeSamplePhotos(store))),
   oneYear: (store) => seedSyntheticData(store, 'oneYear'),
   fifteenYears: (store) => seedSyntheticData(store, 'fifteenYears'),
+  onePet: (store) => seedSyntheticData(store, 'onePet'),
 };
 
 /** Fills the storage of `services` with the dataset, unless it already holds a pet. */
