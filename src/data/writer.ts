@@ -1,4 +1,4 @@
-import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { BadgeRule } from '../domain/badges';
 import { toCalendarDate } from '../domain/dates';
@@ -25,10 +25,9 @@ import {
 import { findNewlyMetRules, listRulesAffectedBy } from './repositories/badges';
 import { findRow } from './repositories/records';
 import { readDeviceState, readSettings, writeValues } from './repositories/settings';
+import { insertRows, type Row, upsertRow } from './rowInserts';
 import type { Store } from './store';
 import { medicationSchedules } from './tables';
-
-type Row = Record<string, unknown>;
 
 /** Input without an `id` creates a record; input with one replaces that record. */
 export type SaveInput<Kind extends EntityKind> = Omit<RecordInput<Kind>, 'id'> & { id?: string };
@@ -42,9 +41,6 @@ export interface Deletion {
   /** The schedules whose link to a deleted illness case was cleared. */
   unlinkedSchedules?: { caseId: string; scheduleIds: string[] };
 }
-
-/** Keeps a multi-row insert below SQLite's limit of 32,766 parameters. */
-const RESTORE_BATCH_SIZE = 500;
 
 /** The operations available inside one write transaction. It records what they changed. */
 export class Writer {
@@ -64,7 +60,8 @@ export class Writer {
     });
     const petId = await this.findPetId(kind, record);
     const row: Row = { ...record, ...ENTITIES[kind].deriveColumns?.(record), petId };
-    await this.upsertRow(kind, row);
+    await upsertRow(this.session, kind, row);
+    this.changedTables.add(kind);
     await this.unlockBadges(petId, listRulesAffectedBy(kind));
     return record;
   }
@@ -80,13 +77,12 @@ export class Writer {
     return this.save(kind, { ...row, ...changes } as unknown as SaveInput<Kind>);
   }
 
-  /** Deletes a record with its children. */
+  /** Deletes a record with its children. The deletion of a missing record has no row groups. */
   async remove(kind: EntityKind, id: string): Promise<Deletion> {
     const row = await findRow(this.session, kind, id);
-    const deletion: Deletion = {
-      importCount: this.store.importCount,
-      rowGroups: row ? [{ kind, rows: [row] }] : [],
-    };
+    const deletion: Deletion = { importCount: this.store.importCount, rowGroups: [] };
+    if (row === null) return deletion;
+    deletion.rowGroups.push({ kind, rows: [row] });
     // Deleting a pet is confirmed instead of undone, so its records are not read into memory.
     if (kind === 'pets') ENTITY_KINDS.forEach((childKind) => this.changedTables.add(childKind));
     else deletion.rowGroups.push(...(await this.findChildRows(kind, id)));
@@ -107,9 +103,7 @@ export class Writer {
   async restore({ importCount, rowGroups, unlinkedSchedules }: Deletion): Promise<void> {
     if (importCount !== this.store.importCount) return;
     for (const { kind, rows } of rowGroups) {
-      for (let start = 0; start < rows.length; start += RESTORE_BATCH_SIZE) {
-        await this.session.insert(getTable(kind)).values(rows.slice(start, start + RESTORE_BATCH_SIZE));
-      }
+      await insertRows(this.session, kind, rows);
       this.changedTables.add(kind);
     }
     if (unlinkedSchedules) {
@@ -157,21 +151,6 @@ export class Writer {
     if (parentRow === null)
       throw new Error(`${kind}.${parent.field} refers to the missing record ${parentId}.`);
     return this.findPetId(parent.kind, parentRow);
-  }
-
-  private async upsertRow(kind: EntityKind, row: Row): Promise<void> {
-    const columns = Object.values(getTableColumns(getTable(kind)));
-    const names = columns.map((column) => `"${column.name}"`);
-    const values = columns.map((column) =>
-      row[column.name] === null ? null : column.mapToDriverValue(row[column.name]),
-    );
-    // INSERT OR REPLACE would delete the old row first, and the delete would cascade to its children.
-    await this.session.connection.query(
-      `INSERT INTO ${kind} (${names.join(', ')}) VALUES (${names.map(() => '?').join(', ')})
-       ON CONFLICT (id) DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}`,
-      values as (string | number | null)[],
-    );
-    this.changedTables.add(kind);
   }
 
   private async findChildRows(kind: EntityKind, id: string): Promise<Deletion['rowGroups']> {

@@ -6,10 +6,13 @@ import { getStorageErrorCode } from '../../data/errors';
 import { useStore } from '../../data/hooks';
 import { commitWrite } from '../../data/write';
 import type { Writer } from '../../data/writer';
-import { useToast } from '../../ui';
+import { type Action, useToast } from '../../ui';
 
-/** Resolves to null after a failure, which has then been shown to the owner. */
-type Write = <Result>(task: (writer: Writer) => Promise<Result>) => Promise<{ result: Result } | null>;
+/** Resolves to null after a failure, which has then been shown in a toast with `failureAction`. */
+type Write = <Result>(
+  task: (writer: Writer) => Promise<Result>,
+  failureAction?: Action,
+) => Promise<{ result: Result } | null>;
 
 /** Returns a function that commits a write outside a form, such as a toggle or a one-tap action. */
 export function useWrite(): Write {
@@ -17,11 +20,15 @@ export function useWrite(): Write {
   const store = useStore();
   const { showToast } = useToast();
   return useCallback<Write>(
-    async (task) => {
+    async (task, failureAction) => {
       try {
         return { result: await commitWrite(store, task) };
       } catch (error) {
-        showToast({ type: 'error', message: t(`common.errors.${getStorageErrorCode(error)}`) });
+        showToast({
+          type: 'error',
+          message: t(`common.errors.${getStorageErrorCode(error)}`),
+          action: failureAction,
+        });
         return null;
       }
     },
@@ -38,11 +45,17 @@ export function useDeleteWithUndo(): (kind: EntityKind, id: string) => Promise<b
     async (kind, id) => {
       const outcome = await write((writer) => writer.remove(kind, id));
       if (outcome === null) return false;
-      const undoDelete = async (): Promise<void> => {
-        if (await write((writer) => writer.restore(outcome.result)))
-          showToast({ message: t('common.restored') });
+      // A repeated delete removes nothing, and its toast would replace the Undo of the first.
+      if (outcome.result.rowGroups.length === 0) return true;
+      const undoAction: Action = {
+        label: t('common.undo'),
+        async onPress() {
+          // Only this closure holds the deleted rows, so a failed restore offers Undo again.
+          if (await write((writer) => writer.restore(outcome.result), undoAction))
+            showToast({ message: t('common.restored') });
+        },
       };
-      showToast({ message: t('common.deleted'), action: { label: t('common.undo'), onPress: undoDelete } });
+      showToast({ message: t('common.deleted'), action: undoAction });
       return true;
     },
     [write, showToast, t],

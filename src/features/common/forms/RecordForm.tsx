@@ -67,9 +67,9 @@ export function RecordForm<Input extends FieldValues, Output, Saved>({
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [isFieldBusy, setIsFieldBusy] = useState(false);
   const [errorCode, setErrorCode] = useState<StorageErrorCode | null>(null);
-  // A second tap can arrive before the render that disables the button.
-  const isSaveLocked = useRef(false);
-  const { isExiting, exitForm } = useFormExit(isDirty, discardDraft);
+  // A second tap on Save or Delete can arrive before the render that disables the button.
+  const isWriteLocked = useRef(false);
+  const { isExiting, exitForm } = useFormExit(isDirty || isFieldBusy, discardDraft);
   const draftStatus = useDraft(form, { key: draftKey, petId: pet?.id, isPaused: isSubmitting || isExiting });
 
   function discardDraft(): void {
@@ -77,8 +77,8 @@ export function RecordForm<Input extends FieldValues, Output, Saved>({
   }
 
   async function saveValues(values: Output): Promise<void> {
-    if (isSaveLocked.current) return;
-    isSaveLocked.current = true;
+    if (isWriteLocked.current) return;
+    isWriteLocked.current = true;
     Keyboard.dismiss();
     try {
       const saved = await commitWrite(store, async (writer) => {
@@ -89,7 +89,7 @@ export function RecordForm<Input extends FieldValues, Output, Saved>({
       onSaved?.(saved);
       exitForm(goBack);
     } catch (error) {
-      isSaveLocked.current = false;
+      isWriteLocked.current = false;
       haptics.playFeedback('error');
       setErrorCode(getStorageErrorCode(error));
     }
@@ -101,9 +101,14 @@ export function RecordForm<Input extends FieldValues, Output, Saved>({
   }
 
   async function deleteRecord(): Promise<void> {
-    if (!(await onDelete?.())) return;
-    discardDraft();
-    exitForm(goBack);
+    if (isWriteLocked.current) return;
+    isWriteLocked.current = true;
+    if (await onDelete?.()) {
+      discardDraft();
+      exitForm(goBack);
+    } else {
+      isWriteLocked.current = false;
+    }
   }
 
   return (
@@ -139,7 +144,12 @@ export function RecordForm<Input extends FieldValues, Output, Saved>({
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter>
           {errorCode && <Banner tone="danger" icon={CircleAlert} message={t(`common.errors.${errorCode}`)} />}
-          <Button label={t('common.save')} busy={isSubmitting || isFieldBusy} onPress={submitForm} />
+          <Button
+            label={t('common.save')}
+            busy={isSubmitting || isFieldBusy}
+            disabled={draftStatus === 'loading'}
+            onPress={submitForm}
+          />
         </ScreenFooter>
       </KeyboardStickyView>
     </Screen>
