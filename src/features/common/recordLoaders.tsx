@@ -5,7 +5,7 @@ import type { EntityKind, RowOf } from '../../data/entities';
 import { type QueryState, useLiveQuery } from '../../data/hooks';
 import { createRowQuery } from '../../data/repositories/records';
 import { goBack, Header, Screen } from '../../ui';
-import { CurrentPetContext, useCurrentPet, usePets } from './contexts';
+import { CurrentPetContext, usePets } from './contexts';
 import { NotFoundScreen, QueryFallback } from './states';
 
 interface LoaderProps<Kind extends EntityKind, Value> {
@@ -29,9 +29,10 @@ function OwnerProvider({
   row: { id: string; petId?: string };
   children: ReactNode;
 }): ReactElement {
-  const currentPet = useCurrentPet();
+  // Null after the last pet is deleted, until its form has closed.
+  const selectedPet = use(CurrentPetContext);
   const owner = usePets().find((pet) => pet.id === (row.petId ?? row.id));
-  return <CurrentPetContext value={owner ?? currentPet}>{children}</CurrentPetContext>;
+  return <CurrentPetContext value={owner ?? selectedPet}>{children}</CurrentPetContext>;
 }
 
 /** Loads the record `id`, by default the route's, and keeps it up to date. The screen closes when it is deleted. */

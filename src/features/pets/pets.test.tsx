@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import {
   enterText,
@@ -116,4 +117,31 @@ test('deleting the last pet returns to the first run', async () => {
   await press('Delete');
   await press('Delete for good');
   expect(await screen.findByRole('button', { name: 'Add your first pet' })).toBeOnTheScreen();
+});
+
+test('deleting the last pet from its profile leaves no screen to go back to', async () => {
+  await startAppWithPet();
+  await press(/profile/);
+  await press('Edit');
+  await press('Delete');
+  await press('Delete for good');
+  await screen.findByRole('button', { name: 'Add your first pet' });
+  expect(router.canGoBack()).toBe(false);
+});
+
+test('the form of the last pet renders between its deletion and the navigation', async () => {
+  await startAppWithPet({ pet: { id: 'mochi' }, url: '/pets/edit?id=mochi' });
+  jest.spyOn(router, 'back').mockImplementationOnce(() => undefined);
+  await press('Delete');
+  await press('Delete for good');
+  expect(screen.getByRole('heading', { name: 'Edit pet' })).toBeOnTheScreen();
+});
+
+test('a cancelled delete leaves the form able to save', async () => {
+  const { services } = await startAppWithPet({ pet: { id: 'mochi' }, url: '/pets/edit?id=mochi' });
+  await press('Delete');
+  await press('Cancel');
+  await enterText('Name', 'Tofu');
+  await press('Save');
+  expect(await listPets(services)).toMatchObject([{ name: 'Tofu' }]);
 });
