@@ -17,6 +17,7 @@ import {
 import { saveEveryRecord } from '../../../test/backup/everyRecord';
 import { createTestServices } from '../../../test/testServices';
 import { checkAllBadges } from '../../data/write';
+import { PICKED_FILE_NAME } from '../../platform/fileSystem';
 
 const EXPORT_ROW = /^Export JSON/;
 /** File work takes real time, while each poll advances the fake clock. */
@@ -89,6 +90,18 @@ test('acceptance 11: a malformed file shows an error and changes nothing', async
   expect(await waitForText('File is not a valid backup')).toBeOnTheScreen();
   expect(screen.getByRole('alert')).toHaveTextContent(/The file ends too early/);
   expect(await withStore(services, readAllData)).toEqual(dataBefore);
+});
+
+test('the start-up clean-up keeps a file that the picker copies right after launch', async () => {
+  const services = createTestServices();
+  const copyPath = `${services.fileSystem.cacheDirectory}/${PICKED_FILE_NAME}`;
+  services.documents.pickFile.mockImplementation(async () => {
+    await services.fileSystem.copyFile(EXAMPLE_PATH, copyPath);
+    return copyPath;
+  });
+  await startApp(services, '/backup/import');
+  await press('Choose a file');
+  expect(await waitForText('Restore this backup?')).toBeOnTheScreen();
 });
 
 describe('export', () => {
