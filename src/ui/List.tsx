@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
+import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
 
 import { SCREEN_MARGIN } from './tokens';
 
@@ -7,10 +8,31 @@ const CONTENT_STYLE = { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, padding
 // FlashList anchors the first visible row by default, which would hide a record added above it.
 const NO_ANCHORING = { disabled: true };
 
+/**
+ * Drops a layout event that arrives after its cell was removed or recycled. FlashList 2.3 throws "not enough layouts"
+ * for such an event when the list has shrunk. Remove this once its `validateItemSize` checks the index.
+ */
+function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }): ReactElement {
+  const mountedIndex = useRef<number | null>(null);
+  useLayoutEffect(() => {
+    mountedIndex.current = index;
+    return () => {
+      mountedIndex.current = null;
+    };
+  }, [index]);
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    if (mountedIndex.current === index) onLayout?.(event);
+  }
+
+  return <View onLayout={handleLayout} {...props} />;
+}
+
 /** A virtualized list with the screen margins. */
 export function List<Item>(props: FlashListProps<Item>): ReactElement {
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_ANCHORING}
