@@ -65,6 +65,8 @@ test.each([
   [250, 100, { type: 'above', percent: 150 }],
   [1_001, 1_000, { type: 'same' }],
   [1_200, 100, { type: 'multiple', factor: 12 }],
+  [10_000, 100, { type: 'multiple', factor: 100 }],
+  [600_000_000, 1, { type: 'overMultiple', factor: 100 }],
   [1, 100_000, { type: 'below', percent: 99 }],
   [100, 0, null],
   [0, 100, null],

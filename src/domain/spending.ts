@@ -10,9 +10,13 @@ import {
 
 /** From this ratio on, a change reads better as a multiple than as a percentage. */
 const MIN_MULTIPLE = 10;
+/** A larger ratio says only that last year's total was tiny, so it is not spelled out. */
+const MAX_MULTIPLE = 100;
 
 export type SpendingChange =
-  { type: 'above' | 'below'; percent: number } | { type: 'multiple'; factor: number } | { type: 'same' };
+  | { type: 'above' | 'below'; percent: number }
+  | { type: 'multiple' | 'overMultiple'; factor: number }
+  | { type: 'same' };
 
 /**
  * Rounds each amount's share to whole percentages that sum to 100, by largest remainder. Equal remainders favour
@@ -47,6 +51,7 @@ export function getComparisonRanges(
 export function computeSpendingChange(currentCents: number, previousCents: number): SpendingChange | null {
   if (currentCents === 0 || previousCents === 0) return null;
   const ratio = currentCents / previousCents;
+  if (ratio > MAX_MULTIPLE) return { type: 'overMultiple', factor: MAX_MULTIPLE };
   if (ratio >= MIN_MULTIPLE) return { type: 'multiple', factor: Math.round(ratio) };
 
   const percent = Math.round((Math.abs(currentCents - previousCents) * 100) / previousCents);

@@ -27,7 +27,7 @@ export function describeChange({ comparison }: MonthSpend, formatter: Formatter)
   const change = computeSpendingChange(comparison.currentCents, comparison.previousCents);
   if (change === null) return null;
   if (change.type === 'same') return t('expenses.change.same');
-  if (change.type === 'multiple')
-    return t('expenses.change.multiple', { factor: formatter.formatNumber(change.factor) });
+  if ('factor' in change)
+    return t(`expenses.change.${change.type}`, { factor: formatter.formatNumber(change.factor) });
   return t(`expenses.change.${change.type}`, { percent: formatPercent(change.percent, formatter) });
 }

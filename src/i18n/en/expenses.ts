@@ -30,6 +30,7 @@ export const expenses = {
     below: '{{percent}} below last year',
     same: 'Same as last year',
     multiple: '{{factor}} times last year',
+    overMultiple: 'Over {{factor}} times last year',
     sameDays: 'Last year: {{amount}} by {{date}}',
     wholeMonth: 'Last year: {{amount}} in {{month}}',
   },

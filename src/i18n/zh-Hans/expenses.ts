@@ -32,6 +32,7 @@ export const expenses: Catalog['expenses'] = {
     below: '比去年少 {{percent}}',
     same: '与去年持平',
     multiple: '是去年的 {{factor}} 倍',
+    overMultiple: '超过去年的 {{factor}} 倍',
     sameDays: '去年同月截至{{date}}支出 {{amount}}',
     wholeMonth: '{{month}}支出 {{amount}}',
   },
