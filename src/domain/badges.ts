@@ -45,3 +45,21 @@ const CONDITIONS: Record<BadgeKey, Omit<BadgeRule, 'key'>> = {
 };
 
 export const BADGE_RULES: BadgeRule[] = BADGE_KEYS.map((key) => ({ key, ...CONDITIONS[key] }));
+
+/** The badges that the app may suggest earning. Nobody aims for an illness. */
+export const GOAL_RULES = BADGE_RULES.filter(
+  ({ metric }) => metric !== 'illnessCaseCount' && metric !== 'recoveredCaseCount',
+);
+
+export interface BadgeGoal extends BadgeRule {
+  /** `threshold` minus the metric's value. */
+  remainingCount: number;
+}
+
+/** Returns the goal with the least remaining. A tie goes to the one with more progress, then to the earlier one. */
+export function findNearestGoal(goals: BadgeGoal[]): BadgeGoal | null {
+  const [nearestGoal] = [...goals].sort(
+    (first, second) => first.remainingCount - second.remainingCount || second.threshold - first.threshold,
+  );
+  return nearestGoal ?? null;
+}

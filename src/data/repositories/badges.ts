@@ -1,9 +1,16 @@
-import { BADGE_RULES, type BadgeMetric, type BadgeRule } from '../../domain/badges';
+import {
+  BADGE_RULES,
+  type BadgeGoal,
+  type BadgeMetric,
+  type BadgeRule,
+  findNearestGoal,
+  GOAL_RULES,
+} from '../../domain/badges';
 import { type CalendarDate, toCalendarDate } from '../../domain/dates';
 import { countDaysTogether } from '../../domain/petAge';
 import type { BadgeKey } from '../../domain/schemas';
 import type { Session } from '../database';
-import type { EntityKind } from '../entities';
+import type { EntityKind, TableName } from '../entities';
 import type { Query } from '../query';
 import { findRow } from './records';
 
@@ -31,6 +38,11 @@ const METRIC_SOURCES: Record<BadgeMetric, MetricSource> = {
   expenseMonthCount: { kind: 'expenses', distinct: 'substr(date, 1, 7)' },
   weightEntryCount: { kind: 'weightEntries' },
 };
+
+const PROGRESS_TABLES: TableName[] = [
+  'badgeUnlocks',
+  ...new Set(Object.values(METRIC_SOURCES).map((source) => source.kind)),
+];
 
 export function listRulesAffectedBy(kind: EntityKind): BadgeRule[] {
   return BADGE_RULES.filter((rule) => METRIC_SOURCES[rule.metric].kind === kind);
@@ -109,7 +121,7 @@ export interface BadgeStatus extends BadgeRule {
 /** Every badge in display order. Only locked badges are measured. */
 export const badgeStatusesQuery: Query<{ petId: string; today: CalendarDate }, BadgeStatus[]> = {
   name: 'badgeStatuses',
-  tables: ['badgeUnlocks', ...new Set(Object.values(METRIC_SOURCES).map((source) => source.kind))],
+  tables: PROGRESS_TABLES,
   async run(session, { petId, today }) {
     const unlockedBadges = await unlockedBadgesQuery.run(session, petId);
     const statuses: BadgeStatus[] = [];
@@ -119,5 +131,27 @@ export const badgeStatusesQuery: Query<{ petId: string; today: CalendarDate }, B
       statuses.push({ ...rule, unlockedOn, progress });
     }
     return statuses;
+  },
+};
+
+export interface BadgeSummary {
+  /** Latest first. */
+  unlockedBadges: UnlockedBadge[];
+  nextGoal: BadgeGoal | null;
+}
+
+export const badgeSummaryQuery: Query<{ petId: string; today: CalendarDate }, BadgeSummary> = {
+  name: 'badgeSummary',
+  tables: PROGRESS_TABLES,
+  async run(session, { petId, today }) {
+    const unlockedBadges = await unlockedBadgesQuery.run(session, petId);
+    const goals: BadgeGoal[] = [];
+    for (const rule of GOAL_RULES) {
+      if (unlockedBadges.some((badge) => badge.badgeKey === rule.key)) continue;
+      // A locked badge that one record unlocks has no progress to measure.
+      const progress = rule.threshold === 1 ? 0 : await measureProgress(session, rule, petId, today);
+      if (progress < rule.threshold) goals.push({ ...rule, remainingCount: rule.threshold - progress });
+    }
+    return { unlockedBadges, nextGoal: findNearestGoal(goals) };
   },
 };

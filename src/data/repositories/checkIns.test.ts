@@ -1,7 +1,13 @@
 import { addCheckIn } from '../../../test/checkIns';
 import { addPet, openTestStore } from '../../../test/store';
 import { PAGE_SIZE } from '../query';
-import { checkInPinsQuery, checkInsQuery, cityCountQuery, visitedCitiesQuery } from './checkIns';
+import {
+  checkInPinsQuery,
+  checkInsQuery,
+  cityCountQuery,
+  latestCityQuery,
+  visitedCitiesQuery,
+} from './checkIns';
 
 let store;
 let petId;
@@ -99,4 +105,13 @@ test('a pin carries the first photo, and a check-in without coordinates has no p
   expect(await runQuery(checkInPinsQuery, { petId })).toMatchObject([
     { lat: 0, lng: 0, photoUri: 'photos/a.jpg' },
   ]);
+});
+
+test('the latest city is that of the newest check-in that names one', async () => {
+  await addCheckIns(
+    { city: ' Ningbo', date: '2026-05-02' },
+    { city: 'Suzhou', date: '2026-05-01' },
+    { city: '', date: '2026-05-03' },
+  );
+  expect(await runQuery(latestCityQuery, petId)).toBe('Ningbo');
 });

@@ -129,6 +129,20 @@ export const cityCountQuery: Query<string, number> = {
   },
 };
 
+/** The city of the pet's latest check-in that names one. */
+export const latestCityQuery: Query<string, string | null> = {
+  name: 'latestCity',
+  tables: ['checkIns'],
+  async run(session, petId) {
+    const [row] = await session.connection.query(
+      `SELECT trim(city) FROM checkIns INDEXED BY checkInsByDate
+       WHERE petId = ? AND cityKey IS NOT NULL ORDER BY date DESC, id DESC LIMIT 1`,
+      [petId],
+    );
+    return row ? String(row[0]) : null;
+  },
+};
+
 /** The pet's cities, most recently visited first. */
 export const visitedCitiesQuery: Query<string, VisitedCity[]> = {
   name: 'visitedCities',

@@ -4,25 +4,36 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLiveQuery } from '../../data/hooks';
-import { unlockedBadgesQuery } from '../../data/repositories/badges';
+import { type BadgeSummary, badgeSummaryQuery } from '../../data/repositories/badges';
 import { BADGE_KEYS } from '../../domain/schemas';
+import { useFormatter } from '../../i18n/FormatterContext';
 import { StatCard, type StatCardContent } from '../../ui';
-import { useCurrentPet } from '../common';
+import { useCurrentDate, useCurrentPet } from '../common';
+import { describeGoal } from './describeProgress';
 
-/** Home's card: how many badges are unlocked, and the latest one. */
+/** Home's card: how many badges are unlocked, and the next one to earn or else the latest. */
 export function BadgesCard(): ReactElement {
   const { t } = useTranslation();
-  const { data: badges, isError } = useLiveQuery(unlockedBadgesQuery, useCurrentPet().id);
+  const formatter = useFormatter();
+  const pet = useCurrentPet();
+  const { data, isError } = useLiveQuery(badgeSummaryQuery, { petId: pet.id, today: useCurrentDate() });
+
+  function getLines({ unlockedBadges: [latestBadge], nextGoal }: BadgeSummary): string[] {
+    if (nextGoal && pet.archivedOn === null)
+      return [t('badges.next', { name: t(`badges.items.${nextGoal.key}.name`) }), describeGoal(nextGoal, t)];
+    if (!latestBadge) return [];
+    return [
+      t('badges.latest', { name: t(`badges.items.${latestBadge.badgeKey}.name`) }),
+      formatter.formatDate(latestBadge.unlockedOn),
+    ];
+  }
 
   function getContent(): StatCardContent | undefined {
-    if (!badges) return isError ? { figure: '–', lines: [t('common.errors.loadTitle')] } : undefined;
-    const [latestBadge] = badges;
+    if (!data) return isError ? { figure: '–', lines: [t('common.errors.loadTitle')] } : undefined;
     return {
-      figure: String(badges.length),
+      figure: String(data.unlockedBadges.length),
       figureSuffix: `/ ${BADGE_KEYS.length}`,
-      lines: latestBadge
-        ? [t('badges.latest', { name: t(`badges.items.${latestBadge.badgeKey}.name`) })]
-        : [],
+      lines: getLines(data),
     };
   }
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLiveQuery } from '../../data/hooks';
-import { cityCountQuery, favoriteCountQuery } from '../../data/repositories/checkIns';
+import { cityCountQuery, favoriteCountQuery, latestCityQuery } from '../../data/repositories/checkIns';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { StatCard, type StatCardContent } from '../../ui';
 import { useCurrentPet } from '../common';
@@ -14,16 +14,19 @@ export function CitiesCard(): ReactElement {
   const formatter = useFormatter();
   const pet = useCurrentPet();
   const cityCount = useLiveQuery(cityCountQuery, pet.id);
+  const latestCity = useLiveQuery(latestCityQuery, pet.id);
   const favoriteCount = useLiveQuery(favoriteCountQuery, pet.id);
 
   function getContent(): StatCardContent | undefined {
-    if (cityCount.isError || favoriteCount.isError)
+    if (cityCount.isError || latestCity.isError || favoriteCount.isError)
       return { figure: '–', lines: [t('common.errors.loadTitle')] };
-    if (cityCount.data === undefined || favoriteCount.data === undefined) return undefined;
+    if (cityCount.data === undefined || latestCity.data === undefined || favoriteCount.data === undefined)
+      return undefined;
     const showsPrompt = cityCount.data === 0 && favoriteCount.data === 0 && pet.archivedOn === null;
     return {
       figure: formatter.formatNumber(cityCount.data),
       lines: [
+        ...(latestCity.data === null ? [] : [t('checkIns.card.latest', { city: latestCity.data })]),
         showsPrompt ? t('checkIns.card.empty') : t('checkIns.card.favorites', { count: favoriteCount.data }),
       ],
     };

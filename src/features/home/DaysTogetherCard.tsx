@@ -56,7 +56,10 @@ export function DaysTogetherCard({ photoUri }: { photoUri: string | null | undef
           </Column>
         )}
       </Column>
-      <View aria-hidden style={[styles.picture, !isLargeText && { flex: 1 }]}>
+      <View
+        aria-hidden
+        style={[styles.picture, { backgroundColor: colors.neutralTint }, !isLargeText && { flex: 1 }]}
+      >
         {photoUri && (
           <StoredPhoto photoUri={photoUri} fallback={illustration} style={StyleSheet.absoluteFill} />
         )}

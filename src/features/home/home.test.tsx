@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { moveToForeground, press, startAppWithPet, waitUntilIdle } from '../../../test/app';
+import { addCheckIn } from '../../../test/checkIns';
 import { createTestServices } from '../../../test/testServices';
+import { saveRecord } from '../../data/write';
 
 function startOn(now, pet) {
   return startAppWithPet({ services: createTestServices({ now }), pet });
@@ -69,4 +71,38 @@ test.each([
   const { app } = await startAppWithPet();
   await press(new RegExp(`^${title}`));
   expect(app.getPathname()).toBe(expectedPath);
+});
+
+test('the Cities card names the latest city', async () => {
+  await startAppWithPet({ seed: (store, pet) => addCheckIn(store, pet.id, { city: 'Ningbo' }) });
+  expect(await screen.findByRole('button', { name: /^Cities/ })).toHaveTextContent(/Latest: Ningbo/);
+});
+
+describe('the Badges card', () => {
+  function findBadgesCard() {
+    return screen.findByRole('button', { name: /^Badges/ });
+  }
+
+  test('gives a new pet the condition of the next badge', async () => {
+    await startAppWithPet({ pet: { arrivalDate: '2026-06-01' } });
+    expect(await findBadgesCard()).toHaveTextContent(/Next: ProtectorLog a vaccine$/);
+  });
+
+  test('prefers a badge that is nearly earned', async () => {
+    await startAppWithPet({ seed: (store, pet) => addCheckIn(store, pet.id, { city: 'Ningbo' }) });
+    expect(await findBadgesCard()).toHaveTextContent(/Next: City hopper1 city to go$/);
+  });
+
+  test('does not suggest an illness', async () => {
+    const dose = { presetKey: 'rabies', givenOn: '2026-06-01', nextDueOn: '2027-06-01' };
+    await startAppWithPet({
+      seed: (store, pet) => saveRecord(store, 'vaccineDoses', { ...dose, petId: pet.id }),
+    });
+    expect(await findBadgesCard()).toHaveTextContent(/Next: Explorer/);
+  });
+
+  test('shows the latest badge of an archived pet', async () => {
+    await startAppWithPet({ pet: { archivedOn: '2026-06-01', archiveReason: 'rehomed' } });
+    expect(await findBadgesCard()).toHaveTextContent(/Latest: First steps/);
+  });
 });

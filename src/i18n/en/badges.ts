@@ -1,6 +1,7 @@
 export const badges = {
   title: 'Badges',
   latest: 'Latest: {{name}}',
+  next: 'Next: {{name}}',
   unlockedOfTotal: 'of {{total}} unlocked',
   unlockedOn: 'Unlocked on {{date}}',
   locked: 'Not unlocked yet',
@@ -22,6 +23,22 @@ export const badges = {
     expenseMonthCount: '{{progress}} of {{threshold}} months',
     weightEntryCount: '{{progress}} of {{threshold}} weights',
     daysTogether: '{{progress}} of {{threshold}} days',
+  },
+  remaining: {
+    doseCount_one: '{{count, number}} dose to go',
+    doseCount_other: '{{count, number}} doses to go',
+    cityCount_one: '{{count, number}} city to go',
+    cityCount_other: '{{count, number}} cities to go',
+    favoriteCount_one: '{{count, number}} favourite to go',
+    favoriteCount_other: '{{count, number}} favourites to go',
+    milestoneCount_one: '{{count, number}} milestone to go',
+    milestoneCount_other: '{{count, number}} milestones to go',
+    expenseMonthCount_one: '{{count, number}} month to go',
+    expenseMonthCount_other: '{{count, number}} months to go',
+    weightEntryCount_one: '{{count, number}} weigh-in to go',
+    weightEntryCount_other: '{{count, number}} weigh-ins to go',
+    daysTogether_one: '{{count, number}} day to go',
+    daysTogether_other: '{{count, number}} days to go',
   },
   items: {
     pet_created: {

@@ -23,6 +23,7 @@ export const checkIns = {
   favoriteCount_other: '{{count, number}} favourites',
   card: {
     title: 'Cities',
+    latest: 'Latest: {{city}}',
     favorites_one: '{{count, number}} favourite place',
     favorites_other: '{{count, number}} favourite places',
     empty: 'Check in on your next outing',

@@ -3,6 +3,7 @@ import type { Catalog } from '../catalog';
 export const badges: Catalog['badges'] = {
   title: '徽章',
   latest: '最新：{{name}}',
+  next: '下一枚：{{name}}',
   unlockedOfTotal: '/ {{total}} 枚已解锁',
   unlockedOn: '{{date}}解锁',
   locked: '尚未解锁',
@@ -23,6 +24,15 @@ export const badges: Catalog['badges'] = {
     expenseMonthCount: '{{progress}} / {{threshold}} 个月',
     weightEntryCount: '{{progress}} / {{threshold}} 次体重',
     daysTogether: '{{progress}} / {{threshold}} 天',
+  },
+  remaining: {
+    doseCount_other: '还差 {{count, number}} 次接种',
+    cityCount_other: '还差 {{count, number}} 座城市',
+    favoriteCount_other: '还差 {{count, number}} 个收藏',
+    milestoneCount_other: '还差 {{count, number}} 个里程碑',
+    expenseMonthCount_other: '还差 {{count, number}} 个月',
+    weightEntryCount_other: '还差 {{count, number}} 次称重',
+    daysTogether_other: '还差 {{count, number}} 天',
   },
   items: {
     pet_created: { name: '第一步', condition: '添加一只宠物', story: '{{name}}的故事翻开了第一页。' },

@@ -22,6 +22,7 @@ export const checkIns: Catalog['checkIns'] = {
   favoriteCount_other: '{{count, number}} 个收藏',
   card: {
     title: '去过的城市',
+    latest: '最近：{{city}}',
     favorites_other: '收藏了 {{count, number}} 个地方',
     empty: '下次出门记得打卡',
   },
