@@ -10,6 +10,7 @@ const SETTLE_DELAY_MS = 400;
 /** Drives the preview. Controls are found by role and accessible name, as a screen reader finds them. */
 export class Preview {
   readonly t;
+  private hasQueryHang = false;
 
   constructor(
     readonly page: Page,
@@ -24,12 +25,17 @@ export class Preview {
     const fontScale = this.testInfo.project.metadata.fontScale ?? 1;
     for (const [name, value] of Object.entries({ fontScale, ...options }))
       url.searchParams.set(name, String(value));
+    this.hasQueryHang = url.searchParams.get('faults')?.includes('queryHang') ?? false;
     await this.page.goto(url.href);
     await this.page.getByRole('button').first().waitFor({ timeout: 90_000 });
   }
 
   getControl(name, role = 'button') {
-    return this.page.getByRole(role, { name, exact: typeof name === 'string' }).filter({ visible: true });
+    // Playwright counts the controls of an unfocused tab as visible, although they are inert.
+    return this.page
+      .getByRole(role, { name, exact: typeof name === 'string' })
+      .filter({ visible: true })
+      .and(this.page.locator(':not([inert] *)'));
   }
 
   async tap(name, role = 'button') {
@@ -47,6 +53,7 @@ export class Preview {
   }
 
   async injectFault(fault) {
+    this.hasQueryHang ||= fault === 'queryHang';
     await this.page.evaluate((name) => window.previewControls.injectFault(name), fault);
   }
 
@@ -61,6 +68,8 @@ export class Preview {
   async capture(name) {
     const variant = this.testInfo.project.name.replace('screens-', '');
     await this.page.waitForTimeout(SETTLE_DELAY_MS);
+    if (!this.hasQueryHang)
+      await expect(this.getControl(this.t('common.loading'), 'progressbar')).toHaveCount(0);
     await this.page.waitForFunction(() =>
       [...document.images].every((image) => image.complete || image.loading === 'lazy'),
     );
