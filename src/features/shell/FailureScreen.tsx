@@ -1,10 +1,11 @@
-import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState, Screen } from '../../ui';
 import { AppearanceProvider } from './AppearanceProvider';
+import { useSplashUntilFontsLoad } from './useSplashUntilFontsLoad';
 
 const FAILURE_TEXTS = {
   open: { title: 'common.errors.openTitle', message: 'common.errors.openMessage' },
@@ -33,8 +34,9 @@ function FailureMessage({ failure, onRetry }: FailureScreenProps): ReactElement 
 }
 
 /** Replaces the whole app, so it depends on no stored data. */
-export function FailureScreen(props: FailureScreenProps): ReactElement {
-  useEffect(() => SplashScreen.hide(), []);
+export function FailureScreen(props: FailureScreenProps): ReactElement | null {
+  const isReady = useSplashUntilFontsLoad();
+  if (!isReady) return null;
   return (
     <AppearanceProvider>
       <FailureMessage {...props} />

@@ -1,11 +1,10 @@
-import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { DialogProvider, FONT_ASSETS, OverlayHost, ToastProvider, useTheme } from '../../ui';
+import { DialogProvider, OverlayHost, ToastProvider, useTheme } from '../../ui';
 import { BadgeCelebration } from '../badges';
 import { ExpenseMonthProvider } from '../expenses';
 import { AppStateProvider } from './AppStateProvider';
@@ -13,18 +12,13 @@ import { BackgroundTasks } from './BackgroundTasks';
 import { PetGate } from './PetGate';
 import { Reminders } from './Reminders';
 import { StoreProvider } from './StoreProvider';
+import { useSplashUntilFontsLoad } from './useSplashUntilFontsLoad';
 
 void SplashScreen.preventAutoHideAsync();
 
 function RootStack(): ReactElement | null {
   const { colors } = useTheme();
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  // The system font is better than no app when a font file fails to load.
-  const isReady = areFontsLoaded || fontError !== null;
-
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
+  const isReady = useSplashUntilFontsLoad();
 
   if (!isReady) return null;
   return (
