@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Species } from '../domain/schemas';
 import { type Action, Button } from './Button';
 import type { IconComponent } from './Icon';
 import { SpotIllustration } from './illustrations/SpotIllustration';
@@ -45,14 +46,20 @@ export function MessageState({ illustration, title, message, action }: MessageSt
 interface ErrorStateProps {
   icon: IconComponent;
   tone?: Tone;
+  species?: Species;
   title: string;
   message: string;
   action: Action;
 }
 
-export function ErrorState({ icon, tone = 'warning', ...props }: ErrorStateProps): ReactElement {
+export function ErrorState({
+  icon,
+  tone = 'warning',
+  species = 'cat',
+  ...props
+}: ErrorStateProps): ReactElement {
   return (
-    <MessageState illustration={<SpotIllustration species="cat" tone={tone} icon={icon} />} {...props} />
+    <MessageState illustration={<SpotIllustration species={species} tone={tone} icon={icon} />} {...props} />
   );
 }
 

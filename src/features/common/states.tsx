@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QueryState } from '../../data/hooks';
@@ -18,7 +18,7 @@ import {
   SpotIllustration,
   type Tone,
 } from '../../ui';
-import { useCurrentPet } from './contexts';
+import { CurrentPetContext, useCurrentPet } from './contexts';
 
 interface EmptyStateProps {
   tone: Tone;
@@ -44,6 +44,7 @@ export function LoadErrorState({ onRetry }: { onRetry(): void }): ReactElement {
   const { t } = useTranslation();
   return (
     <ErrorState
+      species={use(CurrentPetContext)?.species}
       icon={RefreshCw}
       title={t('common.errors.loadTitle')}
       message={t('common.errors.dataIsSafe')}
@@ -77,6 +78,7 @@ export function NotFoundScreen(): ReactElement {
   return (
     <Screen header={<Header />}>
       <ErrorState
+        species={use(CurrentPetContext)?.species}
         icon={Search}
         tone="map"
         title={t('common.errors.notFoundTitle')}
