@@ -64,6 +64,13 @@ test('a future date is rejected', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Choose today or an earlier day');
 });
 
+test('an empty date can be set to today without a change in the picker', async () => {
+  await openNewPetForm();
+  await press('Came home, Not set');
+  await press('Today');
+  expect(screen.getByRole('button', { name: 'Came home, Today' })).toBeOnTheScreen();
+});
+
 test('a failed save keeps the input and can be repeated', async () => {
   const services = createTestServices();
   const stopFailing = failQueries(services, /INSERT INTO pets/);

@@ -10,7 +10,7 @@ import { MIN_DATE } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
 import type { DatePickerProps } from '../../platform/pickers';
 import { usePlatform } from '../../platform/PlatformContext';
-import { IconButton } from '../Button';
+import { Button, IconButton } from '../Button';
 import { Icon, type IconComponent } from '../Icon';
 import { Row } from '../layout';
 import { Text } from '../Text';
@@ -98,6 +98,7 @@ export function DateRow({
   onChange,
   onClear,
 }: DateRowProps): ReactElement {
+  const { t } = useTranslation();
   const { DatePicker } = usePlatform();
   const formatter = useFormatter();
   const { today } = formatter.options;
@@ -111,13 +112,26 @@ export function DateRow({
       }
       onClear={onClear}
       renderPicker={(props) => (
-        <DatePicker
-          {...props}
-          value={value ?? today}
-          minimumDate={minimumDate}
-          maximumDate={allowsFuture ? undefined : latestPastDate}
-          onChange={onChange}
-        />
+        <>
+          <DatePicker
+            {...props}
+            value={value ?? today}
+            minimumDate={minimumDate}
+            maximumDate={allowsFuture ? undefined : latestPastDate}
+            onChange={onChange}
+          />
+          {/* The iOS calendar opens with today selected, and reports no change when that day is tapped. */}
+          {value === null && minimumDate <= today && (
+            <Button
+              variant="plain"
+              label={t('common.today')}
+              onPress={() => {
+                onChange(today);
+                props.onClose();
+              }}
+            />
+          )}
+        </>
       )}
     />
   );
