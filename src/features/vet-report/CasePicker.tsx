@@ -1,13 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useLiveQuery, usePagedQuery } from '../../data/hooks';
 import { caseSummaryQuery, ongoingCasesQuery, recoveredCasesQuery } from '../../data/repositories/illness';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Button, Hint, Icon, ListRow, LoadingState, RowGroup, Sheet } from '../../ui';
-import { joinDetails, LoadErrorState } from '../common';
+import { Hint, Icon, List, ListRow, RowGroup, RowGroupItem, Sheet, useTheme } from '../../ui';
+import { joinDetails, QueryFallback } from '../common';
 import { describeCasePeriod } from '../illness';
+
+const ROW_HEIGHT = 68;
+const MAX_WINDOW_SHARE = 0.6;
 
 interface CasePickerProps {
   petId: string;
@@ -20,34 +24,43 @@ function CaseOptions({ petId, caseId, onChange }: CasePickerProps): ReactElement
   const formatter = useFormatter();
   const ongoing = useLiveQuery(ongoingCasesQuery, petId);
   const recovered = usePagedQuery(recoveredCasesQuery, petId);
-  if (ongoing.isError || recovered.isError)
-    return <LoadErrorState onRetry={() => [ongoing, recovered].forEach((query) => query.retry())} />;
-  if (!ongoing.data || !recovered.data) return <LoadingState heights={[132]} />;
+  const { height: windowHeight } = useWindowDimensions();
+  const { fontScale } = useTheme();
+  const summaries = ongoing.data && recovered.data && [...ongoing.data, ...recovered.data];
 
-  const summaries = [...ongoing.data, ...recovered.data];
-  if (summaries.length === 0) return <Hint>{t('vetReport.scope.noCases')}</Hint>;
+  if (!summaries) {
+    return (
+      <View style={{ height: windowHeight * MAX_WINDOW_SHARE }}>
+        <QueryFallback queries={[ongoing, recovered]} heights={[132]} />
+      </View>
+    );
+  }
+  // A virtualized list cannot take the height of its content, so that height is estimated.
+  const estimatedHeight = (Math.max(summaries.length, 1) + 0.5) * ROW_HEIGHT * fontScale;
   return (
-    <>
-      <RowGroup>
-        {summaries.map((summary) => (
-          <ListRow
-            key={summary.id}
-            role="radio"
-            aria-checked={summary.id === caseId}
-            title={summary.title}
-            subtitle={joinDetails(
-              t(`illness.statuses.${summary.status}`),
-              describeCasePeriod(summary, formatter),
-            )}
-            trailing={summary.id === caseId && <Icon icon={Check} color="primary" />}
-            onPress={() => onChange(summary.id)}
-          />
-        ))}
-      </RowGroup>
-      {recovered.hasMore && (
-        <Button variant="plain" label={t('vetReport.scope.moreCases')} onPress={recovered.loadMore} />
-      )}
-    </>
+    <View style={{ height: Math.min(estimatedHeight, windowHeight * MAX_WINDOW_SHARE) }}>
+      <List
+        data={summaries}
+        keyExtractor={({ id }) => id}
+        onEndReached={recovered.loadMore}
+        ListEmptyComponent={<Hint>{t('vetReport.scope.noCases')}</Hint>}
+        renderItem={({ item: summary, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={index === summaries.length - 1}>
+            <ListRow
+              role="radio"
+              aria-checked={summary.id === caseId}
+              title={summary.title}
+              subtitle={joinDetails(
+                t(`illness.statuses.${summary.status}`),
+                describeCasePeriod(summary, formatter),
+              )}
+              trailing={summary.id === caseId && <Icon icon={Check} color="primary" />}
+              onPress={() => onChange(summary.id)}
+            />
+          </RowGroupItem>
+        )}
+      />
+    </View>
   );
 }
 
@@ -74,7 +87,7 @@ export function CasePicker({ petId, caseId, onChange }: CasePickerProps): ReactE
         />
       </RowGroup>
       {isOpen && (
-        <Sheet title={t('vetReport.scope.chooseCase')} onClose={() => setIsOpen(false)}>
+        <Sheet scrolls={false} title={t('vetReport.scope.chooseCase')} onClose={() => setIsOpen(false)}>
           <CaseOptions petId={petId} caseId={caseId} onChange={selectCase} />
         </Sheet>
       )}

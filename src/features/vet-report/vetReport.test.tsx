@@ -126,6 +126,18 @@ describe('the scope', () => {
     expect(html).not.toContain('Cough');
   });
 
+  test('of one case is chosen from a list that mounts at most 40 rows', async () => {
+    await startAppWithPet({
+      url: '/vet-report',
+      async seed(store, pet) {
+        for (let index = 0; index < 50; index += 1) await addCase(store, pet);
+      },
+    });
+    await press('One case', 'radio');
+    const rows = await screen.findAllByRole('radio', { name: /^Ear infection/ });
+    expect(rows.length).toBeLessThanOrEqual(40);
+  });
+
   test('of one case cannot be exported before a case is chosen', async () => {
     await startWithTwoCases();
     await press('One case', 'radio');

@@ -11,7 +11,6 @@ export const vetReport = {
     from: 'From',
     to: 'To',
     chooseCase: 'Choose a case',
-    moreCases: 'Show more cases',
     noCases: 'There are no illness cases yet. The other choices still give a full report.',
   },
   contents: {

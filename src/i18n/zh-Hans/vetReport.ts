@@ -13,7 +13,6 @@ export const vetReport: Catalog['vetReport'] = {
     from: '开始',
     to: '结束',
     chooseCase: '选择病历',
-    moreCases: '显示更多病历',
     noCases: '还没有病历。选择其他范围，同样可以生成完整的报告。',
   },
   contents: {

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,11 +15,13 @@ import { Overlay } from './Overlay';
 interface SheetProps {
   title: string;
   onClose(): void;
+  /** False when `children` is a `List`, which scrolls by itself and has its own margins. */
+  scrolls?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet, open while it is mounted. It is for choices and details; text input belongs on a screen. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, scrolls = true, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -41,12 +43,16 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           </Text>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </Row>
-        <ScrollView
-          tabIndex={0}
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}
-        >
-          {children}
-        </ScrollView>
+        {scrolls ? (
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={{ paddingBottom: insets.bottom }}>{children}</View>
+        )}
       </Animated.View>
     </Overlay>
   );
