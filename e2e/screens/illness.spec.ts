@@ -10,6 +10,8 @@ test('cases, a timeline and its photos', async ({ preview }) => {
   await preview.capture('photo-viewer');
   await preview.page.mouse.dblclick(150, 260, { delay: 40 });
   await preview.capture('photo-viewer-zoomed');
+  await preview.tap(t('illness.photoViewer.zoomIn'));
+  await preview.capture('photo-viewer-enlarged');
   await preview.tap(t('common.close'));
   await preview.tap(t('illness.vetView.title'));
   await preview.capture('vet-view-case');
@@ -47,6 +49,7 @@ test('Vet view without records', async ({ preview }) => {
 
 test('a chronic case with medication', async ({ preview }) => {
   await preview.open('/illness/case?id=case-diabetes', { dataset: 'sample' });
+  await preview.getControl(preview.t('illness.vetView.title')).waitFor();
   await preview.capture('illness-case-chronic');
   await preview.tap(preview.t('illness.vetView.title'));
   await preview.capture('vet-view-chronic');

@@ -66,6 +66,7 @@ const RECORDS: { [Kind in Exclude<EntityKind, 'badgeUnlocks'>]: SaveInput<Kind>[
       title: 'Ear infection',
       startedOn: '2026-05-03',
       status: 'recovered',
+      recoveredOn: '2026-05-17',
       notes: 'Left ear',
       photoUris: [LAB_SHEET_URI],
     },

@@ -72,6 +72,7 @@ export const RECORD_FACTORIES: { [Kind in keyof RecordCounts]: (context: RecordC
         title: random.pickItem(texts.ILLNESS_TITLES),
         startedOn: addDays(date, 1 - ENTRIES_PER_CASE),
         status: index === 0 ? 'active' : 'recovered',
+        recoveredOn: index === 0 ? null : date,
         notes: createParagraph(random, texts.MEDICAL_SENTENCES, 3),
         photoUris: pickPhotos(context),
       };

@@ -73,6 +73,7 @@ CREATE TABLE `illnessCases` (
 	`title` text NOT NULL,
 	`startedOn` text NOT NULL,
 	`status` text NOT NULL,
+	`recoveredOn` text,
 	`notes` text NOT NULL,
 	`photoUris` text NOT NULL,
 	`searchText` text NOT NULL,

@@ -38,11 +38,17 @@ test.each([
   ['2026-05-10', '2026-05-17'],
   ['2026-05-17', '2026-05-17'],
   ['2026-05-20', null],
-])('with a recovery note on 17 May and a check on %s, closingNoteOn is %s', async (checkDate, expected) => {
+])('with a recovery note on 17 May and a check on %s, endedOn is %s', async (checkDate, expected) => {
   const illnessCase = await addCase(store, pet);
   await addEntry(store, illnessCase, { type: 'recovery', date: '2026-05-17' });
   await addEntry(store, illnessCase, { date: checkDate });
-  expect((await runQuery(caseSummaryQuery, illnessCase.id)).closingNoteOn).toBe(expected);
+  expect((await runQuery(caseSummaryQuery, illnessCase.id)).endedOn).toBe(expected);
+});
+
+test('recoveredOn ends a case whatever its later entries are', async () => {
+  const illnessCase = await addCase(store, pet, { status: 'recovered', recoveredOn: '2026-05-17' });
+  await addEntry(store, illnessCase, { type: 'recovery', date: '2026-06-01' });
+  expect((await runQuery(caseSummaryQuery, illnessCase.id)).endedOn).toBe('2026-05-17');
 });
 
 test('on one day, the start of a case is older than its schedule and its entries', async () => {
@@ -90,5 +96,11 @@ test('a schedule is current from its first day to its last', async () => {
 test('an archived pet has no current schedule', async () => {
   await addCaseSchedule(store, await addCase(store, pet));
   await saveRecord(store, 'pets', { ...pet, archivedOn: '2026-06-01', archiveReason: 'rehomed' });
+  expect(await runQuery(currentSchedulesQuery, { petId: pet.id, today: '2026-06-14' })).toEqual([]);
+});
+
+test('a schedule that was stopped today is not current', async () => {
+  const stoppedFields = { endsOn: '2026-06-14', effectiveFrom: '2026-06-15' };
+  await addCaseSchedule(store, await addCase(store, pet), stoppedFields);
   expect(await runQuery(currentSchedulesQuery, { petId: pet.id, today: '2026-06-14' })).toEqual([]);
 });

@@ -10,8 +10,8 @@ import { illnessCases, illnessEntries, medicationSchedules } from '../tables';
 import { SCHEDULE_JSON } from './medications';
 
 export interface CaseSummary extends Pick<IllnessCase, 'id' | 'title' | 'startedOn' | 'status' | 'notes'> {
-  /** The date of the case's last entry when that is a recovery note, otherwise null. */
-  closingNoteOn: CalendarDate | null;
+  /** `recoveredOn`, or without it the date of the last entry when that is a recovery note. */
+  endedOn: CalendarDate | null;
 }
 
 /** An event of the illness timeline. `sortKey` is unique, and orders the events of one day. */
@@ -36,11 +36,11 @@ const CASE_SUMMARY_COLUMNS = {
   startedOn: illnessCases.startedOn,
   status: illnessCases.status,
   notes: illnessCases.notes,
-  closingNoteOn: sql<CalendarDate | null>`(
+  endedOn: sql<CalendarDate | null>`coalesce(illnessCases.recoveredOn, (
     SELECT date FROM illnessEntries
     WHERE caseId = illnessCases.id AND type = 'recovery'
       AND date = (SELECT max(date) FROM illnessEntries WHERE caseId = illnessCases.id)
-  )`,
+  ))`,
 };
 
 const NEWEST_CASE_FIRST = orderNewestFirst(illnessCases.startedOn, illnessCases.id);
@@ -190,14 +190,15 @@ export const illnessTimelineQuery: PagedQuery<CaseScope, IllnessEvent> = {
   getCursor: ({ date, sortKey }) => ({ date, id: sortKey }),
 };
 
-/** The schedules that have started and have not ended. An archived pet has none. */
+/** The schedules that have started and have neither ended nor been stopped. An archived pet has none. */
 export const currentSchedulesQuery: Query<{ petId: string; today: CalendarDate }, MedicationSchedule[]> = {
   name: 'currentSchedules',
   tables: ['pets', 'medicationSchedules'],
   async run(session, { petId, today }) {
     const rows = await session.connection.query(
       `SELECT ${SCHEDULE_JSON} FROM medicationSchedules AS schedule JOIN pets ON pets.id = schedule.petId
-       WHERE petId = ?1 AND startsOn <= ?2 AND coalesce(endsOn, ?2) >= ?2 AND archivedOn IS NULL
+       WHERE petId = ?1 AND startsOn <= ?2 AND archivedOn IS NULL
+         AND (endsOn IS NULL OR endsOn >= max(?2, coalesce(effectiveFrom, ?2)))
        ORDER BY startsOn DESC, schedule.id DESC`,
       [petId, today],
     );

@@ -35,6 +35,7 @@ export const illnessCases = sqliteTable(
     title: text().notNull(),
     startedOn: text().notNull(),
     status: text({ enum: ILLNESS_STATUSES }).notNull(),
+    recoveredOn: text(),
     notes: text().notNull(),
     photoUris: definePhotoUrisColumn(),
     searchText: defineSearchTextColumn(),

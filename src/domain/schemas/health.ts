@@ -55,6 +55,8 @@ export const illnessCaseSchema = z.object({
   title: defineRequiredText(MAX_NAME_LENGTH),
   startedOn: calendarDateSchema,
   status: z.enum(ILLNESS_STATUSES),
+  /** The last day of a recovered case. */
+  recoveredOn: defineOptional(calendarDateSchema),
   notes: defineText(MAX_LONG_TEXT_LENGTH),
   photoUris: photoUrisSchema,
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ILLNESS_STATUSES, type IllnessCase } from '../../domain/schemas';
@@ -23,9 +24,11 @@ function CaseForm({ illnessCase }: { illnessCase: IllnessCase | null }): ReactEl
     title: illnessCase?.title ?? '',
     startedOn: illnessCase?.startedOn ?? today,
     status: illnessCase?.status ?? 'active',
+    recoveredOn: illnessCase?.recoveredOn ?? null,
     notes: illnessCase?.notes ?? '',
     photoUris: illnessCase?.photoUris ?? [],
   });
+  const status = useWatch({ control: form.control, name: 'status' });
 
   return (
     <RecordForm
@@ -53,6 +56,9 @@ function CaseForm({ illnessCase }: { illnessCase: IllnessCase | null }): ReactEl
         options={ILLNESS_STATUSES.map((value) => ({ value, label: t(`illness.statuses.${value}`) }))}
       />
       <RowGroup>
+        {status === 'recovered' && (
+          <DateField name="recoveredOn" label={t('illness.caseForm.recoveredOn')} optional />
+        )}
         <TextField
           name="notes"
           multiline

@@ -48,7 +48,11 @@ function EntryForm({ illnessCase, entry, closesCase }: EntryFormProps): ReactEle
       save={async (writer, { marksRecovered, ...values }) => {
         await writer.save('illnessEntries', { id: entry?.id, caseId: illnessCase.id, ...values });
         if (canMarkRecovered && marksRecovered)
-          await writer.save('illnessCases', { ...illnessCase, status: 'recovered' });
+          await writer.save('illnessCases', {
+            ...illnessCase,
+            status: 'recovered',
+            recoveredOn: values.date,
+          });
       }}
       onDelete={entry ? () => deleteWithUndo('illnessEntries', entry.id) : undefined}
     >

@@ -5,22 +5,19 @@ import { describeSchedule, describeScheduleDates } from '../../i18n/describeMedi
 import type { Formatter } from '../../i18n/formatter';
 import { joinDetails } from '../common';
 
-/**
- * `3 May to 17 May · 15 days`, or `Since 22 March 2025`. A case stores no end date, so a recovered one has an end
- * only when its last entry is a recovery note. `formatDate` defaults to omitting the current year.
- */
+/** `3 May to 17 May · 15 days`, or `Since 22 March 2025`. `formatDate` defaults to omitting the current year. */
 export function describeCasePeriod(
-  { status, startedOn, closingNoteOn }: CaseSummary,
+  { status, startedOn, endedOn }: CaseSummary,
   formatter: Formatter,
   formatDate = (date: CalendarDate): string => formatter.formatCompactDate(date, 'medium'),
 ): string {
   const { t } = formatter.options;
   const from = formatDate(startedOn);
   if (status !== 'recovered') return t('illness.since', { date: from });
-  if (closingNoteOn === null || closingNoteOn <= startedOn) return t('illness.started', { date: from });
+  if (endedOn === null || endedOn < startedOn) return t('illness.started', { date: from });
   return joinDetails(
-    t('illness.period', { from, to: formatDate(closingNoteOn) }),
-    t('illness.dayCount', { count: countDaysBetween(startedOn, closingNoteOn) + 1 }),
+    endedOn === startedOn ? from : t('illness.period', { from, to: formatDate(endedOn) }),
+    t('illness.dayCount', { count: countDaysBetween(startedOn, endedOn) + 1 }),
   );
 }
 

@@ -73,6 +73,33 @@ describe('cases', () => {
   });
 });
 
+describe('the end date of a case', () => {
+  async function enterRecoveryDate(date) {
+    await startWithCase();
+    await press('Edit case');
+    await press('Recovered', 'radio');
+    await pickValue('Recovered on', date);
+  }
+
+  test.each([
+    ['2026-05-17', '3 May to 17 May · 15 days'],
+    ['2026-05-03', '3 May · 1 day'],
+    ['2026-05-02', 'The end cannot be before the start'],
+    ['2026-06-15', 'Choose today or an earlier day'],
+  ])('saving %s shows "%s"', async (date, expected) => {
+    await enterRecoveryDate(date);
+    await press('Save');
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  test('is ignored when another status is chosen', async () => {
+    await enterRecoveryDate('2026-05-02');
+    await press('Chronic', 'radio');
+    await press('Save');
+    expect(await screen.findByText('Since 3 May')).toBeOnTheScreen();
+  });
+});
+
 describe('entries', () => {
   test('a new entry appears on the timeline', async () => {
     await startWithCase();
@@ -225,6 +252,23 @@ describe('photo viewer', () => {
     expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled();
     await press('Previous photo');
     expect(screen.getByRole('img', { name: 'Photo 1 of 2' })).toBeOnTheScreen();
+  });
+
+  test('zooms to the limit and back with buttons', async () => {
+    await startAppWithPet({ url: '/photos?uris=photos/a.jpg' });
+    await press('Zoom in');
+    await press('Zoom in');
+    expect(screen.getByRole('button', { name: 'Zoom in' })).toBeDisabled();
+    await press('Zoom out');
+    await press('Zoom out');
+    expect(screen.getByRole('button', { name: 'Zoom out' })).toBeDisabled();
+  });
+
+  test('shows the next photo without zoom', async () => {
+    await startAppWithPet({ url: '/photos?uris=photos/a.jpg,photos/b.jpg' });
+    await press('Zoom in');
+    await press('Next photo');
+    expect(screen.getByRole('button', { name: 'Zoom out' })).toBeDisabled();
   });
 
   test.each(['', 'photos/../records.db', 'photos/a.jpg,/etc/b.jpg'])(

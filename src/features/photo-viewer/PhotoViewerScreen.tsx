@@ -2,18 +2,22 @@ import { useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
-import { Header, IconButton, Row, Screen, Text, ThemeProvider, useTheme } from '../../ui';
+import { Header, IconButton, Row, Screen, ThemeProvider, useTheme } from '../../ui';
 import { NotFoundScreen } from '../common';
+import { EnlargedPhoto } from './EnlargedPhoto';
 import { GalleryPhoto, type Size } from './GalleryPhoto';
 import { viewerParametersSchema } from './viewerParametersSchema';
 
 /** Shows the 6-point print of an A4 sheet at about 15 points. */
 const MAX_SCALE = 4;
+const ZOOM_FACTOR = 2;
 /** Only the visible photo and its neighbours are decoded. */
 const MOUNTED_PHOTO_COUNT = 3;
 const PHOTO_GAP = 16;
@@ -30,12 +34,22 @@ function PhotoViewer({
   const [index, setIndex] = useState(initialIndex);
   const { width, height } = useWindowDimensions();
   const [bounds, setBounds] = useState<Size>({ width, height });
+  const [buttonScale, setButtonScale] = useState(1);
+  const [isPinched, setIsPinched] = useState(false);
   const total = photoUris.length;
   const hasSeveralPhotos = total > 1;
+  const label = t('illness.photoViewer.photo', { number: index + 1, total });
+
+  function zoomTo(scale: number): void {
+    gallery.current?.reset(true);
+    setIsPinched(false);
+    setButtonScale(Math.max(scale, 1));
+  }
 
   function showPhoto(nextIndex: number): void {
     gallery.current?.setIndex(nextIndex);
     setIndex(nextIndex);
+    setButtonScale(1);
     AccessibilityInfo.announceForAccessibility(
       t('illness.photoViewer.photo', { number: nextIndex + 1, total }),
     );
@@ -51,7 +65,7 @@ function PhotoViewer({
         />
       }
       footer={
-        <Row gap={12}>
+        <Row gap={12} justify={hasSeveralPhotos ? 'space-between' : 'center'}>
           {hasSeveralPhotos && (
             <IconButton
               icon={ChevronLeft}
@@ -60,9 +74,20 @@ function PhotoViewer({
               onPress={() => showPhoto(index - 1)}
             />
           )}
-          <Text variant="caption" color="textMuted" align="center" maxScale={1.3} style={{ flex: 1 }}>
-            {t('illness.photoViewer.hint')}
-          </Text>
+          <Row gap={12}>
+            <IconButton
+              icon={ZoomOut}
+              label={t('illness.photoViewer.zoomOut')}
+              disabled={buttonScale === 1 && !isPinched}
+              onPress={() => zoomTo(buttonScale / ZOOM_FACTOR)}
+            />
+            <IconButton
+              icon={ZoomIn}
+              label={t('illness.photoViewer.zoomIn')}
+              disabled={buttonScale === MAX_SCALE}
+              onPress={() => zoomTo(buttonScale * ZOOM_FACTOR)}
+            />
+          </Row>
           {hasSeveralPhotos && (
             <IconButton
               icon={ChevronRight}
@@ -76,23 +101,33 @@ function PhotoViewer({
     >
       <StatusBar style="light" />
       <View
-        accessible
-        role="img"
-        aria-label={t('illness.photoViewer.photo', { number: index + 1, total })}
         onLayout={({ nativeEvent: { layout } }) => setBounds({ width: layout.width, height: layout.height })}
         style={{ flex: 1, overflow: 'hidden' }}
       >
-        <Gallery
-          ref={gallery}
-          data={photoUris}
-          initialIndex={initialIndex}
-          renderItem={(photoUri) => <GalleryPhoto photoUri={photoUri} bounds={bounds} />}
-          windowSize={MOUNTED_PHOTO_COUNT}
-          maxScale={MAX_SCALE}
-          gap={PHOTO_GAP}
-          tapOnEdgeToItem={false}
-          onIndexChange={setIndex}
-        />
+        {buttonScale > 1 ? (
+          <EnlargedPhoto
+            photoUri={photoUris[index] ?? ''}
+            label={label}
+            bounds={bounds}
+            scale={buttonScale}
+          />
+        ) : (
+          <View accessible role="img" aria-label={label} style={{ flex: 1 }}>
+            <Gallery
+              ref={gallery}
+              data={photoUris}
+              initialIndex={index}
+              renderItem={(photoUri) => <GalleryPhoto photoUri={photoUri} bounds={bounds} />}
+              windowSize={MOUNTED_PHOTO_COUNT}
+              maxScale={MAX_SCALE}
+              gap={PHOTO_GAP}
+              tapOnEdgeToItem={false}
+              onIndexChange={setIndex}
+              onZoomBegin={() => setIsPinched(true)}
+              onZoomEnd={() => setIsPinched(false)}
+            />
+          </View>
+        )}
       </View>
     </Screen>
   );

@@ -29,6 +29,7 @@ export const illness = {
     titlePlaceholder: 'Ear infection, limping, diabetes…',
     startedOn: 'Started',
     status: 'Status',
+    recoveredOn: 'Recovered on',
     notes: 'Notes',
     notesPlaceholder: 'Symptoms, diagnosis, what the vet said',
     photos: 'Lab results and medical records',
@@ -67,6 +68,7 @@ export const illness = {
     previous: 'Previous photo',
     next: 'Next photo',
     photo: 'Photo {{number}} of {{total}}',
-    hint: 'Pinch or double-tap to zoom',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
   },
 };

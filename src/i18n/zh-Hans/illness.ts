@@ -29,6 +29,7 @@ export const illness: Catalog['illness'] = {
     title: '病症',
     titlePlaceholder: '耳炎、跛行、糖尿病……',
     startedOn: '发病日期',
+    recoveredOn: '康复日期',
     status: '状态',
     notes: '备注',
     notesPlaceholder: '症状、诊断、医生的嘱咐',
@@ -68,6 +69,7 @@ export const illness: Catalog['illness'] = {
     previous: '上一张',
     next: '下一张',
     photo: '第 {{number}} 张照片，共 {{total}} 张',
-    hint: '双指或双击可放大',
+    zoomIn: '放大',
+    zoomOut: '缩小',
   },
 };

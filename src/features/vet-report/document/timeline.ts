@@ -25,7 +25,7 @@ function renderEventText(event: IllnessEvent, { formatter }: Report): Html {
     return html`${joinDetails(schedule.name, describeSchedule(firstPeriod, formatter))}`;
   }
   const { illnessCase } = event;
-  const hasEnd = illnessCase.status === 'recovered' && illnessCase.closingNoteOn !== null;
+  const hasEnd = illnessCase.status === 'recovered' && illnessCase.endedOn !== null;
   const period = describeCasePeriod(illnessCase, formatter, (date) => formatter.formatDate(date, 'medium'));
   return html`${illnessCase.notes}${hasEnd && renderDetail(period)}`;
 }
