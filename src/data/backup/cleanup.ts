@@ -1,4 +1,3 @@
-import { PICKED_FILE_NAME } from '../../platform/fileSystem';
 import { readDeviceState } from '../repositories/settings';
 import { DATABASE_NAME, type Store } from '../store';
 
@@ -9,10 +8,6 @@ const startupCleanups = new WeakMap<Store, Promise<void>>();
 
 export function getExportDirectory({ services }: Store): string {
   return `${services.fileSystem.cacheDirectory}/backup`;
-}
-
-function deletePickedFileCopy({ services: { fileSystem } }: Store): Promise<void> {
-  return fileSystem.remove(`${fileSystem.cacheDirectory}/${PICKED_FILE_NAME}`);
 }
 
 /** Deletes the staging database, and every photo directory but the one that the database names. */
@@ -40,7 +35,6 @@ export function deleteStaleBackupFiles(store: Store): Promise<void> {
     store.photos.maintenanceMutex.runExclusive(async () => {
       await Promise.allSettled([
         store.services.fileSystem.remove(getExportDirectory(store)),
-        deletePickedFileCopy(store),
         deleteImportFiles(store),
       ]);
     });

@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { deleteStaleBackupFiles } from '../../data/backup/cleanup';
 import { BackupCancelledError, type BackupProblem, InvalidBackupError } from '../../data/backup/errors';
 import { type ImportSummary, type StagedImport, stageImport } from '../../data/backup/importBackup';
 import { type DataCounts, dataCountsQuery } from '../../data/backup/summary';
@@ -63,8 +62,6 @@ export function useImport(): ImportFlow {
     return runStep('checking', async (options) => {
       // The picker may first download or copy a large file, so progress shows from the start.
       options.onProgress(0);
-      // The start-up clean-up deletes the picker's copy, so it must have run before one is made.
-      await deleteStaleBackupFiles(store);
       const path = await documents.pickFile();
       if (path === null) return state;
       const currentCounts = await store.database.read((session) => dataCountsQuery.run(session, null));

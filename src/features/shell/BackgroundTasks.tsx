@@ -6,6 +6,7 @@ import { useStore } from '../../data/hooks';
 import { deleteUnreferencedPhotos } from '../../data/photoCleanup';
 import { deleteReportFile } from '../../data/reportFiles';
 import { checkAllBadges } from '../../data/write';
+import { PICKED_FILE_NAME } from '../../platform/fileSystem';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useCurrentDate } from '../common';
 
@@ -36,10 +37,11 @@ export function BackgroundTasks(): null {
   }, [store]);
 
   useEffect(() => {
-    // This is not delayed, so it cannot delete a report or an image made in this launch.
+    // This is not delayed, so it cannot delete a report, an image or a picked backup of this launch.
     const { fileSystem } = store.services;
     deleteReportFile(fileSystem).catch(ignoreFailure);
     fileSystem.remove(getSharedImageDirectory(fileSystem)).catch(ignoreFailure);
+    fileSystem.remove(`${fileSystem.cacheDirectory}/${PICKED_FILE_NAME}`).catch(ignoreFailure);
   }, [store]);
 
   return null;

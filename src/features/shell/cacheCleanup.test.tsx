@@ -6,6 +6,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { press, startAppWithPet } from '../../../test/app';
 import { createImageFile } from '../../../test/store';
 import { createTestServices } from '../../../test/testServices';
+import { PICKED_FILE_NAME } from '../../platform/fileSystem';
 
 function writeCacheFile({ fileSystem }, relativePath) {
   const path = join(fileSystem.cacheDirectory, relativePath);
@@ -57,6 +58,13 @@ test('a picked photo outside the cache is kept', async () => {
 test('shared images are deleted at the next launch', async () => {
   const services = createTestServices();
   const path = writeCacheFile(services, 'shared-images/Mochi-2025-01.png');
+  await startAppWithPet({ services });
+  await waitFor(() => expect(existsSync(path)).toBe(false));
+});
+
+test('the copy of a picked backup is deleted at the next launch', async () => {
+  const services = createTestServices();
+  const path = writeCacheFile(services, PICKED_FILE_NAME);
   await startAppWithPet({ services });
   await waitFor(() => expect(existsSync(path)).toBe(false));
 });
