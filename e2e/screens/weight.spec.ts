@@ -27,6 +27,7 @@ test('empty and first entry', async ({ preview }) => {
   await preview.enterText(t('weight.form.weight'), '4.25');
   await preview.capture('weight-add');
   await preview.tap(t('common.save'));
+  await preview.page.getByText(t('weight.history'), { exact: true }).waitFor();
   await preview.capture('weight-first-entry');
 });
 
