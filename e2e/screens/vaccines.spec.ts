@@ -38,8 +38,6 @@ test('empty, then notifications denied', async ({ preview }) => {
   await preview.tap(t('vaccines.empty.action'));
   await preview.tap(t('common.save'));
   await preview.page.getByText(t('reminders.denied.title')).waitFor();
-  // A reload dismisses the badge celebration, which covers the banner.
-  await preview.open('/health');
   await preview.capture('vaccines-notifications-denied');
 });
 

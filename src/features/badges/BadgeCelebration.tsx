@@ -2,18 +2,15 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import Animated, { FadeIn, FadeOut, ZoomIn, ZoomInRotate } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, { FadeIn, FadeOut, LinearTransition, ZoomIn, ZoomInRotate } from 'react-native-reanimated';
 
 import { useStore } from '../../data/hooks';
 import type { BadgeUnlock, Pet } from '../../domain/schemas';
-import { Column, Icon, RADII, Row, SCREEN_MARGIN, Text, useTheme } from '../../ui';
+import { Column, Icon, RADII, Row, SCREEN_MARGIN, Text, useNoticeOffset, useTheme } from '../../ui';
 import { usePets } from '../common';
 import { Medal } from './Medal';
 
 const DURATION_MS = 4_000;
-/** Clears the controls of the tallest header, Home's. Toasts are at the other end of the screen. */
-const TOP_OFFSET = 88;
 const MAX_MEDAL_COUNT = 3;
 const MEDAL_DELAY_MS = 140;
 
@@ -21,7 +18,7 @@ const MEDAL_DELAY_MS = 140;
 function CelebrationBanner({ unlocks, pets }: { unlocks: BadgeUnlock[]; pets: Pet[] }): ReactElement {
   const { t } = useTranslation();
   const { colors, isLargeText } = useTheme();
-  const insets = useSafeAreaInsets();
+  const bottom = useNoticeOffset();
   const separator = t('badges.celebration.listSeparator');
   const badgeKeys = [...new Set(unlocks.map((unlock) => unlock.badgeKey))];
   const badgeNames = badgeKeys.map((key) => t(`badges.items.${key}.name`)).join(separator);
@@ -39,7 +36,8 @@ function CelebrationBanner({ unlocks, pets }: { unlocks: BadgeUnlock[]; pets: Pe
     <Animated.View
       entering={FadeIn.duration(200)}
       exiting={FadeOut.duration(200)}
-      style={[styles.banner, { top: insets.top + TOP_OFFSET, backgroundColor: colors.brand }]}
+      layout={LinearTransition.duration(180)}
+      style={[styles.banner, { bottom, backgroundColor: colors.brand }]}
     >
       <Row style={styles.medals}>
         {badgeKeys.slice(0, isLargeText ? 1 : MAX_MEDAL_COUNT).map((key, index) => (

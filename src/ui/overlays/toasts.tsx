@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ const SHORT_DURATION_MS = 2_500;
 const LONG_DURATION_MS = 8_000;
 /** Clears the tab bar and a form's Save button. */
 const BOTTOM_OFFSET = 80;
+const NOTICE_GAP = 8;
 
 export interface Toast {
   message: string;
@@ -33,11 +34,20 @@ interface ToastControls {
 
 const [ToastContext, useToast] = createRequiredContext<ToastControls>('ToastContext');
 
+/** The height that the visible toast occupies above its bottom offset, or 0 without a toast. */
+const ToastHeightContext = createContext(0);
+
 export { useToast };
+
+/** Returns the distance from the bottom of the screen at which another notice clears the visible toast. */
+export function useNoticeOffset(): number {
+  return useSafeAreaInsets().bottom + BOTTOM_OFFSET + use(ToastHeightContext);
+}
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const { haptics } = usePlatform();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [toastHeight, setToastHeight] = useState(0);
   const controls = useMemo<ToastControls>(
     () => ({
       showToast(nextToast) {
@@ -61,8 +71,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={controls}>
-      {children}
-      {toast && <ToastView toast={toast} onDismiss={controls.dismissToast} />}
+      <ToastHeightContext value={toast ? toastHeight + NOTICE_GAP : 0}>{children}</ToastHeightContext>
+      {toast && <ToastView toast={toast} onDismiss={controls.dismissToast} onHeightChange={setToastHeight} />}
     </ToastContext>
   );
 }
@@ -70,9 +80,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 function ToastView({
   toast: { message, type, action },
   onDismiss,
+  onHeightChange,
 }: {
   toast: Toast;
   onDismiss(): void;
+  onHeightChange(height: number): void;
 }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -80,6 +92,7 @@ function ToastView({
     <Animated.View
       entering={FadeInDown.duration(180)}
       role="status"
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
       style={[
         styles.toast,
         {
