@@ -87,3 +87,24 @@ export function failQueries(services, pattern, message = 'database or disk is fu
   };
   return () => void (isFailing = false);
 }
+
+/**
+ * Returns a function that holds back the statements that match `pattern`, and that itself returns the function
+ * to resume them. Call it before starting the app.
+ */
+export function createQueryPause(services, pattern) {
+  let pause = null;
+  const { open } = services.databaseDriver;
+  services.databaseDriver.open = async (name) => {
+    const connection = await open(name);
+    async function query(sql, parameters) {
+      if (pattern.test(sql)) await pause?.promise;
+      return connection.query(sql, parameters);
+    }
+    return { ...connection, query };
+  };
+  return () => {
+    pause = Promise.withResolvers();
+    return pause.resolve;
+  };
+}

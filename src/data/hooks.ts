@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { createRequiredContext } from '../platform/createRequiredContext';
@@ -33,6 +33,12 @@ export function useLiveQuery<Parameters, Result>(
     placeholderData: options.keepsPreviousResult ? keepPreviousData : undefined,
   });
   return { data, isError, retry: () => void refetch() };
+}
+
+/** Returns a function that resolves once the live queries that are reloading after a write have settled. */
+export function useWaitForQueries(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
 }
 
 function flattenPages<Row>({ pages }: { pages: Row[][] }): Row[] {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type Pet, SEXES, SPECIES } from '../../domain/schemas';
 import { usePlatform } from '../../platform/PlatformContext';
 import { ChoiceField, DateField, Hint, RowGroup, Section, TextField } from '../../ui';
-import { RecordForm, RecordFormLoader, useCurrentDate, useRecordForm } from '../common';
+import { RecordForm, RecordFormLoader, useCurrentDate, usePets, useRecordForm } from '../common';
 import { AvatarField } from './AvatarField';
 import { IdentityFields } from './IdentityFields';
 import { createPetFormSchema } from './petFormSchema';
@@ -13,12 +13,13 @@ import { useDeletePet } from './useDeletePet';
 function PetForm({ pet }: { pet: Pet | null }): ReactElement {
   const { t } = useTranslation();
   const { clock } = usePlatform();
+  const newestPet = usePets().at(-1);
   const deletePet = useDeletePet();
   const form = useRecordForm(createPetFormSchema(useCurrentDate(), pet), {
     avatarUri: pet?.avatarUri ?? null,
     name: pet?.name ?? '',
     breed: pet?.breed ?? '',
-    species: pet?.species ?? 'dog',
+    species: (pet ?? newestPet)?.species ?? 'dog',
     sex: pet?.sex ?? 'unknown',
     birthDate: pet?.birthDate ?? null,
     arrivalDate: pet?.arrivalDate ?? null,

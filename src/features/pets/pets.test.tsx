@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import {
+  createQueryPause,
   enterText,
   failQueries,
   pickValue,
@@ -39,6 +40,23 @@ test('a saved pet is on Home after a restart', async () => {
   await press('Save');
   await restartApp(services);
   expect(await screen.findByRole('button', { name: 'Switch pet. Showing Mochi' })).toBeOnTheScreen();
+});
+
+test('the first-run screen does not reappear while a saved pet is loading', async () => {
+  const services = createTestServices();
+  const pauseQueries = createQueryPause(services, /from "pets" order by/);
+  await openNewPetForm(services);
+  await enterText('Name', 'Mochi');
+  const resumeQueries = pauseQueries();
+  await press('Save');
+  expect(screen.queryByRole('button', { name: 'Add your first pet' })).toBeNull();
+  resumeQueries();
+  expect(await screen.findByRole('button', { name: 'Switch pet. Showing Mochi' })).toBeOnTheScreen();
+});
+
+test('another pet starts with the species of the newest one', async () => {
+  await startAppWithPet({ url: '/pets/edit', pet: { species: 'cat' } });
+  expect(screen.getByRole('radio', { name: 'Cat' })).toBeChecked();
 });
 
 test('a pet needs a name', async () => {

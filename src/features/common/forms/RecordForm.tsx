@@ -9,7 +9,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getStorageErrorCode, type StorageErrorCode } from '../../../data/errors';
-import { useStore } from '../../../data/hooks';
+import { useStore, useWaitForQueries } from '../../../data/hooks';
 import { deleteDraft } from '../../../data/repositories/drafts';
 import { commitWrite } from '../../../data/write';
 import type { Writer } from '../../../data/writer';
@@ -61,6 +61,7 @@ export function RecordForm<Input extends FieldValues, Output, Saved>({
   const { t } = useTranslation();
   const store = useStore();
   const write = useWrite();
+  const waitForQueries = useWaitForQueries();
   const { haptics } = usePlatform();
   const { showToast } = useToast();
   const insets = useSafeAreaInsets();
@@ -85,6 +86,8 @@ export function RecordForm<Input extends FieldValues, Output, Saved>({
         if (draftKey !== undefined) await deleteDraft(writer.session, draftKey);
         return save(writer, values);
       });
+      // The screen below would otherwise show its previous rows, or its empty state, first.
+      await waitForQueries();
       showToast({ message: t('common.saved') });
       onSaved?.(saved);
       exitForm(goBack);
