@@ -10,7 +10,7 @@ import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { StatCard, type StatCardContent } from '../../ui';
 import { getHealthHref, useCurrentDate, useCurrentPet } from '../common';
-import { describeState, getVaccineName } from './describeVaccine';
+import { describeDueDate, describeState, getVaccineName } from './describeVaccine';
 
 /** `trackedDoses` is sorted by due date, which puts the overdue ones first. */
 function createContent(
@@ -36,7 +36,10 @@ function createContent(
         : describeState(nextDose.nextDueOn, formatter),
     lines: [
       overdueCount > 1 ? t('vaccines.card.andMore', { vaccine, count: overdueCount - 1 }) : vaccine,
-      t('vaccines.card.dueSoon', { count: dueSoonCount, days: DUE_SOON_DAYS }),
+      // Under "Overdue", a count of 0 would read as if nothing were due.
+      overdueCount > 0 && dueSoonCount === 0
+        ? describeDueDate(nextDose.nextDueOn, formatter)
+        : t('vaccines.card.dueSoon', { count: dueSoonCount, days: DUE_SOON_DAYS }),
     ],
   };
 }

@@ -142,6 +142,11 @@ describe('Home', () => {
     expect(screen.getByRole('tab', { name: 'Vaccines', selected: true })).toBeOnTheScreen();
   });
 
+  test('the card gives the date of an overdue dose when nothing else is due soon', async () => {
+    await startAppWithPet({ seed: seedOverdueDose });
+    expect(screen.getByRole('button', { name: /^Vaccines/ })).toHaveTextContent(/Was due 13 June$/);
+  });
+
   test('the card counts doses due from today to 30 days ahead', async () => {
     const dueDates = {
       rabies: '2026-06-13',

@@ -20,7 +20,7 @@ export const medications = {
   givenAt: 'Given {{when}}',
   lastGiven: 'Last given {{when}}',
   sinceLastDose: 'Last dose {{gap}} ago',
-  neverGiven: 'Not given yet',
+  neverGiven: 'No dose recorded as given',
   nextDose: 'Next dose {{when}}',
   when: {
     yesterday: 'yesterday at {{time}}',

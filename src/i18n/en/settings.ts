@@ -54,7 +54,7 @@ export const settings = {
     leadDays_one: '{{count}} day',
     leadDays_other: '{{count}} days',
     leadHint:
-      'How long before a dose is due we first remind you. We remind you again on the day, and a week later if it is still due.',
+      'Choose how early the first reminder comes. Another comes on the day, and one a week later if the dose is still due.',
     notifications: 'Notifications',
     status: { granted: 'On', denied: 'Off', undetermined: 'Not asked yet' },
     statusHint: {

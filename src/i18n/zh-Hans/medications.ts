@@ -22,7 +22,7 @@ export const medications: Catalog['medications'] = {
   givenAt: '{{when}} 已给药',
   lastGiven: '上次给药：{{when}}',
   sinceLastDose: '距上次给药 {{gap}}',
-  neverGiven: '还没有给过药',
+  neverGiven: '还没有给药记录',
   nextDose: '下次给药：{{when}}',
   when: {
     yesterday: '昨天 {{time}}',
