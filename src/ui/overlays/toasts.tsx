@@ -19,6 +19,8 @@ const LONG_DURATION_MS = 8_000;
 /** Clears the tab bar and a form's Save button. */
 const BOTTOM_OFFSET = 80;
 const NOTICE_GAP = 8;
+/** Assumed until a toast is measured. */
+const SINGLE_LINE_HEIGHT = 52;
 
 export interface Toast {
   message: string;
@@ -47,7 +49,7 @@ export function useNoticeOffset(): number {
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const { haptics } = usePlatform();
   const [toast, setToast] = useState<Toast | null>(null);
-  const [toastHeight, setToastHeight] = useState(0);
+  const [toastHeight, setToastHeight] = useState(SINGLE_LINE_HEIGHT);
   const controls = useMemo<ToastControls>(
     () => ({
       showToast(nextToast) {
