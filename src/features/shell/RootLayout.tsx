@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { DialogProvider, OverlayHost, ToastProvider, useTheme } from '../../ui';
+import { DialogProvider, OverlayHost, ScreenFocusContext, ToastProvider, useTheme } from '../../ui';
 import { BadgeCelebration } from '../badges';
 import { ExpenseMonthProvider } from '../expenses';
 import { AppStateProvider } from './AppStateProvider';
@@ -30,7 +30,11 @@ function RootStack(): ReactElement | null {
           // Forms are not native modals, which iOS would draw above the toasts and sheets.
           animation: route.name.endsWith('/edit') ? 'fade_from_bottom' : 'default',
         })}
-        screenLayout={({ route, children }) => <PetGate routeName={route.name}>{children}</PetGate>}
+        screenLayout={({ route, navigation, children }) => (
+          <ScreenFocusContext value={navigation.isFocused}>
+            <PetGate routeName={route.name}>{children}</PetGate>
+          </ScreenFocusContext>
+        )}
       />
       <BackgroundTasks />
       <Reminders />
