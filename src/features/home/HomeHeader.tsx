@@ -34,7 +34,12 @@ export function HomeHeader(): ReactElement {
           style={{ justifyContent: 'flex-end' }}
         >
           <Row gap={4}>
-            <Text variant={isCompact ? 'heading' : 'largeTitle'} numberOfLines={2} maxScale={1.1}>
+            <Text
+              variant={isCompact ? 'heading' : 'largeTitle'}
+              numberOfLines={2}
+              maxScale={1.1}
+              style={{ minWidth: 0 }}
+            >
               {pet.name}
             </Text>
             <Icon icon={ChevronDown} size={18} />

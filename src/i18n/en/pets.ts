@@ -9,7 +9,7 @@ export const pets = {
     addTitle: 'Add a pet',
     editTitle: 'Edit pet',
     name: 'Name',
-    namePlaceholder: 'What do you call them?',
+    namePlaceholder: 'Your pet’s name',
     breed: 'Breed',
     breedPlaceholder: 'Optional',
     species: 'Species',

@@ -41,6 +41,7 @@ export function TextField({
   returnKeyType = 'done',
   ...props
 }: TextFieldProps): ReactElement {
+  const { isLargeText } = useTheme();
   const field = useField<string>(name);
   const nextInputProps: TextInputProps =
     returnKeyType === 'next'
@@ -48,7 +49,7 @@ export function TextField({
       : {};
   return (
     <FieldFrame field={field} isRow>
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText && styles.largeTextRow]}>
         <Text aria-hidden variant="caption" color="textMuted">
           {label}
         </Text>
@@ -115,6 +116,7 @@ export function NumberField({ name, label, prefix, suffix, ...props }: NumberFie
 const styles = StyleSheet.create({
   input: { minHeight: TOUCH_TARGET, padding: 0 },
   row: { paddingHorizontal: 16, paddingTop: 11 },
+  largeTextRow: { gap: 4, paddingBottom: 8 },
   singleLine: { marginTop: -8 },
   multiline: { minHeight: 104, paddingTop: 4, paddingBottom: 12, textAlignVertical: 'top' },
   numberCard: { gap: 0, paddingBottom: 8 },
