@@ -11,7 +11,7 @@ export function Card({ style, ...props }: ViewProps): ReactElement {
   return <View style={[styles.card, { backgroundColor: colors.surface }, style]} {...props} />;
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   const { colors } = useTheme();
   return <View style={{ height: 1, backgroundColor: colors.border }} />;
 }
