@@ -42,6 +42,8 @@ export function defineIllnessCase(
   entries: (Omit<SaveInput<'illnessEntries'>, 'caseId' | 'photoUris'> & { photoUris?: string[] })[],
 ): SaveEvent[] {
   const { id: caseId, startedOn } = illnessCase;
+  const lastDate = entries.at(-1)?.date ?? startedOn;
+  const recoveredOn = illnessCase.status === 'recovered' ? lastDate : null;
   return [
     defineSave(startedOn, 'illnessCases', { ...illnessCase, status: 'active' }),
     ...entries.map((entry, index) =>
@@ -52,6 +54,6 @@ export function defineIllnessCase(
         ...entry,
       }),
     ),
-    defineSave(entries.at(-1)?.date ?? startedOn, 'illnessCases', illnessCase),
+    defineSave(lastDate, 'illnessCases', { ...illnessCase, recoveredOn }),
   ];
 }

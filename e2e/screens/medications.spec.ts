@@ -6,6 +6,7 @@ async function openInsulinPanel(preview, options = {}) {
   await preview.open(PANEL_PATH, { dataset: 'sample', ...options });
   await preview.tap(preview.t('common.switchPet', { name: 'Mochi' }));
   await preview.page.getByRole('dialog').getByText('汤圆').click();
+  await getDoseButtons(preview).first().waitFor();
 }
 
 function getDoseButtons(preview) {
@@ -46,6 +47,7 @@ test('ended course, loading and error', async ({ preview }) => {
   await preview.tap(/Ear drops/);
   await preview.capture('medication-detail-loading');
   await preview.page.evaluate(() => window.previewControls.clearFault('queryHang'));
+  await preview.getControl(/^Ear infection/).waitFor();
   await preview.capture('medication-detail-ended');
   await preview.open('/health?tab=weight');
   await preview.injectFault('queryError');
@@ -73,7 +75,6 @@ test('the first schedule, without exact alarms', async ({ preview }) => {
 
 test('a new time zone', async ({ preview, context }) => {
   await openInsulinPanel(preview);
-  await getDoseButtons(preview).first().waitFor();
   await context.addInitScript(() => {
     const { resolvedOptions } = Intl.DateTimeFormat.prototype;
     Intl.DateTimeFormat.prototype.resolvedOptions = function () {

@@ -17,6 +17,7 @@ export * from './photos/PhotoStrip';
 export * from './photos/StoredPhoto';
 export * from './photos/usePhotoImport';
 export * from './recordLoaders';
+export * from './RecordTitle';
 export * from './routes';
 export * from './states';
 export * from './TabHeader';

@@ -32,7 +32,14 @@ import {
   Section,
   Text,
 } from '../../ui';
-import { getRecordHref, QueryFallback, RecordDetailLoader, useCurrentDate, useCurrentPet } from '../common';
+import {
+  getRecordHref,
+  QueryFallback,
+  RecordDetailLoader,
+  RecordTitle,
+  useCurrentDate,
+  useCurrentPet,
+} from '../common';
 import { AdherenceCard } from './AdherenceCard';
 import { DoseSheet } from './DoseSheet';
 import { HistoryDayRow } from './HistoryDayRow';
@@ -95,9 +102,7 @@ function ScheduleHistory({
     <Column gap={16} style={{ paddingBottom: 8 }}>
       <Column gap={4} align="flex-start">
         <Pill tone={STATE_TONES[state]} label={t(`medications.scheduleStates.${state}`)} />
-        <Text role="heading" variant="largeTitle">
-          {schedule.name}
-        </Text>
+        <RecordTitle title={schedule.name} />
         <Text>{describeSchedule(schedule, formatter)}</Text>
         <Text color="textMuted">{describeScheduleDates(schedule, formatter)}</Text>
       </Column>
@@ -152,7 +157,7 @@ function MedicationDetail({ schedule }: { schedule: MedicationSchedule }): React
   return (
     <Screen
       scrolls={false}
-      header={<Header subtitle={t('common.form.forPet', { name: pet.name })} trailing={editButton} />}
+      header={<Header title={t('medications.detail.title')} subtitle={pet.name} trailing={editButton} />}
     >
       <ScheduleHistory schedule={schedule} today={today} />
     </Screen>

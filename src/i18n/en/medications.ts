@@ -49,6 +49,7 @@ export const medications = {
     noDoses: 'No doses',
   },
   detail: {
+    title: 'Medication',
     adherence: 'Share of doses given',
     recentDays: 'Given in the last {{days}} days',
     wholeCourse: 'Given over the whole course',

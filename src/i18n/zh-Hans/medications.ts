@@ -45,6 +45,7 @@ export const medications: Catalog['medications'] = {
     noDoses: '不用给药',
   },
   detail: {
+    title: '用药详情',
     adherence: '给药完成率',
     recentDays: '最近 {{days}} 天的完成率',
     wholeCourse: '整个疗程的完成率',
@@ -88,7 +89,7 @@ export const medications: Catalog['medications'] = {
     startsOn: '第一天',
     endsOn: '最后一天',
     endHint: '不设最后一天，就会一直提醒，直到你停药。',
-    case: '相关病例',
+    case: '相关病历',
     noCase: '无',
   },
   guard: {
