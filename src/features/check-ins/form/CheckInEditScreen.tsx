@@ -53,6 +53,7 @@ function CheckInForm({ checkIn }: { checkIn: CheckIn | null }): ReactElement {
       title={t(checkIn ? 'checkIns.form.editTitle' : 'checkIns.form.addTitle')}
       pet={pet}
       draftKey={`checkIns/${pet.id}/${checkIn?.id ?? 'new'}`}
+      draftOverrides={pressedCoordinates === '' ? undefined : { coordinates: pressedCoordinates }}
       save={(writer, { coordinates, ...values }) =>
         writer.save('checkIns', { ...values, ...coordinates, id: checkIn?.id, petId: pet.id })
       }

@@ -114,6 +114,16 @@ test('the draft, with its photo, is restored after a restart', async () => {
   expect(screen.getByRole('button', { name: 'Open photo 1 of 1' })).toBeOnTheScreen();
 });
 
+test('a restored draft takes the position of a new long press', async () => {
+  const { services } = await openNamedForm();
+  await enterText('Coordinates', '30.25, 120.16');
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  await restartApp(services, `${FORM_URL}?coordinates=29.43,121.96`);
+  await screen.findByDisplayValue('Su Causeway');
+
+  expectValue('Coordinates', '29.43,121.96');
+});
+
 describe('coordinates', () => {
   test('come from a picked city', async () => {
     await openForm();

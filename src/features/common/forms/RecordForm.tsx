@@ -44,6 +44,8 @@ interface RecordFormProps<Input extends FieldValues, Output, Saved> {
   onDelete?(): Promise<boolean>;
   /** Keeps a draft under this key. A `photoUris` value protects its photos from the clean-up. */
   draftKey?: string;
+  /** Values that take precedence over those of a restored draft. */
+  draftOverrides?: Partial<Input>;
   children: ReactNode;
 }
 
@@ -56,6 +58,7 @@ export function RecordForm<Input extends FieldValues, Output, Saved>({
   onSaved,
   onDelete,
   draftKey,
+  draftOverrides,
   children,
 }: RecordFormProps<Input, Output, Saved>): ReactElement {
   const { t } = useTranslation();
@@ -71,7 +74,12 @@ export function RecordForm<Input extends FieldValues, Output, Saved>({
   // A second tap on Save or Delete can arrive before the render that disables the button.
   const isWriteLocked = useRef(false);
   const { isExiting, exitForm } = useFormExit(isDirty || isFieldBusy, discardDraft);
-  const draftStatus = useDraft(form, { key: draftKey, petId: pet?.id, isPaused: isSubmitting || isExiting });
+  const draftStatus = useDraft(form, {
+    key: draftKey,
+    petId: pet?.id,
+    overrides: draftOverrides,
+    isPaused: isSubmitting || isExiting,
+  });
 
   function discardDraft(): void {
     if (draftKey !== undefined) void write((writer) => deleteDraft(writer.session, draftKey));

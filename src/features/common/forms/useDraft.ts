@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useStore } from '../../../data/hooks';
@@ -8,10 +8,11 @@ const SAVE_DELAY_MS = 300;
 
 export type DraftStatus = 'loading' | 'restored' | 'none';
 
-interface DraftOptions {
+interface DraftOptions<Input> {
   /** Undefined for a form that keeps no draft. */
   key: string | undefined;
   petId: string | undefined;
+  overrides: Partial<Input> | undefined;
   /** True while the form saves or closes, when a late write would bring the draft back. */
   isPaused: boolean;
 }
@@ -19,10 +20,13 @@ interface DraftOptions {
 /** Restores the form's stored draft, then stores each change so that it survives the process being killed. */
 export function useDraft<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
-  { key, petId, isPaused }: DraftOptions,
+  { key, petId, overrides, isPaused }: DraftOptions<Input>,
 ): DraftStatus {
   const store = useStore();
   const [status, setStatus] = useState<DraftStatus>(key === undefined ? 'none' : 'loading');
+  const restoreValues = useEffectEvent((draftValues: FieldValues) =>
+    form.reset({ ...form.getValues(), ...draftValues, ...overrides }, { keepDefaultValues: true }),
+  );
 
   useEffect(() => {
     if (key === undefined) return;
@@ -32,13 +36,13 @@ export function useDraft<Input extends FieldValues, Output>(
         (draft) => {
           if (draft) {
             store.photos.retainPhotos(draft.photoUris);
-            form.reset({ ...form.getValues(), ...draft.formValues }, { keepDefaultValues: true });
+            restoreValues(draft.formValues);
           }
           setStatus(draft ? 'restored' : 'none');
         },
         () => setStatus('none'),
       );
-  }, [store, form, key]);
+  }, [store, key]);
 
   useEffect(() => {
     if (key === undefined || petId === undefined || isPaused) return;
