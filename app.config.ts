@@ -18,6 +18,7 @@ const usageTexts = englishTexts.ios;
 
 /** Permissions that Expo's template or a library's manifest would add, and that the app never uses. */
 const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
   'android.permission.SYSTEM_ALERT_WINDOW',

@@ -85,6 +85,7 @@ describe('Android', () => {
   });
 
   it.each([
+    'ACCESS_WIFI_STATE',
     'READ_EXTERNAL_STORAGE',
     'READ_MEDIA_VISUAL_USER_SELECTED',
     'RECORD_AUDIO',

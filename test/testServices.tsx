@@ -57,6 +57,7 @@ export function createTestServices({ now = undefined, locale = {} } = {}) {
       appVersion: '1.0.0',
       getLocale: () => ({ languageTag: 'en-GB', currency: 'USD', decimalSeparator: '.', ...locale }),
       useFontScale: () => 1,
+      useIsOffline: jest.fn(() => false),
       setColorScheme: jest.fn(),
       subscribeToForeground: foreground.subscribe,
       emitForeground: foreground.emit,

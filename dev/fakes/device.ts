@@ -1,3 +1,5 @@
+import { useSyncExternalStore } from 'react';
+
 import { version } from '../../package.json';
 import type { DeviceLocale, DeviceService } from '../../src/platform/device';
 import type { LocationService } from '../../src/platform/location';
@@ -32,11 +34,22 @@ function getLocale(): DeviceLocale {
   };
 }
 
+function subscribeToConnectivity(listener: () => void): () => void {
+  const eventTypes = ['online', 'offline'];
+  eventTypes.forEach((type) => window.addEventListener(type, listener));
+  return () => eventTypes.forEach((type) => window.removeEventListener(type, listener));
+}
+
+function useIsOffline(): boolean {
+  return useSyncExternalStore(subscribeToConnectivity, () => !navigator.onLine);
+}
+
 export function createDeviceService({ fontScale }: Pick<PreviewOptions, 'fontScale'>): DeviceService {
   return {
     appVersion: version,
     getLocale,
     useFontScale: () => fontScale,
+    useIsOffline,
     setColorScheme(scheme) {
       document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;
     },

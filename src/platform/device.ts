@@ -17,6 +17,8 @@ export interface DeviceService {
   getLocale(): DeviceLocale;
   /** A React hook that returns the system's text size factor. */
   useFontScale(): number;
+  /** A React hook that returns true once the system reports that there is no internet connection. */
+  useIsOffline(): boolean;
   /** Applies the owner's theme to system interface such as pickers and the keyboard. */
   setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
   /** Calls `listener` each time the app becomes active. Returns the unsubscribe function. */

@@ -22,6 +22,7 @@ export const nativeModules = {
   ExpoImageManipulator: { manipulate: jest.fn() },
   ExpoKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
   ExpoLocalization: { getLocales: jest.fn(), getCalendars: jest.fn() },
+  ExpoNetwork: { getNetworkStateAsync: jest.fn(), addListener: jest.fn(() => ({ remove: jest.fn() })) },
   ExpoPrint: { printToFileAsync: jest.fn() },
   ExpoMediaLibraryNext: {
     requestPermissionsAsync: jest.fn(),

@@ -173,6 +173,15 @@ test('with online tiles off, the map has only the bundled source', async () => {
   expect(Object.keys((await screen.findByTestId('map')).props.mapStyle.sources)).toEqual(['land']);
 });
 
+test('without a network, the land outlines are drawn at every zoom level', async () => {
+  const services = createTestServices();
+  services.device.useIsOffline.mockReturnValue(true);
+  await openMap([LAKE], { services });
+  const { layers } = (await screen.findByTestId('map')).props.mapStyle;
+
+  expect(layers.find(({ id }) => id === 'land')).not.toHaveProperty('maxzoom');
+});
+
 test('5,000 check-ins mount at most 40 rows and 40 markers', async () => {
   const services = createTestServices();
   await withStore(services, (store) =>

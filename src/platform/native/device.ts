@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
+import { useNetworkState } from 'expo-network';
 import { Appearance, AppState, BackHandler, Linking, useWindowDimensions } from 'react-native';
 
 import type { DeviceService } from '../device';
@@ -23,6 +24,9 @@ export const device: DeviceService = {
   },
   useFontScale() {
     return useWindowDimensions().fontScale;
+  },
+  useIsOffline() {
+    return useNetworkState().isInternetReachable === false;
   },
   setColorScheme: (scheme) => Appearance.setColorScheme(scheme === 'system' ? 'auto' : scheme),
   subscribeToForeground(listener) {

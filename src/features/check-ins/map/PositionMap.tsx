@@ -7,7 +7,7 @@ import type { PlaceType } from '../../../domain/schemas';
 import { PlacePin } from './pins';
 import { StyledMap } from './StyledMap';
 
-/** At both levels the bundled outlines are still drawn, so the map is not blank without a network. */
+/** At both levels the bundled outlines are drawn, so the map is not blank while street tiles load. */
 const STILL_ZOOM = 6;
 const INTERACTIVE_ZOOM = 9;
 

@@ -25,9 +25,10 @@ interface StyledMapProps extends Omit<MapViewProps, 'mapStyle' | 'transitionDura
 /** Fills its parent with the app's map, in the current theme and language, and credits the tiles. */
 export function StyledMap({ bottomInset = 0, ...mapProps }: StyledMapProps): ReactElement {
   const { t } = useTranslation();
-  const { MapView } = usePlatform();
+  const { device, MapView } = usePlatform();
   const { colors, colorScheme } = useTheme();
   const { onlineTilesEnabled } = useSettings();
+  const isOffline = device.useIsOffline();
   const language = useLanguage();
   const landQuery = useLandOutlines();
   const land = landQuery.isError ? NO_LAND : landQuery.data?.fine;
@@ -38,7 +39,7 @@ export function StyledMap({ bottomInset = 0, ...mapProps }: StyledMapProps): Rea
       {land && (
         <MapView
           {...mapProps}
-          mapStyle={getMapStyle({ colorScheme, language, onlineTilesEnabled }, land)}
+          mapStyle={getMapStyle({ colorScheme, language, onlineTilesEnabled, isOffline }, land)}
           transitionDurationMs={isAnimated ? TRANSITION_DURATION_MS : 0}
         />
       )}

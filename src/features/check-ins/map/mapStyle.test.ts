@@ -5,7 +5,7 @@ import { parseLandOutlines } from '../../../domain/geography/land';
 import { getMapStyle } from './mapStyle';
 
 const land = parseLandOutlines(readAssetText('land')).fine;
-const options = { colorScheme: 'light', language: 'en', onlineTilesEnabled: true } as const;
+const options = { colorScheme: 'light', language: 'en', onlineTilesEnabled: true, isOffline: false } as const;
 
 function listHosts(style) {
   return [...new Set(JSON.stringify(style).match(/(?<=\/\/)[^/"]+/g))];
@@ -25,4 +25,8 @@ test('online tiles come from one host', () => {
 
 test('with online tiles off, the style names no host', () => {
   expect(listHosts(getMapStyle({ ...options, onlineTilesEnabled: false }, land))).toEqual([]);
+});
+
+test('online, street tiles replace the outlines at street level', () => {
+  expect(getMapStyle(options, land).layers.find(({ id }) => id === 'land').maxzoom).toBe(9.5);
 });

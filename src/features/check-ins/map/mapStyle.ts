@@ -14,15 +14,17 @@ export interface MapStyleOptions {
   colorScheme: 'light' | 'dark';
   language: Language;
   onlineTilesEnabled: boolean;
+  /** Keeps the outlines at every zoom level, because only cached street tiles can load. */
+  isOffline: boolean;
 }
 
 function createMapStyle(
-  { colorScheme, language, onlineTilesEnabled }: MapStyleOptions,
+  { colorScheme, language, onlineTilesEnabled, isOffline }: MapStyleOptions,
   land: MultiPolygon,
 ): MapStyle {
   const colors = MAP_COLORS[colorScheme];
 
-  const outlineZoomRange = onlineTilesEnabled ? { maxzoom: STREET_ZOOM } : {};
+  const outlineZoomRange = onlineTilesEnabled && !isOffline ? { maxzoom: STREET_ZOOM } : {};
   const outlineStyle: MapStyle = {
     version: 8,
     sources: {
