@@ -1,9 +1,11 @@
-import { geoGraticule, geoMercator, geoPath } from 'd3-geo';
+import { geoGraticule, geoMercator, geoPath, type GeoProjection } from 'd3-geo';
+import type { MultiPolygon } from 'geojson';
 
 import { getBounds } from '../../../domain/geography/camera';
 import type { Coordinates } from '../../../domain/geography/coordinates';
 import type { LandOutlines } from '../../../domain/geography/land';
 import { estimateTextWidth } from '../../../domain/textLayout';
+import { cropLand } from './cropLand';
 
 export const LABEL_FONT_SIZE = 10;
 export const LABEL_HEIGHT = 16;
@@ -12,7 +14,11 @@ export const LABEL_HEIGHT = 16;
 const MIN_SPAN_DEGREES = 3;
 const COARSE_SPAN_DEGREES = 40;
 const MAX_LATITUDE = 80;
+/** Mercator projects the poles to infinity. */
+const MAX_LAND_LATITUDE = 89.9;
 const MARGIN = 34;
+/** Paths extend this far beyond the map, so that their cut edges are hidden. */
+const BLEED = 2;
 const PIN_RADIUS = 6;
 
 interface Box {
@@ -69,8 +75,35 @@ function placeLabels(pins: MapPin[], mapWidth: number, mapHeight: number): MapPi
   });
 }
 
-function clampLatitude(lat: number): number {
-  return Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
+function clampLatitude(lat: number, limit = MAX_LATITUDE): number {
+  return Math.max(-limit, Math.min(limit, lat));
+}
+
+/** Projects only the visible positions of `land`. `geoPath` would project all of them, which is slow on Hermes. */
+function createLandPath(
+  land: MultiPolygon,
+  projection: GeoProjection,
+  width: number,
+  height: number,
+): string {
+  const centerLng = -projection.rotate()[0];
+  const unitsPerDegree = (projection.scale() * Math.PI) / 180;
+  const halfSpan = (width / 2 + BLEED) / unitsPerDegree;
+  const getLatitude = (y: number): number => projection.invert?.([width / 2, y])?.[1] ?? 0;
+  const rings = cropLand(land, {
+    west: centerLng - halfSpan,
+    east: centerLng + halfSpan,
+    south: getLatitude(height + BLEED),
+    north: getLatitude(-BLEED),
+  });
+
+  function formatPoint([lng = 0, lat = 0]: number[]): string {
+    // `projection` would wrap a longitude beyond the antimeridian to the other side of the map.
+    const x = width / 2 + (lng - centerLng) * unitsPerDegree;
+    const y = projection([centerLng, clampLatitude(lat, MAX_LAND_LATITUDE)])?.[1] ?? 0;
+    return `${x.toFixed(1)},${y.toFixed(1)}`;
+  }
+  return rings.map((ring) => `M${ring.map(formatPoint).join('L')}Z`).join('');
 }
 
 /** Fits `land` to `places`, of which there is at least one. */
@@ -99,8 +132,8 @@ export function computeMapGeometry(
       { type: 'MultiPoint', coordinates: corners },
     )
     .clipExtent([
-      [-2, -2],
-      [width + 2, height + 2],
+      [-BLEED, -BLEED],
+      [width + BLEED, height + BLEED],
     ]);
   const drawPath = geoPath(projection).digits(1);
   const visibleSpan = ((width / projection.scale()) * 180) / Math.PI;
@@ -111,7 +144,12 @@ export function computeMapGeometry(
     return { name, x, y };
   });
   return {
-    landPath: drawPath(visibleSpan > COARSE_SPAN_DEGREES ? land.coarse : land.fine) ?? '',
+    landPath: createLandPath(
+      visibleSpan > COARSE_SPAN_DEGREES ? land.coarse : land.fine,
+      projection,
+      width,
+      height,
+    ),
     gridPath: drawPath(geoGraticule().step([gridStep, gridStep]).precision(45)()) ?? '',
     pins: placeLabels(pins, width, height),
   };
