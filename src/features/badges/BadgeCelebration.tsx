@@ -7,8 +7,7 @@ import Animated, { FadeIn, FadeOut, LinearTransition, ZoomIn, ZoomInRotate } fro
 import { useStore } from '../../data/hooks';
 import type { BadgeUnlock, Pet } from '../../domain/schemas';
 import { Column, Icon, RADII, Row, SCREEN_MARGIN, Text, useNoticeOffset, useTheme } from '../../ui';
-import { usePets } from '../common';
-import { Medal } from './Medal';
+import { Medal, usePets } from '../common';
 
 const DURATION_MS = 4_000;
 const MAX_MEDAL_COUNT = 3;

@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import type { BadgeStatus } from '../../data/repositories/badges';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Card, Column, Pill, ProgressBar, Sheet, Text } from '../../ui';
-import { useCurrentPet } from '../common';
+import { Medal, useCurrentPet } from '../common';
 import { describeProgress } from './describeProgress';
-import { Medal } from './Medal';
 
 export function BadgeSheet({ badge, onClose }: { badge: BadgeStatus; onClose(): void }): ReactElement {
   const { t } = useTranslation();

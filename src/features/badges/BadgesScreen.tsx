@@ -18,10 +18,9 @@ import {
   Touchable,
   useTheme,
 } from '../../ui';
-import { QueryFallback, useCurrentDate, useCurrentPet } from '../common';
+import { Medal, QueryFallback, useCurrentDate, useCurrentPet } from '../common';
 import { BadgeSheet } from './BadgeSheet';
 import { describeProgress } from './describeProgress';
-import { Medal } from './Medal';
 
 function BadgeSummary({ badges }: { badges: BadgeStatus[] }): ReactElement {
   const { t } = useTranslation();

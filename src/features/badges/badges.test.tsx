@@ -13,7 +13,7 @@ import {
 import { addCheckIn } from '../../../test/checkIns';
 import { createTestServices } from '../../../test/testServices';
 import { BADGE_KEYS } from '../../domain/schemas';
-import { MEDAL_DESIGNS } from './medalDesigns';
+import { MEDAL_DESIGNS } from '../common/medalDesigns';
 
 const CELEBRATION = / earned /;
 

@@ -1,4 +1,3 @@
 export { BadgeCelebration } from './BadgeCelebration';
 export { BadgesCard } from './BadgesCard';
 export { BadgesScreen } from './BadgesScreen';
-export { Medal } from './Medal';

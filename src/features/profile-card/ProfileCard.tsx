@@ -15,11 +15,13 @@ import {
   ArtPhoto,
   ArtText,
   joinDetails,
+  Medal,
   useArtScale,
   useCurrentDate,
 } from '../common';
 
-const TEXT_WIDTH = 264;
+const TEXT_WIDTH = 256;
+const MEDAL_SIZE = 66;
 
 interface ProfileCardProps {
   pet: Pet;
@@ -71,19 +73,8 @@ export function ProfileCard({ pet, cityCount, badgeCount }: ProfileCardProps): R
         <ArtPhoto photoUri={pet.avatarUri} scene="park" species={pet.species} />
       </ArtBox>
       <ArtBox style={{ gap: 13, paddingHorizontal: 20, paddingTop: 14, paddingBottom: 18 }}>
-        <ArtBox
-          style={{
-            position: 'absolute',
-            top: -28,
-            right: 20,
-            padding: 12,
-            borderRadius: 28,
-            borderWidth: 4,
-            borderColor: LIGHT_COLORS.surface,
-            backgroundColor: LIGHT_COLORS.brandAccent,
-          }}
-        >
-          <ArtIcon icon={PawPrint} color="brand" size={24} />
+        <ArtBox style={{ position: 'absolute', top: -34, right: 16 }}>
+          <Medal badgeKey="pet_created" size={MEDAL_SIZE * scale} />
         </ArtBox>
         <ArtBox style={{ gap: 1 }}>
           <ArtText font="display" size={fitFontSize(pet.name, TEXT_WIDTH, 34)}>

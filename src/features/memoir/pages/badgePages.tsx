@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { groupBySize } from '../../../domain/textLayout';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { SceneIllustration } from '../../../ui';
-import { Medal } from '../../badges';
-import { ArtBox, ArtText, useArtScale } from '../../common';
+import { ArtBox, ArtText, Medal, useArtScale } from '../../common';
 import type { MemoirContent } from '../memoirContent';
 import { IllustratedNote, PageFrame, Panel } from './PageFrame';
 
 const MAX_BADGES_PER_PAGE = 9;
+const DENSE_COLUMN_COUNT = 3;
 /** A page with at most this many badges also tells each one's story. */
 const MAX_STORY_COUNT = 2;
 /** The first layout whose `maxCount` holds the page's badges is used. */
@@ -29,9 +29,7 @@ function MedalGrid({ pet, badges }: Pick<MemoirContent, 'pet' | 'badges'>): Reac
     LAYOUTS.find(({ maxCount }) => badges.length <= maxCount) ?? DENSE_LAYOUT;
   return (
     <Panel fill padding={8}>
-      <ArtBox
-        style={{ flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: fontSize - 4 }}
-      >
+      <ArtBox style={{ flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: 14 }}>
         {badges.map(({ badgeKey, date }) => (
           <ArtBox key={badgeKey} style={{ width: cellWidth, alignItems: 'center' }}>
             <Medal badgeKey={badgeKey} size={medalSize * scale} />
@@ -71,7 +69,9 @@ export function createBadgePages(content: MemoirContent, t: TFunction): ReactEle
       </PageFrame>,
     ];
   }
-  const badgesPerPage = Math.ceil(badges.length / Math.ceil(badges.length / MAX_BADGES_PER_PAGE));
+  const pageCount = Math.ceil(badges.length / MAX_BADGES_PER_PAGE);
+  // Whole rows, spread evenly over the pages.
+  const badgesPerPage = Math.ceil(badges.length / pageCount / DENSE_COLUMN_COUNT) * DENSE_COLUMN_COUNT;
   return groupBySize(
     badges,
     () => 1,

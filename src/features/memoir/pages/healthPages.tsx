@@ -9,7 +9,7 @@ import { SceneIllustration } from '../../../ui';
 import { ArtFigures, ArtText, joinDetails } from '../../common';
 import type { MemoirContent } from '../memoirContent';
 import { IllustratedNote, PageFrame, type PageProps, Panel } from './PageFrame';
-import { measureTagsHeight, paginateTags, type Tag, TagList } from './tags';
+import { measureTagsHeight, paginateTags, type Tag, TagList, TagPageFiller } from './tags';
 import { WeightCurve } from './WeightCurve';
 
 const FIRST_PAGE_TAG_HEIGHT = 111;
@@ -99,6 +99,7 @@ export function createHealthPages(content: MemoirContent, t: TFunction): ReactEl
     >
       {index === 0 && <HealthSummary content={content} tags={tags} />}
       <TagList tags={tags} />
+      {index > 0 && <TagPageFiller tags={tags} illustration={<SceneIllustration scene="park" />} />}
     </PageFrame>
   ));
 }

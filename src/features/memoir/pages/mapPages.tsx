@@ -8,7 +8,7 @@ import { ArtBox, ArtText, joinDetails } from '../../common';
 import type { MemoirContent } from '../memoirContent';
 import { FootprintMap } from './FootprintMap';
 import { CONTENT_HEIGHT, IllustratedNote, PageFrame } from './PageFrame';
-import { measureTagsHeight, paginateTags, type Tag, TagList } from './tags';
+import { measureTagsHeight, paginateTags, type Tag, TagList, TagPageFiller } from './tags';
 
 const FIRST_PAGE_TAG_HEIGHT = 111;
 /** The summary line and the gaps around the map. */
@@ -71,6 +71,7 @@ export function createMapPages(content: MemoirContent, t: TFunction): ReactEleme
         </ArtText>
       )}
       <TagList tags={tags} />
+      {index > 0 && <TagPageFiller tags={tags} illustration={<SceneIllustration scene="mountain" />} />}
     </PageFrame>
   ));
 }

@@ -11,6 +11,7 @@ const GAP = 5;
 const PADDING_VERTICAL = 5;
 /** The icon and the horizontal padding. */
 const DECORATION_WIDTH = 35;
+const MIN_ILLUSTRATION_HEIGHT = 100;
 
 export interface Tag {
   label: string;
@@ -73,4 +74,16 @@ export function TagList({ tags }: { tags: Tag[] }): ReactElement | null {
       ))}
     </ArtBox>
   );
+}
+
+/** Fills the space that `tags` leave on a continuation page. */
+export function TagPageFiller({
+  tags,
+  illustration,
+}: {
+  tags: Tag[];
+  illustration: ReactElement;
+}): ReactElement | null {
+  if (CONTENT_HEIGHT - measureTagsHeight(tags) < MIN_ILLUSTRATION_HEIGHT) return null;
+  return <ArtBox style={{ flex: 1, borderRadius: 18, overflow: 'hidden' }}>{illustration}</ArtBox>;
 }
