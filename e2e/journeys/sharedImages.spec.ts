@@ -80,7 +80,8 @@ test('a crowded year continues on more pages', async ({ preview }) => {
   );
   await preview.tap('Save');
   const images = await exportImages(preview, 'Export and share', 'crowded');
-  expect(images.length).toBeGreaterThan(7);
+  // The cities and the badges take two pages each, and the note three.
+  expect(images).toHaveLength(11);
   expectFullPages(images);
 });
 

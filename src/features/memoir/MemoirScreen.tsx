@@ -6,7 +6,8 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLandOutlines } from '../../data/geography';
-import { saveMemoir } from '../../data/repositories/memoirs';
+import { useIsQueryRunning } from '../../data/hooks';
+import { saveMemoir, yearRecordsQuery } from '../../data/repositories/memoirs';
 import { getYear } from '../../domain/dates';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Button, Header, Pair, Screen, ScrollContent } from '../../ui';
@@ -40,7 +41,7 @@ function EmptyYear({ year }: { year: number }): ReactElement {
   );
 }
 
-function EditButtons({ year }: { year: number }): ReactElement {
+function EditButtons({ year, disabled }: { year: number; disabled: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <Pair
@@ -49,6 +50,7 @@ function EditButtons({ year }: { year: number }): ReactElement {
           compact
           variant="plain"
           icon={Images}
+          disabled={disabled}
           label={t('memoir.photos.title')}
           onPress={() => router.push({ pathname: '/memoir/photos/edit', params: { year } })}
         />
@@ -58,6 +60,7 @@ function EditButtons({ year }: { year: number }): ReactElement {
           compact
           variant="plain"
           icon={Feather}
+          disabled={disabled}
           label={t('memoir.editNote')}
           onPress={() => router.push({ pathname: '/memoir/note/edit', params: { year } })}
         />
@@ -76,6 +79,8 @@ export function MemoirScreen(): ReactElement {
   const landQuery = useLandOutlines();
   // Waiting for the land outlines keeps an export from capturing the map page without its map.
   const content = landQuery.data && query.data;
+  // An export that started before the query has run again would miss the edit that was just saved.
+  const isContentStale = useIsQueryRunning(yearRecordsQuery);
   const pages = useMemo(() => (content?.hasRecords ? createMemoirPages(content, t) : []), [content, t]);
   const imageExport = useImageExport({
     pages: pages.map((page) => page.element),
@@ -85,20 +90,32 @@ export function MemoirScreen(): ReactElement {
         saveMemoir(writer, { petId: pet.id, year }, { exportedAt: clock.getNow().toISOString() }),
       ),
   });
+  const isExporting = imageExport.state.status === 'rendering';
+
+  function changeYear(selectedYear: number): void {
+    // Clears a failed export, whose Try again would otherwise apply to `selectedYear`.
+    imageExport.cancel();
+    router.setParams({ year: selectedYear });
+  }
 
   return (
     <>
       {imageExport.stage}
       <Screen
         scrolls={false}
-        header={<Header title={t('memoir.title')} trailing={<YearPicker year={year} />} />}
+        header={
+          <Header
+            title={t('memoir.title')}
+            trailing={<YearPicker year={year} disabled={isExporting} onChange={changeYear} />}
+          />
+        }
         footer={
           <>
             <ImageExportProblem imageExport={imageExport} />
             <ImageExportControls
               imageExport={imageExport}
               shareLabel={t('memoir.export')}
-              disabled={pages.length === 0}
+              disabled={pages.length === 0 || isContentStale}
             />
           </>
         }
@@ -108,7 +125,7 @@ export function MemoirScreen(): ReactElement {
         ) : (
           <ScrollContent>
             {content.hasRecords ? <MemoirPager key={year} pages={pages} /> : <EmptyYear year={year} />}
-            {content.hasRecords && <EditButtons year={year} />}
+            {content.hasRecords && <EditButtons year={year} disabled={isExporting} />}
           </ScrollContent>
         )}
       </Screen>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +9,14 @@ import { clampToArchiveDate, getStartDate } from '../../domain/petAge';
 import { Button, ChipGroup, Sheet } from '../../ui';
 import { useCurrentDate, useCurrentPet } from '../common';
 
+interface YearPickerProps {
+  year: number;
+  disabled: boolean;
+  onChange(year: number): void;
+}
+
 /** Offers every year from the start of the time together, or the first record, to the present. */
-export function YearPicker({ year }: { year: number }): ReactElement {
+export function YearPicker({ year, disabled, onChange }: YearPickerProps): ReactElement {
   const { t } = useTranslation();
   const pet = useCurrentPet();
   const endDate = clampToArchiveDate(pet, useCurrentDate());
@@ -26,7 +31,7 @@ export function YearPicker({ year }: { year: number }): ReactElement {
 
   function selectYear(selectedYear: number): void {
     setIsOpen(false);
-    router.setParams({ year: selectedYear });
+    onChange(selectedYear);
   }
 
   return (
@@ -37,6 +42,7 @@ export function YearPicker({ year }: { year: number }): ReactElement {
         icon={ChevronDown}
         label={String(year)}
         accessibilityLabel={t('memoir.changeYear', { year })}
+        disabled={disabled}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -3,8 +3,8 @@ import { dirname, basename } from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, press, restartApp, startAppWithPet, withStore } from '../../../test/app';
+import { addDiaryEntry } from '../../../test/diaryEntries';
 import { finishExport } from '../../../test/images';
-import { addDiaryEntry } from '../../../test/memories';
 import { yearRecordsQuery } from '../../data/repositories/memoirs';
 
 function openMemoir({ pet = {}, photoUris = [] } = {}) {
@@ -82,6 +82,25 @@ test('Cancel leaves no captured page in the cache', async () => {
   await press('Cancel');
   finishCapture(capturePath);
   await waitFor(async () => expect(await services.fileSystem.getSize(capturePath)).toBeNull());
+});
+
+test.each(['2026, change year', 'Choose photos', 'Edit note'])(
+  '%s is disabled during an export',
+  async (name) => {
+    await openMemoir({ photoUris: ['photos/a.jpg'] });
+    await press('Export and share');
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  },
+);
+
+test('changing the year clears a failed export', async () => {
+  const { services } = await openMemoir();
+  services.viewCapture.captureView.mockRejectedValueOnce(new Error('capture failed'));
+  await exportMemoir();
+  await screen.findByRole('button', { name: 'Try again' });
+  await press('2026, change year');
+  await press('2025', 'radio');
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });
 
 test('a denied save permission leads to the system settings', async () => {

@@ -1,5 +1,5 @@
 import { addCheckIn } from '../../../test/checkIns';
-import { addDiaryEntry } from '../../../test/memories';
+import { addDiaryEntry } from '../../../test/diaryEntries';
 import { addPet, openTestStore } from '../../../test/store';
 import { saveMemoir, yearRecordsQuery } from '../../data/repositories/memoirs';
 import { commitWrite, saveRecord } from '../../data/write';
