@@ -28,6 +28,14 @@ export class Preview {
     this.hasQueryHang = url.searchParams.get('faults')?.includes('queryHang') ?? false;
     await this.page.goto(url.href);
     await this.page.getByRole('button').first().waitFor({ timeout: 90_000 });
+    if (!url.searchParams.has('faults')) await this.waitUntilLoaded();
+  }
+
+  /** Waits until no loading placeholder is visible. */
+  async waitUntilLoaded() {
+    await expect(this.getControl(this.t('common.loading'), 'progressbar')).toHaveCount(0, {
+      timeout: 60_000,
+    });
   }
 
   getControl(name, role = 'button') {

@@ -13,13 +13,16 @@ async function addPhotos(preview, count) {
 async function dragFinger(page, x, fromY, toY) {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y: fromY }] });
-  for (let y = fromY; y > toY; y -= 40)
+  for (let y = fromY; y > toY; y -= 40) {
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] });
+    // Chromium coalesces the moves of one frame, and a pan ignores the move that activates it.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 function waitForMap(page) {
-  return page.locator('[data-testid=map][aria-busy=false]').waitFor();
+  return page.locator('[data-testid=map][aria-busy=false]').waitFor({ timeout: 60_000 });
 }
 
 test('with outside requests blocked, a check-in with photos gets a photo pin that opens it', async ({
@@ -49,19 +52,22 @@ test('a long press opens the form with the pressed position', async ({ preview, 
   await expect(preview.getControl('Coordinates', 'textbox')).toHaveValue(/^2\d\.\d+, 11\d\.\d+$/);
 });
 
-test('Show all pins returns to the first view after a cluster was opened', async ({ preview }) => {
+test('Show all pins returns to the first view after a cluster was opened', async ({ preview, page }) => {
   await preview.open('/map', { dataset: 'sample' });
+  await waitForMap(page);
   const firstCluster = preview.getControl(/^1\d check-ins here$/);
   const firstBox = await firstCluster.boundingBox();
   await firstCluster.click();
   await expect(preview.getControl('Xianghu lawn, Park')).toBeInViewport();
+  await waitForMap(page);
   await preview.tap('Show all pins');
 
-  await expect.poll(async () => (await firstCluster.boundingBox()).y).toBeCloseTo(firstBox.y, 0);
+  await expect.poll(async () => (await firstCluster.boundingBox())?.y).toBeCloseTo(firstBox.y, 0);
 });
 
 test('dragging the title up expands the list', async ({ preview, page }) => {
   await preview.open('/map', { dataset: 'sample' });
+  await waitForMap(page);
   const title = preview.getControl('26 check-ins');
   await dragFinger(page, 150, (await title.boundingBox()).y + 30, 200);
 

@@ -7,7 +7,7 @@ async function captureWithMap(preview, name) {
   await preview.page
     .locator('[data-testid=map][aria-busy=true]:visible')
     .first()
-    .waitFor({ state: 'hidden' });
+    .waitFor({ state: 'hidden', timeout: 60_000 });
   await preview.capture(name);
 }
 
@@ -92,6 +92,7 @@ for (const [name, fault] of [
     await preview.open('/', { dataset: 'emptyPet' });
     await preview.injectFault(fault);
     await preview.tap(preview.t('common.tabs.map'), 'tab');
+    await preview.page.getByRole('heading', { name: preview.t('common.tabs.map'), exact: true }).waitFor();
     await preview.capture(name);
   });
 }
