@@ -4,7 +4,7 @@ import { readAssetText } from '../../../../test/assets';
 import { parseLandOutlines } from '../../../domain/geography/land';
 import { cropLand } from './cropLand';
 
-const land = parseLandOutlines(readAssetText('land')).fine;
+const { coarse, fine } = parseLandOutlines(readAssetText('land'));
 const HANGZHOU_BAY = { west: 118, east: 123, south: 28, north: 32 };
 
 /** Applies the even-odd rule in the plane. */
@@ -33,14 +33,14 @@ test.each([
   ['east of the antimeridian', { west: -179, east: -160, south: 62, north: 70 }],
   ['across the antimeridian', { west: 170, east: 205, south: 60, north: 71 }],
 ])('cropping %s keeps the land and sea inside the bounds', (_name, bounds) => {
-  const rings = cropLand(land, bounds);
+  const rings = cropLand(coarse, bounds);
   const positions = listGridPositions(bounds);
 
   expect(positions.map((position) => containsPosition(rings, position))).toEqual(
-    positions.map((position) => geoContains(land, position)),
+    positions.map((position) => geoContains(coarse, position)),
   );
 });
 
 test('a region keeps less than 2% of the positions', () => {
-  expect(cropLand(land, HANGZHOU_BAY).flat().length).toBeLessThan(0.02 * land.coordinates.flat(2).length);
+  expect(cropLand(fine, HANGZHOU_BAY).flat().length).toBeLessThan(0.02 * fine.coordinates.flat(2).length);
 });
