@@ -6,8 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { countDaysBetween } from '../../domain/dates';
-import { getStartDate } from '../../domain/petAge';
+import { getDayNumber } from '../../domain/diary';
 import type { CheckIn } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -80,8 +79,7 @@ function CheckInDetail({ checkIn }: { checkIn: CheckIn }): ReactElement {
   const pet = useCurrentPet();
   const deleteWithUndo = useDeleteWithUndo();
   const { id, placeType, date, description } = checkIn;
-  const startDate = getStartDate(pet);
-  const dayNumber = startDate !== null && date >= startDate ? countDaysBetween(startDate, date) + 1 : null;
+  const dayNumber = getDayNumber(pet, date);
 
   return (
     <Screen

@@ -75,6 +75,17 @@ test('a pin opens its check-in', async () => {
   expect(screen.getByRole('heading', { name: 'Songlan' })).toBeOnTheScreen();
 });
 
+test.each([
+  ['2026-01-10', 'Hangzhou · 10 January 2026 · day 10'],
+  ['2026-03-01', 'Hangzhou · 1 March 2026'],
+])('with a pet archived on 2026-02-01, a check-in on %s reads "%s"', async (date, expectedText) => {
+  const pet = { arrivalDate: '2026-01-01', archivedOn: '2026-02-01', archiveReason: 'passed_away' };
+  await openMap([{ ...LAKE, date }], { pet });
+  await press('West Lake, Park');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('a check-in without coordinates opens from the list', async () => {
   await openMap([{ ...LAKE, lat: null, lng: null }]);
   await press(/^West Lake.*Not on the map/);
