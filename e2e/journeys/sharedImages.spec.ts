@@ -61,9 +61,8 @@ test('a year with one weight exports seven pages', async ({ preview }) => {
 
 test('a year in one city exports seven pages', async ({ preview }) => {
   await preview.open('/check-ins/detail?id=check-in-east-lake', { dataset: 'sample' });
-  await preview.tap('Edit');
   await preview.tap('Delete');
-  await preview.getControl('Undo').waitFor();
+  await preview.getControl('Home', 'tab').waitFor();
   await preview.open('/memoir?year=2023', { dataset: 'sample' });
   const images = await exportImages(preview, 'Export and share', 'one-city');
   expect(images).toHaveLength(7);
@@ -80,8 +79,8 @@ test('a crowded year continues on more pages', async ({ preview }) => {
   );
   await preview.tap('Save');
   const images = await exportImages(preview, 'Export and share', 'crowded');
-  // The cities and the badges take two pages each, and the note three.
-  expect(images).toHaveLength(11);
+  // The cities and the badges take two pages each, and the note four.
+  expect(images).toHaveLength(12);
   expectFullPages(images);
 });
 

@@ -10,9 +10,11 @@ import { IllustratedNote, PageFrame, type PageProps } from './PageFrame';
 import { paginateTags, type Tag, TagList } from './tags';
 
 /** The number of photos in each row, for 1 to 9 photos. */
-const ROW_LAYOUTS = [[1], [1, 1], [1, 2], [2, 2], [2, 3], [1, 2, 3], [2, 3, 2], [3, 2, 3], [3, 3, 3]];
+const ROW_LAYOUTS = [[1], [1, 1], [1, 2], [2, 2], [2, 3], [2, 2, 2], [2, 3, 2], [3, 2, 3], [3, 3, 3]];
 const TILTS = ['-1.4deg', '1.2deg', '-0.6deg', '0.9deg'];
 const DIARY_TAG_HEIGHT = 111;
+/** Two photos are staggered by this much. At full width, their crop would cut off the pet. */
+const STAGGER_WIDTH = 84;
 
 function Print({
   content,
@@ -81,11 +83,20 @@ export function MomentsPage({ content }: PageProps): ReactElement {
     () => 1,
     (rowIndex) => layout[rowIndex] ?? 1,
   );
+  const staggerWidth = featuredPhotoUris.length === 2 ? STAGGER_WIDTH : 0;
   return (
     <PageFrame content={content} title={t('memoir.sections.moments')} background="diaryTint" accent="diary">
       {rows.length === 0 && <WrittenMoments content={content} />}
       {rows.map((row, rowIndex) => (
-        <ArtBox key={rowIndex} style={{ flex: row.length === 1 ? 1.5 : 1, flexDirection: 'row', gap: 10 }}>
+        <ArtBox
+          key={rowIndex}
+          style={{
+            flex: row.length === 1 ? 1.5 : 1,
+            flexDirection: 'row',
+            gap: 10,
+            [rowIndex === 0 ? 'marginRight' : 'marginLeft']: staggerWidth,
+          }}
+        >
           {row.map((photoUri, index) => (
             <Print key={index} content={content} photoUri={photoUri} isSmall={row.length > 1} />
           ))}
