@@ -1,3 +1,4 @@
+import { createI18n } from './createI18n';
 import * as en from './en';
 import { resolveLocale } from './locale';
 import * as zhHans from './zh-Hans';
@@ -44,4 +45,8 @@ test.each([
   ['zh-Hans', 'en-US', { language: 'zh-Hans', languageTag: 'zh-Hans-CN' }],
 ])('preference %s on a %s device resolves to %j', (preference, deviceLanguageTag, expected) => {
   expect(resolveLocale(preference, deviceLanguageTag)).toEqual(expected);
+});
+
+test('an empty Chinese message does not fall back to English', () => {
+  expect(createI18n('zh-Hans').t('memoir.note.sentenceSeparator')).toBe('');
 });

@@ -13,6 +13,8 @@ export function createI18n(language: Language): i18n {
     fallbackLng: 'en',
     resources: { en: { translation: en }, 'zh-Hans': { translation: zhHans } },
     initAsync: false,
+    // An empty message, such as the Chinese sentence separator, would otherwise fall back to English.
+    returnEmptyString: true,
     // React Native renders text as text. Code that builds HTML escapes each translated string itself.
     interpolation: { escapeValue: false },
   });
