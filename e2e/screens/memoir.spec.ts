@@ -6,6 +6,7 @@ test('memoir pages', async ({ preview }) => {
   await preview.open('/memoir', { dataset: 'sample' });
   for (const name of SECTION_NAMES) {
     await preview.tap(preview.t(`memoir.sections.${name}`), 'tab');
+    await preview.scrollBy(-1_000);
     await preview.capture(`memoir-${name}`);
   }
 });

@@ -103,7 +103,7 @@ function CheckInDetail({ checkIn }: { checkIn: CheckIn }): ReactElement {
           </Row>
           <FavoriteButton checkIn={checkIn} />
         </Row>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxScale={1.3}>
           {checkIn.placeName}
         </Text>
         <Text variant="label" color="textMuted">

@@ -93,7 +93,7 @@ function EntryPage({ entry }: { entry: DiaryEntry }): ReactElement {
       )}
       <Column gap={10} style={styles.passage}>
         <EntryDateline entry={entry} dateStyle="long" />
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxScale={1.3}>
           {entry.title}
         </Text>
         {entry.text !== '' && (

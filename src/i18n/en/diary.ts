@@ -27,7 +27,7 @@ export const diary = {
     noMilestone: 'No milestone',
     recordedOn: 'In the diary on {{date}}',
     title: 'Title',
-    titlePlaceholder: 'Give this day a name',
+    titlePlaceholder: 'Name this day',
     text: 'In {{name}}’s words',
     textPlaceholder: 'Today I…',
     date: 'Date',

@@ -12,20 +12,25 @@ import { getRecordHref, joinDetails, StoredPhoto } from '../../common';
 import { PLACE_TYPE_ICONS } from '../placeTypes';
 
 const PICTURE_SIZE = 72;
-const LARGE_TEXT_PICTURE_SIZE = 48;
+
+function CheckInPicture({
+  checkIn: {
+    placeType,
+    photoUris: [photoUri],
+  },
+}: {
+  checkIn: CheckIn;
+}): ReactElement {
+  if (photoUri === undefined)
+    return <IconTile icon={PLACE_TYPE_ICONS[placeType]} tone="map" size={PICTURE_SIZE} />;
+  return <StoredPhoto photoUri={photoUri} style={styles.photo} />;
+}
 
 export function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { isLargeText } = useTheme();
-  const {
-    placeName,
-    placeType,
-    description,
-    favorite,
-    photoUris: [photoUri],
-  } = checkIn;
-  const size = isLargeText ? LARGE_TEXT_PICTURE_SIZE : PICTURE_SIZE;
+  const { placeName, placeType, description, favorite } = checkIn;
   const details = joinDetails(
     t(`checkIns.placeTypes.${placeType}`),
     checkIn.city.trim(),
@@ -39,11 +44,7 @@ export function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactElement {
       onPress={() => router.push(getRecordHref('checkIns', checkIn.id))}
       style={styles.row}
     >
-      {photoUri === undefined ? (
-        <IconTile icon={PLACE_TYPE_ICONS[placeType]} tone="map" size={size} />
-      ) : (
-        <StoredPhoto photoUri={photoUri} style={{ width: size, height: size, borderRadius: RADII.tile }} />
-      )}
+      {!isLargeText && <CheckInPicture checkIn={checkIn} />}
       <Column fill gap={1}>
         <Text strong numberOfLines={isLargeText ? 3 : 1}>
           {placeName}
@@ -68,4 +69,5 @@ export function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingBottom: 12 },
+  photo: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: RADII.tile },
 });
