@@ -1,13 +1,10 @@
-import { and, eq, sql } from 'drizzle-orm';
-
 import { type CalendarDate, getYear } from '../../domain/dates';
 import { listAnniversaryDates } from '../../domain/diary';
 import type { DiaryEntry, MilestoneKey } from '../../domain/schemas';
-import { isOlderThan, orderNewestFirst, PAGE_SIZE, type PagedQuery, type Query } from '../query';
-import { diaryEntries } from '../tables';
+import { PAGE_SIZE, type PagedQuery, type Query } from '../query';
 
-/** More than the few lines that a list shows. */
-const EXCERPT_LENGTH = 300;
+/** More than the three lines that a list shows. A scrolled list keeps every excerpt in memory. */
+const EXCERPT_LENGTH = 180;
 const MAX_MEMORY_COUNT = 3;
 
 export type DiaryPreview = Omit<DiaryEntry, 'petId' | 'text'> & { excerpt: string };
@@ -15,15 +12,23 @@ export type DiaryPreview = Omit<DiaryEntry, 'petId' | 'text'> & { excerpt: strin
 export const diaryEntriesQuery: PagedQuery<string, DiaryPreview> = {
   name: 'diaryEntries',
   tables: ['diaryEntries'],
-  run(session, petId, cursor) {
-    const { id, date, milestoneKey, title, text, photoUris } = diaryEntries;
-    const excerpt = sql<string>`substr(${text}, 1, ${EXCERPT_LENGTH})`;
-    return session
-      .select({ id, date, milestoneKey, title, excerpt, photoUris })
-      .from(diaryEntries)
-      .where(and(eq(diaryEntries.petId, petId), isOlderThan(date, id, cursor)))
-      .orderBy(...orderNewestFirst(date, id))
-      .limit(PAGE_SIZE);
+  async run(session, petId, cursor) {
+    // A save refetches every loaded page, so this avoids the query builder.
+    const rows = await session.connection.query(
+      `SELECT id, date, milestoneKey, title, substr(text, 1, ${EXCERPT_LENGTH}), photoUris FROM diaryEntries
+       WHERE petId = ? ${cursor ? 'AND (date, id) < (?, ?)' : ''} ORDER BY date DESC, id DESC LIMIT ${PAGE_SIZE}`,
+      cursor ? [petId, cursor.date, cursor.id] : [petId],
+    );
+    return (rows as [string, CalendarDate, MilestoneKey | null, string, string, string][]).map(
+      ([id, date, milestoneKey, title, excerpt, photoUrisJson]) => ({
+        id,
+        date,
+        milestoneKey,
+        title,
+        excerpt,
+        photoUris: JSON.parse(photoUrisJson),
+      }),
+    );
   },
   getCursor: ({ date, id }) => ({ date, id }),
 };
