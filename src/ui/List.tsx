@@ -7,6 +7,8 @@ import { SCREEN_MARGIN } from './tokens';
 const CONTENT_STYLE = { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 24 };
 // FlashList anchors the first visible row by default, which would hide a record added above it.
 const NO_ANCHORING = { disabled: true };
+/** Points beyond each end of the viewport in which rows are mounted. FlashList's default varies by platform. */
+const DRAW_DISTANCE = 250;
 
 /**
  * Drops a layout event that arrives after its cell was removed or recycled. FlashList 2.3 throws "not enough layouts"
@@ -34,6 +36,7 @@ export function List<Item>(props: FlashListProps<Item>): ReactElement {
     <FlashList
       CellRendererComponent={ListCell}
       contentContainerStyle={CONTENT_STYLE}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_ANCHORING}
       onEndReachedThreshold={1}
