@@ -31,6 +31,7 @@ type CurrentDoseRow = [
   dueDateEdited: number | null,
   trackingStopped: number | null,
   petName: string,
+  petArchivedOn: CalendarDate | null,
 ];
 
 const CLINIC_SEARCH_DEPTH = 20;
@@ -42,11 +43,11 @@ const DOSES_OF_VACCINE = 'vaccineDoses WHERE petId = vaccine.petId AND vaccineKe
  */
 function createVaccinesSql(petCondition: string): string {
   return `
-    WITH RECURSIVE vaccine (petId, petName, vaccineKey) AS (
-      SELECT id, name, (SELECT min(vaccineKey) FROM vaccineDoses WHERE petId = pets.id)
+    WITH RECURSIVE vaccine (petId, petName, archivedOn, vaccineKey) AS (
+      SELECT id, name, archivedOn, (SELECT min(vaccineKey) FROM vaccineDoses WHERE petId = pets.id)
       FROM pets WHERE ${petCondition}
       UNION ALL
-      SELECT petId, petName,
+      SELECT petId, petName, archivedOn,
         (SELECT min(vaccineKey) FROM vaccineDoses WHERE petId = vaccine.petId AND vaccineKey > vaccine.vaccineKey)
       FROM vaccine WHERE vaccineKey IS NOT NULL
     )`;
@@ -55,7 +56,7 @@ function createVaccinesSql(petCondition: string): string {
 function createCurrentDosesSql(petCondition: string): string {
   return `${createVaccinesSql(petCondition)}
     SELECT dose.id, dose.petId, presetKey, customName, dose.vaccineKey, givenOn, nextDueOn, dueDateEdited,
-      trackingStopped, petName
+      trackingStopped, petName, archivedOn
     FROM vaccine CROSS JOIN vaccineDoses AS dose
       ON dose.rowid = (SELECT rowid FROM ${DOSES_OF_VACCINE} ORDER BY givenOn DESC, id DESC LIMIT 1)
     ORDER BY nextDueOn, dose.petId, dose.vaccineKey`;
@@ -87,16 +88,27 @@ export const currentDosesQuery: Query<string, CurrentDose[]> = {
   },
 };
 
+/**
+ * The latest dose of each vaccine of every pet, earliest due date first. Home's card and due list share it.
+ * `isTracked` is false when tracking has stopped or the pet is archived.
+ */
+export const allCurrentDosesQuery: Query<null, (TrackedDose & { isTracked: boolean })[]> = {
+  name: 'allCurrentDoses',
+  tables: ['vaccineDoses', 'pets'],
+  async run(session) {
+    const rows = await session.connection.query(createCurrentDosesSql('TRUE'));
+    return (rows as CurrentDoseRow[]).map((row) => {
+      const dose = toCurrentDose(row);
+      return { ...dose, petName: row[9], isTracked: !dose.trackingStopped && row[10] === null };
+    });
+  },
+};
+
 /** The latest dose of each tracked vaccine of every pet that is not archived, earliest due date first. */
 export const trackedDosesQuery: Query<null, TrackedDose[]> = {
   name: 'trackedDoses',
-  tables: ['vaccineDoses', 'pets'],
-  async run(session) {
-    const rows = await session.connection.query(createCurrentDosesSql('archivedOn IS NULL'));
-    return (rows as CurrentDoseRow[])
-      .map((row) => ({ ...toCurrentDose(row), petName: row[9] }))
-      .filter((dose) => !dose.trackingStopped);
-  },
+  tables: allCurrentDosesQuery.tables,
+  run: async (session) => (await allCurrentDosesQuery.run(session, null)).filter((dose) => dose.isTracked),
 };
 
 /** A pet's number of doses by vaccine key. */

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLiveQuery } from '../../data/hooks';
-import { currentDosesQuery } from '../../data/repositories/vaccines';
+import { allCurrentDosesQuery } from '../../data/repositories/vaccines';
 import { type CurrentDose, DUE_SOON_DAYS, getVaccineState } from '../../domain/vaccines';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
@@ -49,9 +49,10 @@ export function VaccinesCard(): ReactElement {
   const formatter = useFormatter();
   const today = useCurrentDate();
   const pet = useCurrentPet();
-  const { data: doses, isError } = useLiveQuery(currentDosesQuery, pet.id);
+  const { data: allDoses, isError } = useLiveQuery(allCurrentDosesQuery, null);
+  const doses = allDoses?.filter((dose) => dose.petId === pet.id);
   const isArchived = pet.archivedOn !== null;
-  const trackedDoses = doses?.filter((dose) => !isArchived && !dose.trackingStopped) ?? [];
+  const trackedDoses = doses?.filter((dose) => dose.isTracked) ?? [];
 
   function getContent(): StatCardContent | undefined {
     if (!doses) return isError ? { figure: '–', lines: [t('common.errors.loadTitle')] } : undefined;
