@@ -1,10 +1,4 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useIsFetching,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { createRequiredContext } from '../platform/createRequiredContext';
@@ -45,11 +39,6 @@ export function useLiveQuery<Parameters, Result>(
 export function useWaitForQueries(): () => Promise<void> {
   const queryClient = useQueryClient();
   return () => queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
-}
-
-/** True while `query` runs with any parameters. After a write, its `data` is stale until then. */
-export function useIsQueryRunning(query: { name: string }): boolean {
-  return useIsFetching({ queryKey: [query.name] }) > 0;
 }
 
 function flattenPages<Row>({ pages }: { pages: Row[][] }): Row[] {

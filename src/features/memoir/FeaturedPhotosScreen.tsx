@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useWaitForQueries } from '../../data/hooks';
 import { saveMemoir, type YearPhoto } from '../../data/repositories/memoirs';
 import { MAX_PHOTO_COUNT } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
@@ -77,6 +78,7 @@ function FeaturedPhotosForm({
 }): ReactElement {
   const { t } = useTranslation();
   const write = useWrite();
+  const waitForQueries = useWaitForQueries();
   const { showToast } = useToast();
   const [editedUris, setEditedUris] = useState<string[] | null>(null);
   const { isExiting, exitForm } = useFormExit(editedUris !== null);
@@ -94,6 +96,8 @@ function FeaturedPhotosForm({
     const outcome = await write((writer) =>
       saveMemoir(writer, { petId: pet.id, year }, editedUris ? { featuredPhotoUris: editedUris } : {}),
     );
+    // The memoir would otherwise show, and could export, the previous photos.
+    await waitForQueries();
     setIsSaving(false);
     if (outcome === null) return;
     showToast({ message: t('common.saved') });

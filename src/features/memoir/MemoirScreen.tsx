@@ -6,8 +6,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLandOutlines } from '../../data/geography';
-import { useIsQueryRunning } from '../../data/hooks';
-import { saveMemoir, yearRecordsQuery } from '../../data/repositories/memoirs';
+import { saveMemoir } from '../../data/repositories/memoirs';
 import { getYear } from '../../domain/dates';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Button, Header, Pair, Screen, ScrollContent } from '../../ui';
@@ -79,8 +78,6 @@ export function MemoirScreen(): ReactElement {
   const landQuery = useLandOutlines();
   // Waiting for the land outlines keeps an export from capturing the map page without its map.
   const content = landQuery.data && query.data;
-  // An export that started before the query has run again would miss the edit that was just saved.
-  const isContentStale = useIsQueryRunning(yearRecordsQuery);
   const pages = useMemo(() => (content?.hasRecords ? createMemoirPages(content, t) : []), [content, t]);
   const imageExport = useImageExport({
     pages: pages.map((page) => page.element),
@@ -115,7 +112,7 @@ export function MemoirScreen(): ReactElement {
             <ImageExportControls
               imageExport={imageExport}
               shareLabel={t('memoir.export')}
-              disabled={pages.length === 0 || isContentStale}
+              disabled={pages.length === 0}
             />
           </>
         }
