@@ -19,6 +19,7 @@ test('charts, sheets, list and form', async ({ preview }) => {
   await preview.tap(/Salmon kibble/);
   await preview.capture('expense-edit');
   await preview.tap(t('common.delete'));
+  await preview.page.getByText('Salmon kibble, 6 kg').first().waitFor({ state: 'detached' });
   await preview.capture('expenses-deleted');
 });
 

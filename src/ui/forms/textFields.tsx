@@ -1,21 +1,24 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Card } from '../Card';
 import { Row } from '../layout';
-import { Text, useTextStyle } from '../Text';
+import { getFittingScale, Text, useTextStyle } from '../Text';
 import { useTheme } from '../theme';
 import { TOUCH_TARGET } from '../tokens';
 import { FieldFrame, useField } from './FieldFrame';
 
-type InputProps = TextInputProps & { label: string; variant?: 'body' | 'figure' };
+/** Longer text scrolls inside a `NumberField` instead of shrinking further. */
+const MIN_NUMBER_SCALE = 0.6;
+
+type InputProps = TextInputProps & { label: string; variant?: 'body' | 'figure'; maxScale?: number };
 
 /** An unframed text input in the app's type. */
-export function Input({ label, variant = 'body', style, ...props }: InputProps): ReactElement {
+export function Input({ label, variant = 'body', maxScale, style, ...props }: InputProps): ReactElement {
   const { colors } = useTheme();
   // iOS misplaces the text of a single-line input that has a line height.
-  const { lineHeight, ...textStyle } = useTextStyle({ variant });
+  const { lineHeight, ...textStyle } = useTextStyle({ variant, maxScale });
   return (
     <TextInput
       aria-label={label}
@@ -79,6 +82,8 @@ interface NumberFieldProps extends TextFieldProps {
 /** The large figure that leads a form. Its value is the typed text, which the form's schema parses. */
 export function NumberField({ name, label, prefix, suffix, ...props }: NumberFieldProps): ReactElement {
   const field = useField<string>(name);
+  const [inputWidth, setInputWidth] = useState(Infinity);
+  const fittingScale = getFittingScale(field.value || '0', 'figure', inputWidth);
   return (
     <FieldFrame field={field}>
       <Card style={styles.numberCard}>
@@ -94,6 +99,8 @@ export function NumberField({ name, label, prefix, suffix, ...props }: NumberFie
           <Input
             label={label}
             variant="figure"
+            maxScale={Math.max(fittingScale, MIN_NUMBER_SCALE)}
+            onLayout={({ nativeEvent }) => setInputWidth(nativeEvent.layout.width)}
             inputMode="decimal"
             placeholder="0"
             value={field.value}
