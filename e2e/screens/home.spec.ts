@@ -1,4 +1,4 @@
-import { test } from '../preview';
+import { expect, test } from '../preview';
 
 for (const [name, dataset] of [
   ['home', 'sample'],
@@ -7,6 +7,7 @@ for (const [name, dataset] of [
 ]) {
   test(name, async ({ preview }) => {
     await preview.open('/', { dataset });
+    await expect(preview.page.locator('[aria-busy=true]')).toHaveCount(0);
     await preview.capture(name);
     await preview.scrollBy(3000);
     await preview.capture(`${name}-end`);

@@ -11,6 +11,7 @@ test('first run and the first pet', async ({ preview }) => {
   await preview.enterText(t('pets.form.name'), 'Mochi');
   await preview.injectFault('diskFull');
   await preview.tap(t('common.save'));
+  await preview.page.getByText(t('common.errors.diskFull')).waitFor();
   await preview.capture('pet-add-failed');
   await preview.tap(t('common.close'));
   await preview.capture('pet-add-discard');

@@ -2,7 +2,7 @@ import type { Catalog } from '../catalog';
 
 export const pets: Catalog['pets'] = {
   firstRun: {
-    title: '一本册子，记下相伴的一生',
+    title: '一本册子，\n记下相伴的一生',
     message: '疫苗、就诊、旅行和每一个第一次，都只保存在这部手机上。',
     addFirstPet: '添加第一只宠物',
   },
