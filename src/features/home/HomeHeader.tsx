@@ -36,7 +36,7 @@ export function HomeHeader(): ReactElement {
           <Row gap={4}>
             <Text
               variant={isCompact ? 'heading' : 'largeTitle'}
-              numberOfLines={2}
+              numberOfLines={isLargeText ? 1 : 2}
               maxScale={1.1}
               style={{ minWidth: 0 }}
             >

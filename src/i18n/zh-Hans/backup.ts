@@ -6,7 +6,7 @@ export const backup: Catalog['backup'] = {
   keepOpen: '完成前请不要离开应用。',
   firstRun: {
     restore: '从备份恢复',
-    advice: '手机自带的备份不包含这些记录，换手机前请先导出。',
+    advice: '手机自带的备份不包含这些记录，\n换手机前请先导出。',
   },
   settings: {
     title: '备份',

@@ -11,6 +11,8 @@ import { FieldFrame, useField } from './FieldFrame';
 
 /** Longer text scrolls inside a `NumberField` instead of shrinking further. */
 const MIN_NUMBER_SCALE = 0.6;
+/** Typed digits have no grouping separators, so they are wider on average than a formatted figure. */
+const DIGIT_WIDTH_FACTOR = 1.15;
 
 type InputProps = TextInputProps & { label: string; variant?: 'body' | 'figure'; maxScale?: number };
 
@@ -83,7 +85,7 @@ interface NumberFieldProps extends TextFieldProps {
 export function NumberField({ name, label, prefix, suffix, ...props }: NumberFieldProps): ReactElement {
   const field = useField<string>(name);
   const [inputWidth, setInputWidth] = useState(Infinity);
-  const fittingScale = getFittingScale(field.value || '0', 'figure', inputWidth);
+  const fittingScale = getFittingScale(field.value || '0', 'figure', inputWidth / DIGIT_WIDTH_FACTOR);
   return (
     <FieldFrame field={field}>
       <Card style={styles.numberCard}>
