@@ -34,17 +34,11 @@ function PhotoViewer({
   const [index, setIndex] = useState(initialIndex);
   const { width, height } = useWindowDimensions();
   const [bounds, setBounds] = useState<Size>({ width, height });
+  // A render resets the gallery's own zoom, so the scale of a pinch or a double tap is not kept in state.
   const [buttonScale, setButtonScale] = useState(1);
-  const [isPinched, setIsPinched] = useState(false);
   const total = photoUris.length;
   const hasSeveralPhotos = total > 1;
   const label = t('illness.photoViewer.photo', { number: index + 1, total });
-
-  function zoomTo(scale: number): void {
-    gallery.current?.reset(true);
-    setIsPinched(false);
-    setButtonScale(Math.max(scale, 1));
-  }
 
   function showPhoto(nextIndex: number): void {
     gallery.current?.setIndex(nextIndex);
@@ -78,14 +72,14 @@ function PhotoViewer({
             <IconButton
               icon={ZoomOut}
               label={t('illness.photoViewer.zoomOut')}
-              disabled={buttonScale === 1 && !isPinched}
-              onPress={() => zoomTo(buttonScale / ZOOM_FACTOR)}
+              disabled={buttonScale === 1}
+              onPress={() => setButtonScale(buttonScale / ZOOM_FACTOR)}
             />
             <IconButton
               icon={ZoomIn}
               label={t('illness.photoViewer.zoomIn')}
               disabled={buttonScale === MAX_SCALE}
-              onPress={() => zoomTo(buttonScale * ZOOM_FACTOR)}
+              onPress={() => setButtonScale(buttonScale * ZOOM_FACTOR)}
             />
           </Row>
           {hasSeveralPhotos && (
@@ -123,8 +117,6 @@ function PhotoViewer({
               gap={PHOTO_GAP}
               tapOnEdgeToItem={false}
               onIndexChange={setIndex}
-              onZoomBegin={() => setIsPinched(true)}
-              onZoomEnd={() => setIsPinched(false)}
             />
           </View>
         )}
