@@ -79,7 +79,7 @@ describeDocumentContract(async (chosenText) => {
 
 describePdfPrinterContract(async () => {
   const { blobs, files } = await openFiles();
-  return { service: createPdfPrinter(blobs), files };
+  return { service: createPdfPrinter(blobs, new FaultInjector()), files };
 });
 
 it('keeps files across a reload', async () => {
