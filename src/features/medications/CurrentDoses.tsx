@@ -13,7 +13,18 @@ import {
 } from '../../domain/medications/doses';
 import type { MedicationLog } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Button, Column, IconTile, LayoutShiftGuard, ListRow, Pair, Pill, RowGroup, Section } from '../../ui';
+import {
+  Button,
+  Column,
+  IconTile,
+  LayoutShiftGuard,
+  ListRow,
+  Pair,
+  Pill,
+  RowGroup,
+  Section,
+  useTheme,
+} from '../../ui';
 import { joinDetails } from '../common';
 import { DOSE_APPEARANCES } from './doseAppearance';
 import { DoseSheet } from './DoseSheet';
@@ -30,6 +41,7 @@ interface DoseRowProps {
 function DoseRow({ dose, state, lastGiven, onOpen }: DoseRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { isLargeText } = useTheme();
   const { logDosesNow } = useDoseLogging();
   const { icon, tone } = DOSE_APPEARANCES[state];
   const { name, log } = dose;
@@ -42,7 +54,7 @@ function DoseRow({ dose, state, lastGiven, onOpen }: DoseRowProps): ReactElement
   return (
     <Column>
       <ListRow
-        leading={<IconTile icon={icon} tone={tone} />}
+        leading={!isLargeText && <IconTile icon={icon} tone={tone} />}
         title={name}
         subtitle={joinDetails(time, dose.dose)}
         note={history}

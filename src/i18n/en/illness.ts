@@ -26,7 +26,7 @@ export const illness = {
     addTitle: 'Add case',
     editTitle: 'Edit case',
     title: 'Condition',
-    titlePlaceholder: 'Ear infection, limping, diabetes…',
+    titlePlaceholder: 'Ear infection…',
     startedOn: 'Started',
     status: 'Status',
     recoveredOn: 'Recovered on',
