@@ -18,8 +18,10 @@ const LOAD_TIMEOUT_MS = 20_000;
 
 export type LoadStatus = 'loading' | 'loaded' | 'failed';
 
-export const [PhotoStatusContext, useReportPhotoStatus] =
+const [PhotoStatusContext, useReportPhotoStatus] =
   createRequiredContext<(photoId: string, status: LoadStatus) => void>('PhotoStatusContext');
+
+export { useReportPhotoStatus };
 
 interface ArtboardProps {
   /** In points. */
