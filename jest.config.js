@@ -60,7 +60,13 @@ const startupProject = {
   },
 };
 
+/** The random walk takes minutes, so only the iOS project runs it. */
+const androidProject = {
+  ...definePhoneProject('android'),
+  testMatch: ['**/*.test.tsx', '!**/test/randomWalk/*'],
+};
+
 module.exports = {
   testTimeout: 120_000,
-  projects: [logicProject, definePhoneProject('ios'), definePhoneProject('android'), startupProject],
+  projects: [logicProject, definePhoneProject('ios'), androidProject, startupProject],
 };

@@ -9,12 +9,19 @@ import { FakeNotifications } from './services/fakeNotifications';
 import { MapView } from './services/map';
 import { createImageFile, createTestStorageServices } from './store';
 
-function TestPicker({ label, value, onChange, onClose }) {
+function TestPicker({ label, value, minimumDate, maximumDate, onChange, onClose }) {
   function pickValue(text) {
     onChange(text);
     onClose();
   }
-  return <TextInput aria-label={`${label} picker`} value={value} onChangeText={pickValue} />;
+  return (
+    <TextInput
+      aria-label={`${label} picker`}
+      value={value}
+      onChangeText={pickValue}
+      {...{ minimumDate, maximumDate }}
+    />
+  );
 }
 
 function createListenerSet() {
