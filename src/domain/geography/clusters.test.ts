@@ -1,12 +1,12 @@
 import { ClusterIndex } from './clusters';
 
-const world = { west: -180, south: -85, east: 180, north: 85 };
+const worldBounds = { west: -180, south: -85, east: 180, north: 85 };
 const westLake = { lat: 30.25, lng: 120.14 };
 const lingyin = { lat: 30.24, lng: 120.1 };
 const ningbo = { lat: 29.88, lng: 121.55 };
 
 test('pins that would overlap form a cluster', () => {
-  const { pins, clusters } = new ClusterIndex([westLake, lingyin, ningbo]).listVisible(world, 7);
+  const { pins, clusters } = new ClusterIndex([westLake, lingyin, ningbo]).listVisible(worldBounds, 7);
 
   expect(pins).toEqual([ningbo]);
   expect(clusters).toMatchObject([{ pinCount: 2 }]);
@@ -14,15 +14,15 @@ test('pins that would overlap form a cluster', () => {
 
 test('a cluster splits at its expansion zoom', () => {
   const index = new ClusterIndex([westLake, lingyin]);
-  const { expansionZoom } = index.getExtent(index.listVisible(world, 7).clusters[0]);
+  const { expansionZoom } = index.getExtent(index.listVisible(worldBounds, 7).clusters[0]);
 
-  expect(index.listVisible(world, expansionZoom).pins).toHaveLength(2);
+  expect(index.listVisible(worldBounds, expansionZoom).pins).toHaveLength(2);
 });
 
 test('repeat visits to one position have no expansion zoom', () => {
   const index = new ClusterIndex([westLake, { ...westLake }]);
 
-  expect(index.getExtent(index.listVisible(world, 7).clusters[0]).expansionZoom).toBeNull();
+  expect(index.getExtent(index.listVisible(worldBounds, 7).clusters[0]).expansionZoom).toBeNull();
 });
 
 test('a viewport across the antimeridian lists the pins on both sides', () => {

@@ -91,7 +91,7 @@ export function MemoirScreen(): ReactElement {
 
   function changeYear(selectedYear: number): void {
     // Clears a failed export, whose Try again would otherwise apply to `selectedYear`.
-    imageExport.cancel();
+    imageExport.cancelExport();
     router.setParams({ year: selectedYear });
   }
 

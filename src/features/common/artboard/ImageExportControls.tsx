@@ -11,7 +11,7 @@ import type { ImageExport } from './useImageExport';
 
 /** The message after a failed export, or nothing. */
 export function ImageExportProblem({
-  imageExport: { state, start },
+  imageExport: { state, startExport },
 }: {
   imageExport: ImageExport;
 }): ReactElement | null {
@@ -33,7 +33,7 @@ export function ImageExportProblem({
       tone="danger"
       icon={CircleAlert}
       message={t(state.problem === 'diskFull' ? 'common.errors.diskFull' : `common.images.${state.problem}`)}
-      actions={[{ label: t('common.tryAgain'), onPress: () => start(state.destination) }]}
+      actions={[{ label: t('common.tryAgain'), onPress: () => startExport(state.destination) }]}
     />
   );
 }
@@ -46,7 +46,7 @@ interface ImageExportControlsProps {
 
 /** Save and Share, replaced by the progress and Cancel during an export. */
 export function ImageExportControls({
-  imageExport: { state, start, cancel },
+  imageExport: { state, startExport, cancelExport },
   shareLabel,
   disabled,
 }: ImageExportControlsProps): ReactElement {
@@ -67,11 +67,16 @@ export function ImageExportControls({
           </Text>
           <ProgressBar label={label} fraction={completedCount / pageCount} />
         </Column>
-        <Button variant="secondary" label={t('common.cancel')} onPress={cancel} />
+        <Button variant="secondary" label={t('common.cancel')} onPress={cancelExport} />
       </Row>
     );
   }
-  const saveProps = { icon: Download, label: t('common.save'), disabled, onPress: () => start('library') };
+  const saveProps = {
+    icon: Download,
+    label: t('common.save'),
+    disabled,
+    onPress: () => startExport('library'),
+  };
   return (
     <Row gap={12}>
       {isLargeText ? <IconButton {...saveProps} /> : <Button variant="secondary" {...saveProps} />}
@@ -80,7 +85,7 @@ export function ImageExportControls({
           icon={isLargeText ? undefined : Share}
           label={shareLabel}
           disabled={disabled}
-          onPress={() => start('share')}
+          onPress={() => startExport('share')}
         />
       </Column>
     </Row>

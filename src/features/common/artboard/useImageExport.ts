@@ -22,8 +22,8 @@ export type ImageExportState =
 export interface ImageExport {
   stage: ReactElement | null;
   state: ImageExportState;
-  start(destination: ImageDestination): void;
-  cancel(): void;
+  startExport(destination: ImageDestination): void;
+  cancelExport(): void;
 }
 
 interface ImageExportOptions {
@@ -79,7 +79,7 @@ export function useImageExport({ pages, fileNameParts, onExported }: ImageExport
     return { status: 'idle' };
   }
 
-  async function start(destination: ImageDestination): Promise<void> {
+  async function startExport(destination: ImageDestination): Promise<void> {
     if (runningExport.current !== null) return;
     const controller = new AbortController();
     runningExport.current = controller;
@@ -96,11 +96,11 @@ export function useImageExport({ pages, fileNameParts, onExported }: ImageExport
     setState(finalState);
   }
 
-  function cancel(): void {
+  function cancelExport(): void {
     runningExport.current?.abort();
     runningExport.current = null;
     setState({ status: 'idle' });
   }
 
-  return { stage, state, start, cancel };
+  return { stage, state, startExport, cancelExport };
 }
