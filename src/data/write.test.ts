@@ -1,4 +1,5 @@
 import { addPet, openTestStore } from '../../test/store';
+import { findDraft, getDraftKey, saveDraft } from './repositories/drafts';
 import { findRow } from './repositories/records';
 import { commitWrite, deleteRecord, restoreDeletion, saveRecord } from './write';
 
@@ -91,4 +92,26 @@ test.each(['a\0b', 'a\ud83d'])('text that SQLite cannot store is refused: %j', a
 test('length limits count code points', async () => {
   const name = '🐕'.repeat(20);
   expect(await addPet(await openTestStore(), { name })).toMatchObject({ name });
+});
+
+test.each([
+  ['its own draft', ({ illnessCase, pet }) => getDraftKey('illnessCases', illnessCase, pet.id), false],
+  [
+    'the draft of its entry',
+    ({ illnessCase, entry }) => getDraftKey('illnessEntries', entry, illnessCase.id),
+    false,
+  ],
+  [
+    'the draft of its new entry',
+    ({ illnessCase }) => getDraftKey('illnessEntries', null, illnessCase.id),
+    false,
+  ],
+  ['the draft of a new case', ({ pet }) => getDraftKey('illnessCases', null, pet.id), true],
+])('deleting a case leaves %s only where a form can still open it', async (_name, getKey, isKept) => {
+  const records = await createCaseWithChildren();
+  const { store, pet, illnessCase } = records;
+  const key = getKey(records);
+  await saveDraft(store, { key, petId: pet.id, formValues: {}, photoUris: [] });
+  await deleteRecord(store, 'illnessCases', illnessCase.id);
+  expect((await store.database.read((session) => findDraft(session, key))) !== null).toBe(isKept);
 });

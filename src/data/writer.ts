@@ -23,6 +23,7 @@ import {
   type TableName,
 } from './entities';
 import { findNewlyMetRules, listRulesAffectedBy } from './repositories/badges';
+import { deleteRecordDrafts } from './repositories/drafts';
 import { findRow } from './repositories/records';
 import { readDeviceState, readSettings, writeValues } from './repositories/settings';
 import { insertRows, type Row, upsertRow } from './rowInserts';
@@ -92,6 +93,7 @@ export class Writer {
     await this.session.delete(table).where(eq(table.id, id));
     for (const group of deletion.rowGroups) {
       this.changedTables.add(group.kind);
+      await deleteRecordDrafts(this.session, group.kind, group.rows as { id: string }[], id);
       this.store.photos.retainPhotos(
         group.rows.flatMap((deletedRow) => listPhotoUris(group.kind, deletedRow)),
       );

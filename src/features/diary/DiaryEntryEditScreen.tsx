@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getDraftKey } from '../../data/repositories/drafts';
 import type { CalendarDate } from '../../domain/dates';
 import { inferMilestoneDate } from '../../domain/diary';
 import { type DiaryEntry, MILESTONE_KEYS, type MilestoneKey } from '../../domain/schemas';
@@ -63,7 +64,7 @@ function DiaryEntryForm({ entry }: { entry: DiaryEntry | null }): ReactElement {
       form={form}
       title={t(entry ? 'diary.form.editTitle' : 'diary.form.addTitle')}
       pet={pet}
-      draftKey={entry ? `diaryEntries/${entry.id}` : `diaryEntries/new/${pet.id}`}
+      draftKey={getDraftKey('diaryEntries', entry, pet.id)}
       save={(writer, values) => writer.save('diaryEntries', { id: entry?.id, petId: pet.id, ...values })}
       onDelete={entry ? () => deleteWithUndo('diaryEntries', entry.id) : undefined}
     >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getDraftKey } from '../../data/repositories/drafts';
 import { ILLNESS_STATUSES, type IllnessCase } from '../../domain/schemas';
 import { ChoiceField, DateField, RowGroup, TextField } from '../../ui';
 import {
@@ -35,7 +36,7 @@ function CaseForm({ illnessCase }: { illnessCase: IllnessCase | null }): ReactEl
       form={form}
       title={t(illnessCase ? 'illness.caseForm.editTitle' : 'illness.caseForm.addTitle')}
       pet={pet}
-      draftKey={illnessCase ? `illnessCases/${illnessCase.id}` : `illnessCases/new/${pet.id}`}
+      draftKey={getDraftKey('illnessCases', illnessCase, pet.id)}
       save={(writer, values) =>
         writer.save('illnessCases', { id: illnessCase?.id, petId: pet.id, ...values })
       }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getDraftKey } from '../../data/repositories/drafts';
 import { ILLNESS_ENTRY_TYPES, type IllnessCase, type IllnessEntry } from '../../domain/schemas';
 import { ChoiceField, DateField, RowGroup, SwitchField, Text, TextField } from '../../ui';
 import {
@@ -44,7 +45,7 @@ function EntryForm({ illnessCase, entry, closesCase }: EntryFormProps): ReactEle
       form={form}
       title={t(entry ? 'illness.entryForm.editTitle' : 'illness.entryForm.addTitle')}
       pet={pet}
-      draftKey={entry ? `illnessEntries/${entry.id}` : `illnessEntries/new/${illnessCase.id}`}
+      draftKey={getDraftKey('illnessEntries', entry, illnessCase.id)}
       save={async (writer, { marksRecovered, ...values }) => {
         await writer.save('illnessEntries', { id: entry?.id, caseId: illnessCase.id, ...values });
         if (canMarkRecovered && marksRecovered)

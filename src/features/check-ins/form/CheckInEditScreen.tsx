@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getDraftKey } from '../../../data/repositories/drafts';
 import { type CheckIn, MAX_DESCRIPTION_LENGTH } from '../../../domain/schemas';
 import { countCodePoints } from '../../../domain/text';
 import { ChoiceField, DateField, Hint, RowGroup, Section, SwitchField, TextField } from '../../../ui';
@@ -52,7 +53,7 @@ function CheckInForm({ checkIn }: { checkIn: CheckIn | null }): ReactElement {
       form={form}
       title={t(checkIn ? 'checkIns.form.editTitle' : 'checkIns.form.addTitle')}
       pet={pet}
-      draftKey={`checkIns/${pet.id}/${checkIn?.id ?? 'new'}`}
+      draftKey={getDraftKey('checkIns', checkIn, pet.id)}
       draftOverrides={pressedCoordinates === '' ? undefined : { coordinates: pressedCoordinates }}
       save={(writer, { coordinates, ...values }) =>
         writer.save('checkIns', { ...values, ...coordinates, id: checkIn?.id, petId: pet.id })
