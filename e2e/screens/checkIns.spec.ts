@@ -51,6 +51,7 @@ test('empty map and the first check-in', async ({ preview }) => {
   await preview.tap(t('common.save'));
   await preview.tap(t('checkIns.checkInCount', { count: 1 }));
   await preview.tap(/^Riverside/);
+  await preview.page.waitForURL(/check-ins\/detail/);
   await preview.page.reload();
   await preview.getControl(t('checkIns.detail.addPosition')).waitFor();
   await preview.capture('check-in-detail-no-position');
