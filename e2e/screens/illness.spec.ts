@@ -1,18 +1,11 @@
 import { test } from '../preview';
 
-test('cases, a timeline and its photos', async ({ preview }) => {
+test('cases and a timeline', async ({ preview }) => {
   const { t } = preview;
   await preview.open('/health?tab=illness', { dataset: 'sample' });
   await preview.capture('illness-list');
   await preview.tap(/^Ear infection/);
   await preview.capture('illness-case');
-  await preview.tap(t('common.photos.open', { number: 1, total: 2 }));
-  await preview.capture('photo-viewer');
-  await preview.page.mouse.dblclick(150, 260, { delay: 40 });
-  await preview.capture('photo-viewer-zoomed');
-  await preview.tap(t('illness.photoViewer.zoomIn'));
-  await preview.capture('photo-viewer-enlarged');
-  await preview.tap(t('common.close'));
   await preview.tap(t('illness.vetView.title'));
   await preview.capture('vet-view-case');
   await preview.tap(t('illness.vetView.allCases'), 'radio');
@@ -62,11 +55,6 @@ test('extreme content', async ({ preview }) => {
   await preview.capture('illness-case-extreme');
   await preview.tap(t('illness.vetView.title'));
   await preview.capture('vet-view-extreme');
-});
-
-test('a missing photo', async ({ preview }) => {
-  await preview.open('/photos?uris=photos/absent.jpg', { dataset: 'emptyPet' });
-  await preview.capture('photo-viewer-missing');
 });
 
 for (const [fault, state] of [

@@ -7,20 +7,16 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
-import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { Header, IconButton, Row, Screen, ThemeProvider, useTheme } from '../../ui';
 import { NotFoundScreen } from '../common';
 import { EnlargedPhoto } from './EnlargedPhoto';
-import { GalleryPhoto, type Size } from './GalleryPhoto';
+import type { Size } from './GalleryPhoto';
+import { MAX_SCALE, PhotoGallery } from './PhotoGallery';
 import { viewerParametersSchema } from './viewerParametersSchema';
 
-/** Shows the 6-point print of an A4 sheet at about 15 points. */
-const MAX_SCALE = 4;
 const ZOOM_FACTOR = 2;
-/** Only the visible photo and its neighbours are decoded. */
-const MOUNTED_PHOTO_COUNT = 3;
-const PHOTO_GAP = 16;
 
 function PhotoViewer({
   photoUris,
@@ -34,19 +30,28 @@ function PhotoViewer({
   const [index, setIndex] = useState(initialIndex);
   const { width, height } = useWindowDimensions();
   const [bounds, setBounds] = useState<Size>({ width, height });
-  // A render resets the gallery's own zoom, so the scale of a pinch or a double tap is not kept in state.
   const [buttonScale, setButtonScale] = useState(1);
+  const [isGalleryZoomed, setIsGalleryZoomed] = useState(false);
   const total = photoUris.length;
   const hasSeveralPhotos = total > 1;
-  const label = t('illness.photoViewer.photo', { number: index + 1, total });
+  const label = t('photoViewer.photo', { number: index + 1, total });
 
   function showPhoto(nextIndex: number): void {
     gallery.current?.setIndex(nextIndex);
     setIndex(nextIndex);
     setButtonScale(1);
-    AccessibilityInfo.announceForAccessibility(
-      t('illness.photoViewer.photo', { number: nextIndex + 1, total }),
-    );
+    AccessibilityInfo.announceForAccessibility(t('photoViewer.photo', { number: nextIndex + 1, total }));
+  }
+
+  function zoomIn(): void {
+    const currentScale = gallery.current?.getState().scale ?? buttonScale;
+    setButtonScale(currentScale < ZOOM_FACTOR ? ZOOM_FACTOR : MAX_SCALE);
+    setIsGalleryZoomed(false);
+  }
+
+  function zoomOut(): void {
+    if (isGalleryZoomed) gallery.current?.reset(true);
+    else setButtonScale(buttonScale / ZOOM_FACTOR);
   }
 
   return (
@@ -63,7 +68,7 @@ function PhotoViewer({
           {hasSeveralPhotos && (
             <IconButton
               icon={ChevronLeft}
-              label={t('illness.photoViewer.previous')}
+              label={t('photoViewer.previous')}
               disabled={index === 0}
               onPress={() => showPhoto(index - 1)}
             />
@@ -71,21 +76,21 @@ function PhotoViewer({
           <Row gap={12}>
             <IconButton
               icon={ZoomOut}
-              label={t('illness.photoViewer.zoomOut')}
-              disabled={buttonScale === 1}
-              onPress={() => setButtonScale(buttonScale / ZOOM_FACTOR)}
+              label={t('photoViewer.zoomOut')}
+              disabled={buttonScale === 1 && !isGalleryZoomed}
+              onPress={zoomOut}
             />
             <IconButton
               icon={ZoomIn}
-              label={t('illness.photoViewer.zoomIn')}
+              label={t('photoViewer.zoomIn')}
               disabled={buttonScale === MAX_SCALE}
-              onPress={() => setButtonScale(buttonScale * ZOOM_FACTOR)}
+              onPress={zoomIn}
             />
           </Row>
           {hasSeveralPhotos && (
             <IconButton
               icon={ChevronRight}
-              label={t('illness.photoViewer.next')}
+              label={t('photoViewer.next')}
               disabled={index === total - 1}
               onPress={() => showPhoto(index + 1)}
             />
@@ -107,16 +112,13 @@ function PhotoViewer({
           />
         ) : (
           <View accessible role="img" aria-label={label} style={{ flex: 1 }}>
-            <Gallery
+            <PhotoGallery
               ref={gallery}
-              data={photoUris}
+              photoUris={photoUris}
               initialIndex={index}
-              renderItem={(photoUri) => <GalleryPhoto photoUri={photoUri} bounds={bounds} />}
-              windowSize={MOUNTED_PHOTO_COUNT}
-              maxScale={MAX_SCALE}
-              gap={PHOTO_GAP}
-              tapOnEdgeToItem={false}
+              bounds={bounds}
               onIndexChange={setIndex}
+              onZoomedChange={setIsGalleryZoomed}
             />
           </View>
         )}

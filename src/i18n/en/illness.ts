@@ -64,11 +64,4 @@ export const illness = {
     caseStarted: 'First noticed',
     empty: 'No illness has been recorded for {{name}}.',
   },
-  photoViewer: {
-    previous: 'Previous photo',
-    next: 'Next photo',
-    photo: 'Photo {{number}} of {{total}}',
-    zoomIn: 'Zoom in',
-    zoomOut: 'Zoom out',
-  },
 };

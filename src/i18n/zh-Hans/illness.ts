@@ -65,11 +65,4 @@ export const illness: Catalog['illness'] = {
     caseStarted: '发病',
     empty: '{{name}}还没有病历记录。',
   },
-  photoViewer: {
-    previous: '上一张',
-    next: '下一张',
-    photo: '第 {{number}} 张照片，共 {{total}} 张',
-    zoomIn: '放大',
-    zoomOut: '缩小',
-  },
 };

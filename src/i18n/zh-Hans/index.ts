@@ -10,6 +10,7 @@ export { illness } from './illness';
 export { medications } from './medications';
 export { memoir } from './memoir';
 export { pets } from './pets';
+export { photoViewer } from './photoViewer';
 export { profileCard } from './profileCard';
 export { reminders } from './reminders';
 export { settings } from './settings';

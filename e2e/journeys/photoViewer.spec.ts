@@ -15,9 +15,13 @@ async function dragHorizontally({ mouse }, fromX, toX) {
   await mouse.up();
 }
 
+async function expectScale(photo, scale) {
+  await expect.poll(async () => Math.round((await photo.boundingBox()).width)).toBe(scale * 390);
+}
+
 async function zoomByDoubleTap(page, photo) {
   await page.mouse.dblclick(195, 420, { delay: 40 });
-  await expect.poll(async () => Math.round((await photo.boundingBox()).width)).toBe(4 * 390);
+  await expectScale(photo, 4);
 }
 
 test('a swipe shows the next photo', async ({ preview, page }) => {
@@ -46,4 +50,20 @@ test('a pinch enlarges the photo', async ({ preview, page, context }) => {
   for (let offset = 35; offset <= 150; offset += 5) await sendTouches('touchMove', offset);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(2 * 390);
+});
+
+test('Zoom out undoes a zoom by gesture', async ({ preview, page }) => {
+  const photo = await openLabPhoto(preview);
+  await zoomByDoubleTap(page, photo);
+  await preview.tap('Zoom out');
+  await expectScale(photo, 1);
+  await expect(preview.getControl('Zoom out')).toBeDisabled();
+});
+
+test('Zoom in does not shrink a photo that a gesture enlarged', async ({ preview, page }) => {
+  const photo = await openLabPhoto(preview);
+  await zoomByDoubleTap(page, photo);
+  await preview.tap('Zoom in');
+  await expect(preview.getControl('Zoom in')).toBeDisabled();
+  await expectScale(photo, 4);
 });
