@@ -1,6 +1,7 @@
 import { logDose } from '../src/data/doseLogging';
 import { commitWrite, saveRecord } from '../src/data/write';
 import { toLocalInstant } from '../src/domain/dates';
+import { reviseSchedule, stopSchedule } from '../src/domain/medications/revisions';
 import { medicationScheduleSchema } from '../src/domain/schemas';
 
 const INSULIN = {
@@ -21,6 +22,20 @@ export function createMedication(fields = {}, givenDoses = [], petName = 'Mochi'
     return { id: dateTime, scheduleId, date, time, status: 'given', isExtra: false, loggedAt, name, dose };
   });
   return { schedule, petName, recentLogs, lastGiven: recentLogs.at(-1) ?? null };
+}
+
+/** Applies `changes` as the form does, at the local time `now`. */
+export function editMedication(medication, changes, now = '2026-06-14T10:00') {
+  const { name, dose, times, intervalDays, startsOn, endsOn, caseId } = medication.schedule;
+  const values = { name, dose, times, intervalDays, startsOn, endsOn, caseId, nextDoseOn: null, ...changes };
+  return {
+    ...medication,
+    schedule: medicationScheduleSchema.parse(reviseSchedule(medication, values, new Date(now))),
+  };
+}
+
+export function stopMedication(medication, now) {
+  return { ...medication, schedule: stopSchedule(medication, new Date(now)) };
 }
 
 export function addSchedule(store, pet, fields = {}) {

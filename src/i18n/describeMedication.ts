@@ -2,7 +2,7 @@ import type { Adherence } from '../domain/medications/adherence';
 import type { DosingPeriod, MedicationSchedule } from '../domain/schemas';
 import type { Formatter } from './formatter';
 
-/** `Every day at 8:00, 20:00`, for a schedule or one of its `earlierPeriods`. */
+/** `Every day at 8:00, 20:00`, for a schedule or one of its regimens. */
 export function describeFrequency(
   { times, intervalDays }: Pick<DosingPeriod, 'times' | 'intervalDays'>,
   formatter: Formatter,
@@ -17,7 +17,7 @@ export function describeFrequency(
     : t('medications.describe.everyDays', { days: intervalDays, times: timeList });
 }
 
-/** `4 drops · Every day at 8:00, 20:00`, for a schedule or one of its `earlierPeriods`. */
+/** `4 drops · Every day at 8:00, 20:00`, for a schedule or one of its regimens. */
 export function describeSchedule(
   schedule: Pick<DosingPeriod, 'dose' | 'times' | 'intervalDays'>,
   formatter: Formatter,

@@ -1,22 +1,11 @@
 import * as fc from 'fast-check';
 
-import { createMedication, formatDoses } from '../../../test/medications';
+import { createMedication, editMedication, formatDoses, stopMedication } from '../../../test/medications';
 import { addDays } from '../dates';
-import { medicationScheduleSchema } from '../schemas';
 import { listCurrentDoses, listDayDoses } from './doses';
 import { listDoses } from './periods';
-import { reviseSchedule, stopSchedule } from './revisions';
 
 const TODAY = '2026-06-14';
-
-function editMedication(medication, changes, now = `${TODAY}T10:00`) {
-  const { name, dose, times, intervalDays, startsOn, endsOn, caseId } = medication.schedule;
-  const values = { name, dose, times, intervalDays, startsOn, endsOn, caseId, nextDoseOn: null, ...changes };
-  return {
-    ...medication,
-    schedule: medicationScheduleSchema.parse(reviseSchedule(medication, values, new Date(now))),
-  };
-}
 
 function listUnloggedTimes({ schedule, recentLogs }, date = TODAY) {
   return listDayDoses(schedule, recentLogs, date).flatMap(({ log, time }) => (log ? [] : [time]));
@@ -87,8 +76,7 @@ test('restarting an ended course adds no doses to the gap', () => {
 
 describe('a stopped schedule', () => {
   function createStoppedMedication(now, givenDoses) {
-    const medication = createMedication({}, givenDoses);
-    return { ...medication, schedule: stopSchedule(medication, new Date(now)) };
+    return stopMedication(createMedication({}, givenDoses), now);
   }
 
   test('keeps only the logged doses of its last day', () => {
@@ -140,7 +128,7 @@ test('no sequence of edits changes an earlier day or unschedules a logged dose',
         const endsOn = endOffset === null ? null : addDays(today, endOffset);
 
         medication = isStop
-          ? { ...medication, schedule: stopSchedule(medication, new Date(now)) }
+          ? stopMedication(medication, now)
           : editMedication(medication, { ...changes, endsOn }, now);
 
         expect(listPast()).toEqual(expectedPast);

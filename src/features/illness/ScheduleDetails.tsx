@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useLiveQuery } from '../../data/hooks';
 import { scheduleAdherenceQuery } from '../../data/repositories/medications';
+import { listRegimens } from '../../domain/medications/regimens';
 import type { MedicationSchedule } from '../../domain/schemas';
-import { describeAdherence, describeSchedule } from '../../i18n/describeMedication';
+import { describeAdherence, describeSchedule, describeScheduleDates } from '../../i18n/describeMedication';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Column, Text } from '../../ui';
 import { useCurrentDate } from '../common';
-import { describeCurrentPeriodDates, describeEarlierPeriod } from './descriptions';
+import { describeEarlierRegimen } from './descriptions';
 
 /** A schedule's dose, dates and adherence, and the doses that it had before each edit. */
 export function ScheduleDetails({ schedule }: { schedule: MedicationSchedule }): ReactElement {
@@ -21,17 +22,18 @@ export function ScheduleDetails({ schedule }: { schedule: MedicationSchedule }):
     today,
   });
   const adherence = query.data?.[0]?.adherence;
+  const [latestRegimen, ...earlierRegimens] = listRegimens(schedule);
   const pendingText = t(query.isError ? 'common.errors.loadTitle' : 'common.loading');
 
   return (
     <Column gap={2}>
-      <Text>{describeSchedule(schedule, formatter)}</Text>
+      <Text>{describeSchedule(latestRegimen, formatter)}</Text>
       <Text variant="label" color="textMuted">
-        {describeCurrentPeriodDates(schedule, formatter)}
+        {describeScheduleDates(latestRegimen, formatter)}
       </Text>
-      {[...schedule.earlierPeriods].reverse().map((period) => (
-        <Text key={period.from} variant="label" color="textMuted">
-          {describeEarlierPeriod(period, formatter)}
+      {earlierRegimens.map((regimen) => (
+        <Text key={regimen.startsOn} variant="label" color="textMuted">
+          {describeEarlierRegimen(regimen, formatter)}
         </Text>
       ))}
       <Text variant="label" strong color={adherence ? 'badges' : 'textMuted'}>

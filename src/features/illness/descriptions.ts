@@ -1,6 +1,7 @@
 import type { CaseSummary } from '../../data/repositories/illness';
 import { type CalendarDate, countDaysBetween } from '../../domain/dates';
-import type { DosingPeriod, MedicationSchedule, Pet } from '../../domain/schemas';
+import type { Regimen } from '../../domain/medications/regimens';
+import type { Pet } from '../../domain/schemas';
 import { describeSchedule, describeScheduleDates } from '../../i18n/describeMedication';
 import type { Formatter } from '../../i18n/formatter';
 import { joinDetails } from '../common';
@@ -37,18 +38,9 @@ export function describeKilograms(kg: number, formatter: Formatter): string | nu
   return `${formatter.formatNumber(kg, { maximumFractionDigits: 2 })} ${t('common.weightUnit.kg')}`;
 }
 
-/** The dates of the schedule's latest dose settings, or of the whole schedule when it ended before they applied. */
-export function describeCurrentPeriodDates(schedule: MedicationSchedule, formatter: Formatter): string {
-  const { startsOn, endsOn, effectiveFrom, earlierPeriods } = schedule;
-  const hasChanged =
-    earlierPeriods.length > 0 && effectiveFrom !== null && effectiveFrom <= (endsOn ?? effectiveFrom);
-  return describeScheduleDates({ startsOn: hasChanged ? effectiveFrom : startsOn, endsOn }, formatter);
-}
-
 /** `Earlier: 1 unit · Every day at 8:00 · 3 May 2026 to 16 May 2026`. */
-export function describeEarlierPeriod(period: DosingPeriod, formatter: Formatter): string {
-  const dates = describeScheduleDates({ startsOn: period.from, endsOn: period.to }, formatter);
+export function describeEarlierRegimen(regimen: Regimen, formatter: Formatter): string {
   return formatter.options.t('illness.earlierDose', {
-    details: joinDetails(describeSchedule(period, formatter), dates),
+    details: joinDetails(describeSchedule(regimen, formatter), describeScheduleDates(regimen, formatter)),
   });
 }

@@ -1,6 +1,7 @@
 import type { ReportMedication } from '../../../data/repositories/vetReport';
-import { describeAdherence, describeSchedule } from '../../../i18n/describeMedication';
-import { describeCurrentPeriodDates, describeEarlierPeriod } from '../../illness';
+import { listRegimens } from '../../../domain/medications/regimens';
+import { describeAdherence, describeSchedule, describeScheduleDates } from '../../../i18n/describeMedication';
+import { describeEarlierRegimen } from '../../illness';
 import { type Html, html } from './html';
 import { renderDetail, renderSection, renderStatusTag, renderTable } from './parts';
 import type { Report } from './report';
@@ -25,14 +26,14 @@ export function renderConditions({ ongoingCases, formatter }: Report): Html {
 
 function listMedicationCells({ schedule, adherence }: ReportMedication, { formatter }: Report): Html[] {
   const { t } = formatter.options;
-  const earlierPeriods = [...schedule.earlierPeriods].reverse();
+  const [latestRegimen, ...earlierRegimens] = listRegimens(schedule);
   const details = [
-    describeCurrentPeriodDates(schedule, formatter),
-    ...earlierPeriods.map((period) => describeEarlierPeriod(period, formatter)),
+    describeScheduleDates(latestRegimen, formatter),
+    ...earlierRegimens.map((regimen) => describeEarlierRegimen(regimen, formatter)),
   ];
   return [
     html`<strong>${schedule.name}</strong>`,
-    html`${describeSchedule(schedule, formatter)}${details.map(renderDetail)}`,
+    html`${describeSchedule(latestRegimen, formatter)}${details.map(renderDetail)}`,
     html`${adherence ? describeAdherence(adherence, formatter) : renderDetail(t('vetReport.document.outsideScope'))}`,
   ];
 }

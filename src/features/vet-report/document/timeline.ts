@@ -1,4 +1,5 @@
 import type { IllnessEvent } from '../../../data/repositories/illness';
+import { listRegimens } from '../../../domain/medications/regimens';
 import { describeSchedule } from '../../../i18n/describeMedication';
 import { joinDetails } from '../../common';
 import { describeCasePeriod } from '../../illness';
@@ -21,8 +22,8 @@ function renderEventText(event: IllnessEvent, { formatter }: Report): Html {
   if (event.kind === 'entry') return html`${event.entry.text}`;
   if (event.kind === 'schedule') {
     const { schedule } = event;
-    const firstPeriod = schedule.earlierPeriods[0] ?? schedule;
-    return html`${joinDetails(schedule.name, describeSchedule(firstPeriod, formatter))}`;
+    const firstRegimen = listRegimens(schedule).at(-1) ?? schedule;
+    return html`${joinDetails(schedule.name, describeSchedule(firstRegimen, formatter))}`;
   }
   const { illnessCase } = event;
   const hasEnd = illnessCase.status === 'recovered' && illnessCase.endedOn !== null;
