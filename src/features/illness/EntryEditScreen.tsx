@@ -16,7 +16,7 @@ import {
   useDeleteWithUndo,
   useRecordForm,
 } from '../common';
-import { createEntryFormSchema } from './illnessFormSchema';
+import { canMarkRecovered, createEntryFormSchema } from './illnessFormSchema';
 
 interface EntryFormProps {
   illnessCase: IllnessCase;
@@ -30,7 +30,7 @@ function EntryForm({ illnessCase, entry, closesCase }: EntryFormProps): ReactEle
   const pet = useCurrentPet();
   const today = useCurrentDate();
   const deleteWithUndo = useDeleteWithUndo();
-  const form = useRecordForm(createEntryFormSchema(today, entry), {
+  const form = useRecordForm(createEntryFormSchema(today, illnessCase, entry), {
     type: entry?.type ?? (closesCase ? 'recovery' : 'check'),
     date: entry?.date ?? today,
     text: entry?.text ?? '',
@@ -38,7 +38,6 @@ function EntryForm({ illnessCase, entry, closesCase }: EntryFormProps): ReactEle
     marksRecovered: closesCase,
   });
   const type = useWatch({ control: form.control, name: 'type' });
-  const canMarkRecovered = type === 'recovery' && illnessCase.status !== 'recovered';
 
   return (
     <RecordForm
@@ -48,7 +47,7 @@ function EntryForm({ illnessCase, entry, closesCase }: EntryFormProps): ReactEle
       draftKey={getDraftKey('illnessEntries', entry, illnessCase.id)}
       save={async (writer, { marksRecovered, ...values }) => {
         await writer.save('illnessEntries', { id: entry?.id, caseId: illnessCase.id, ...values });
-        if (canMarkRecovered && marksRecovered)
+        if (marksRecovered)
           await writer.save('illnessCases', {
             ...illnessCase,
             status: 'recovered',
@@ -77,7 +76,7 @@ function EntryForm({ illnessCase, entry, closesCase }: EntryFormProps): ReactEle
           label={t('illness.entryForm.text')}
           placeholder={t(`illness.entryForm.placeholders.${type}`)}
         />
-        {canMarkRecovered && (
+        {canMarkRecovered(illnessCase, type) && (
           <SwitchField name="marksRecovered" label={t('illness.entryForm.marksRecovered')} />
         )}
       </RowGroup>

@@ -143,6 +143,14 @@ describe('entries', () => {
     expect(await screen.findByText('3 May to 17 May · 15 days')).toBeOnTheScreen();
   });
 
+  test('marking a case as recovered before its start is rejected', async () => {
+    await startWithCase();
+    await press('Mark as recovered');
+    await pickValue('Date', '2026-05-02');
+    await press('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent('The end cannot be before the start');
+  });
+
   test('changing the type from recovery note leaves the case active', async () => {
     await startWithCase();
     await press('Mark as recovered');

@@ -37,13 +37,30 @@ export function createCaseFormSchema(today: CalendarDate, storedCase: IllnessCas
   );
 }
 
-export function createEntryFormSchema(today: CalendarDate, storedEntry: IllnessEntry | null) {
+export function createEntryFormSchema(
+  today: CalendarDate,
+  illnessCase: IllnessCase,
+  storedEntry: IllnessEntry | null,
+) {
   const { shape } = illnessEntrySchema;
-  return z.object({
-    type: shape.type,
-    date: definePastDateInput(today, storedEntry?.date),
-    text: defineTextInput(shape.text),
-    photoUris: shape.photoUris,
-    marksRecovered: z.boolean(),
-  });
+  return z
+    .object({
+      type: shape.type,
+      date: definePastDateInput(today, storedEntry?.date),
+      text: defineTextInput(shape.text),
+      photoUris: shape.photoUris,
+      marksRecovered: z.boolean(),
+    })
+    .transform((values) => ({
+      ...values,
+      marksRecovered: values.marksRecovered && canMarkRecovered(illnessCase, values.type),
+    }))
+    .refine(({ date, marksRecovered }) => !marksRecovered || date >= illnessCase.startedOn, {
+      path: ['date'],
+      error: encodeIssue('endBeforeStart'),
+    });
+}
+
+export function canMarkRecovered({ status }: IllnessCase, entryType: IllnessEntry['type']): boolean {
+  return entryType === 'recovery' && status !== 'recovered';
 }
