@@ -46,10 +46,7 @@ function listDailyItems(medication: Medication, now: Date): ReminderItem[] {
     if (!nextDose) return [];
     const dose = describeDose(schedule.name, schedule.dose);
     const line: Message = nextDose.log
-      ? {
-          key: `medications.reminder.${nextDose.log.status}`,
-          parameters: { dose, date: toLocalInstant(date, '12:00').getTime() },
-        }
+      ? { key: `medications.reminder.${nextDose.log.status}`, parameters: { dose }, date }
       : dose;
     return [{ medication, date: null, time, line }];
   });

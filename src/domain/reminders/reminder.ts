@@ -1,4 +1,4 @@
-import type { TimeOfDay } from '../dates';
+import type { CalendarDate, TimeOfDay } from '../dates';
 import type { VaccinePresetKey } from '../schemas';
 
 /** The kind of record that a reminder is about. It is also the Android notification channel. */
@@ -14,6 +14,8 @@ type MessageKey =
 export interface Message {
   key: MessageKey;
   parameters?: Record<string, string | number | Message>;
+  /** Formatted for the owner's locale and passed as the parameter `date`. */
+  date?: CalendarDate;
 }
 
 export interface Reminder {

@@ -308,7 +308,7 @@ describe('from Hangzhou to Chicago', () => {
   test('the morning reminder says when its dose was given in Hangzhou', async () => {
     const services = await flyToChicago(['2026-06-14 08:00', '2026-06-14 20:00']);
     expect(findReminder(services, '08:00').body).toBe(
-      'Insulin, 2 units (the dose for June 14 is already given)',
+      'Insulin, 2 units (the dose for 14 June is already given)',
     );
   });
 });

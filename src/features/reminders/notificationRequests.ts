@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import { MULTIPLE_DOSES_CATEGORY, SINGLE_DOSE_CATEGORY } from '../../domain/reminders/medicationReminders';
 import type { Message, Reminder } from '../../domain/reminders/reminder';
 import { MEDICATION_LOG_STATUSES } from '../../domain/schemas';
+import type { Formatter } from '../../i18n/formatter';
 import type { NotificationConfiguration, NotificationRequest } from '../../platform/notifications';
 
 export function createNotificationConfiguration(t: TFunction): NotificationConfiguration {
@@ -22,20 +23,24 @@ export function createNotificationConfiguration(t: TFunction): NotificationConfi
   };
 }
 
-function translateMessage({ key, parameters = {} }: Message, t: TFunction): string {
+function translateMessage({ key, parameters = {}, date }: Message, formatter: Formatter): string {
   const entries = Object.entries(parameters).map(
-    ([name, value]) => [name, typeof value === 'object' ? translateMessage(value, t) : value] as const,
+    ([name, value]) =>
+      [name, typeof value === 'object' ? translateMessage(value, formatter) : value] as const,
   );
-  return t(key, Object.fromEntries(entries));
+  return formatter.options.t(key, {
+    ...Object.fromEntries(entries),
+    date: date && formatter.formatDate(date, 'longWithoutYear'),
+  });
 }
 
 /** The id is derived from the content, so a pending notification with that id needs no update. */
-export function createNotificationRequest(reminder: Reminder, t: TFunction): NotificationRequest {
+export function createNotificationRequest(reminder: Reminder, formatter: Formatter): NotificationRequest {
   const { source, trigger, categoryId } = reminder;
   const content = {
     channel: source,
-    title: translateMessage(reminder.title, t),
-    body: reminder.lines.map((line) => translateMessage(line, t)).join('\n'),
+    title: translateMessage(reminder.title, formatter),
+    body: reminder.lines.map((line) => translateMessage(line, formatter)).join('\n'),
     trigger,
     data: { ...reminder.data, source },
     categoryId,

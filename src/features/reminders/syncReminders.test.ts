@@ -8,6 +8,7 @@ import { deleteRecord, saveRecord, updateSettings } from '../../data/write';
 import { addDays, toCalendarDate, toTimeOfDay } from '../../domain/dates';
 import { fitPendingLimit } from '../../domain/reminders/planReminders';
 import { createI18n } from '../../i18n/createI18n';
+import { Formatter } from '../../i18n/formatter';
 import { syncReminders } from './syncReminders';
 
 let store;
@@ -24,7 +25,8 @@ beforeEach(async () => {
 afterEach(() => setTimeZone(DEFAULT_TIME_ZONE));
 
 async function runSync(language = 'en') {
-  await syncReminders({ store, notifications, t: createI18n(language).t, requestPermission: null });
+  const formatter = new Formatter({ t: createI18n(language).t, languageTag: language });
+  await syncReminders({ store, notifications, formatter, requestPermission: null });
   return [...notifications.pending.values()];
 }
 

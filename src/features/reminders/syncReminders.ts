@@ -1,15 +1,14 @@
-import type { TFunction } from 'i18next';
-
 import { reminderInputQuery } from '../../data/repositories/reminders';
 import type { Store } from '../../data/store';
 import { planReminders } from '../../domain/reminders/planReminders';
+import type { Formatter } from '../../i18n/formatter';
 import type { NotificationService, PermissionStatus } from '../../platform/notifications';
 import { createNotificationConfiguration, createNotificationRequest } from './notificationRequests';
 
 interface SyncOptions {
   store: Store;
   notifications: NotificationService;
-  t: TFunction;
+  formatter: Formatter;
   /** Called when there are reminders and the owner has not been asked. Null when a prompt would be unexpected. */
   requestPermission: (() => Promise<PermissionStatus>) | null;
 }
@@ -18,7 +17,7 @@ interface SyncOptions {
 export async function syncReminders({
   store,
   notifications,
-  t,
+  formatter,
   requestPermission,
 }: SyncOptions): Promise<void> {
   const input = await store.database.read((session) =>
@@ -27,7 +26,7 @@ export async function syncReminders({
   // Android decides whether an alarm is exact when it is set, so a change of that permission changes every id.
   const isExact = String(await notifications.canScheduleExactAlarms());
   const requests = planReminders(input).map((reminder) =>
-    createNotificationRequest({ ...reminder, data: { ...reminder.data, isExact } }, t),
+    createNotificationRequest({ ...reminder, data: { ...reminder.data, isExact } }, formatter),
   );
   const pendingIds = await notifications.listPendingIds();
 
@@ -35,7 +34,7 @@ export async function syncReminders({
   const obsoleteIds = pendingIds.filter((id) => !requests.some((request) => request.id === id));
   await Promise.allSettled(obsoleteIds.map((id) => notifications.cancel(id)));
 
-  await notifications.configure(createNotificationConfiguration(t));
+  await notifications.configure(createNotificationConfiguration(formatter.options.t));
   let permission = await notifications.getPermission();
   if (permission === 'undetermined' && requests.length > 0 && requestPermission)
     permission = await requestPermission();

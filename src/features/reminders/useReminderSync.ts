@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStore } from '../../data/hooks';
 import { reminderInputQuery } from '../../data/repositories/reminders';
+import { useFormatter } from '../../i18n/FormatterContext';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useCurrentDate, useNotificationPermission } from '../common';
 import { syncReminders } from './syncReminders';
@@ -13,7 +13,7 @@ import { syncReminders } from './syncReminders';
  * language, date or permission, and on each foreground, which is when a new time zone takes effect.
  */
 export function useReminderSync(): void {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
   const store = useStore();
   const { notifications, device } = usePlatform();
   const today = useCurrentDate();
@@ -22,7 +22,12 @@ export function useReminderSync(): void {
 
   useEffect(() => {
     function enqueueSync({ allowsPrompt }: { allowsPrompt: boolean }): void {
-      const options = { store, notifications, t, requestPermission: allowsPrompt ? requestPermission : null };
+      const options = {
+        store,
+        notifications,
+        formatter,
+        requestPermission: allowsPrompt ? requestPermission : null,
+      };
       // The records are already saved, and the next sync repeats whatever this one failed to do.
       mutex.runExclusive(() => syncReminders(options)).catch(() => undefined);
     }
@@ -40,5 +45,5 @@ export function useReminderSync(): void {
       unsubscribeFromForeground();
       unsubscribeFromStore();
     };
-  }, [store, notifications, device, mutex, t, requestPermission, status, today]);
+  }, [store, notifications, device, mutex, formatter, requestPermission, status, today]);
 }

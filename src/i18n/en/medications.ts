@@ -134,8 +134,8 @@ export const medications = {
     petLine: '{{pet}}: {{line}}',
     name: '{{name}}',
     dose: '{{name}}, {{dose}}',
-    given: '{{dose}} (the dose for {{date, datetime(month: long; day: numeric)}} is already given)',
-    skipped: '{{dose}} (the dose for {{date, datetime(month: long; day: numeric)}} is skipped)',
+    given: '{{dose}} (the dose for {{date}} is already given)',
+    skipped: '{{dose}} (the dose for {{date}} is skipped)',
     actions: {
       singleDose: { given: 'Given', skipped: 'Skip' },
       multipleDoses: { given: 'All given', skipped: 'Skip all' },

@@ -126,8 +126,8 @@ export const medications: Catalog['medications'] = {
     petLine: '{{pet}}：{{line}}',
     name: '{{name}}',
     dose: '{{name}}，{{dose}}',
-    given: '{{dose}}（{{date, datetime(month: long; day: numeric)}}这一次已经给过）',
-    skipped: '{{dose}}（{{date, datetime(month: long; day: numeric)}}这一次已跳过）',
+    given: '{{dose}}（{{date}}这一次已经给过）',
+    skipped: '{{dose}}（{{date}}这一次已跳过）',
     actions: {
       singleDose: { given: '已给药', skipped: '跳过' },
       multipleDoses: { given: '全部已给', skipped: '全部跳过' },
