@@ -7,7 +7,6 @@ import type { IllnessCase, IllnessEntry, MedicationSchedule } from '../../domain
 import type { Session } from '../database';
 import { type Cursor, isOlderThan, orderNewestFirst, PAGE_SIZE, type PagedQuery, type Query } from '../query';
 import { illnessCases, illnessEntries, medicationSchedules } from '../tables';
-import { SCHEDULE_JSON } from './medications';
 
 export interface CaseSummary extends Pick<IllnessCase, 'id' | 'title' | 'startedOn' | 'status' | 'notes'> {
   /** `recoveredOn`, or without it the date of the last entry when that is a recovery note. */
@@ -188,20 +187,4 @@ export const illnessTimelineQuery: PagedQuery<CaseScope, IllnessEvent> = {
     return events.slice(0, PAGE_SIZE);
   },
   getCursor: ({ date, sortKey }) => ({ date, id: sortKey }),
-};
-
-/** The schedules that have started and have neither ended nor been stopped. An archived pet has none. */
-export const currentSchedulesQuery: Query<{ petId: string; today: CalendarDate }, MedicationSchedule[]> = {
-  name: 'currentSchedules',
-  tables: ['pets', 'medicationSchedules'],
-  async run(session, { petId, today }) {
-    const rows = await session.connection.query(
-      `SELECT ${SCHEDULE_JSON} FROM medicationSchedules AS schedule JOIN pets ON pets.id = schedule.petId
-       WHERE petId = ?1 AND startsOn <= ?2 AND archivedOn IS NULL
-         AND (endsOn IS NULL OR endsOn >= max(?2, coalesce(effectiveFrom, ?2)))
-       ORDER BY startsOn DESC, schedule.id DESC`,
-      [petId, today],
-    );
-    return rows.map(([scheduleJson]) => JSON.parse(scheduleJson as string));
-  },
 };

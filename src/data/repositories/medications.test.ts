@@ -1,7 +1,12 @@
+import { addCase } from '../../../test/illness';
 import { addSchedule, giveDose } from '../../../test/medications';
 import { addPet, openTestStore } from '../../../test/store';
-import { saveRecord } from '../write';
-import { currentMedicationsQuery, doseHistoryQuery, scheduleAdherenceQuery } from './medications';
+import {
+  currentMedicationsQuery,
+  medicationHistoryQuery,
+  runningSchedulesQuery,
+  scheduleAdherenceQuery,
+} from './medications';
 
 const today = '2026-06-14';
 
@@ -57,15 +62,7 @@ describe('adherence', () => {
 
   test('selects the schedules of one case', async () => {
     const { store, pet, readAdherence } = await createHistory();
-    const illnessCase = {
-      petId: pet.id,
-      title: 'Ear',
-      startedOn: today,
-      status: 'active',
-      notes: '',
-      photoUris: [],
-    };
-    const { id: caseId } = await saveRecord(store, 'illnessCases', illnessCase);
+    const { id: caseId } = await addCase(store, pet);
     await addSchedule(store, pet, { id: 'drops', caseId, startsOn: today });
     expect(await readAdherence({ caseId })).toMatchObject([{ totalCount: 0 }]);
   });
@@ -92,14 +89,43 @@ describe('current medications', () => {
   });
 });
 
+describe('running schedules', () => {
+  async function countRunningSchedules(date, scheduleFields, petFields = {}) {
+    const store = await openTestStore();
+    const pet = await addPet(store, petFields);
+    await addSchedule(store, pet, scheduleFields);
+    const parameters = { petId: pet.id, today: date };
+    return (await store.database.read((session) => runningSchedulesQuery.run(session, parameters))).length;
+  }
+
+  test.each([
+    ['2026-05-02', 0],
+    ['2026-05-03', 1],
+    ['2026-05-04', 1],
+    ['2026-05-05', 0],
+  ])('with a course from 3 to 4 May, the count on %s is %i', async (date, expected) => {
+    expect(await countRunningSchedules(date, { startsOn: '2026-05-03', endsOn: '2026-05-04' })).toBe(
+      expected,
+    );
+  });
+
+  test('exclude an archived pet', async () => {
+    expect(await countRunningSchedules(today, {}, ARCHIVED)).toBe(0);
+  });
+
+  test('exclude a schedule that was stopped today', async () => {
+    expect(await countRunningSchedules(today, { endsOn: today, effectiveFrom: '2026-06-15' })).toBe(0);
+  });
+});
+
 test('history pages list each day once, newest first', async () => {
   const { runQuery } = await createHistory({ startsOn: '2026-05-01' });
   const parameters = { scheduleId: 'insulin', lastDate: today };
-  const firstPage = await runQuery(doseHistoryQuery, parameters, null);
+  const firstPage = await runQuery(medicationHistoryQuery, parameters, null);
   const secondPage = await runQuery(
-    doseHistoryQuery,
+    medicationHistoryQuery,
     parameters,
-    doseHistoryQuery.getCursor(firstPage.at(-1)),
+    medicationHistoryQuery.getCursor(firstPage.at(-1)),
   );
   const dates = [...firstPage, ...secondPage].map(({ date }) => date);
   expect(dates).toEqual([...new Set(dates)].sort().reverse());

@@ -8,7 +8,7 @@ import type { TableName } from '../entities';
 import { PAGE_SIZE, type PagedQuery, type Query } from '../query';
 
 /** The columns of `schedule` as one JSON text, which is much faster to read than Drizzle's row mapping. */
-export const SCHEDULE_JSON = `json_object(
+const SCHEDULE_JSON = `json_object(
   'id', schedule.id, 'petId', schedule.petId, 'caseId', schedule.caseId, 'name', schedule.name,
   'dose', schedule.dose, 'times', json(schedule.times), 'intervalDays', schedule.intervalDays,
   'startsOn', schedule.startsOn, 'endsOn', schedule.endsOn, 'effectiveFrom', schedule.effectiveFrom,
@@ -73,6 +73,21 @@ export const medicationQuery: Query<{ scheduleId: string; today: CalendarDate },
   },
 };
 
+/** The schedules that have started and have neither ended nor been stopped. An archived pet has none. */
+export const runningSchedulesQuery: Query<{ petId: string; today: CalendarDate }, MedicationSchedule[]> = {
+  name: 'runningSchedules',
+  tables: ['pets', 'medicationSchedules'],
+  run: (session, { petId, today }) =>
+    queryJson(
+      session,
+      `SELECT ${SCHEDULE_JSON} FROM medicationSchedules AS schedule JOIN pets ON pets.id = schedule.petId
+       WHERE petId = ?1 AND startsOn <= ?2 AND archivedOn IS NULL
+         AND (endsOn IS NULL OR endsOn >= max(?2, coalesce(effectiveFrom, ?2)))
+       ORDER BY startsOn DESC, schedule.id DESC`,
+      [petId, today],
+    ),
+};
+
 /** The schedules for which `hasEnded` is true, or all those of an archived pet. Latest start first. */
 export const endedSchedulesQuery: PagedQuery<{ petId: string; today: CalendarDate }, MedicationSchedule> = {
   name: 'endedSchedules',
@@ -95,8 +110,8 @@ const HISTORY_LOGS_SQL = `
     ORDER BY date DESC LIMIT ${PAGE_SIZE})`;
 
 /** The days that have a log, or a scheduled dose up to `lastDate`. Newest first. */
-export const doseHistoryQuery: PagedQuery<{ scheduleId: string; lastDate: CalendarDate }, DoseDay> = {
-  name: 'doseHistory',
+export const medicationHistoryQuery: PagedQuery<{ scheduleId: string; lastDate: CalendarDate }, DoseDay> = {
+  name: 'medicationHistory',
   tables: ['medicationSchedules', 'medicationLogs'],
   async run(session, { scheduleId, lastDate }, cursor) {
     const [schedule] = await queryJson<MedicationSchedule>(

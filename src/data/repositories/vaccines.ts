@@ -98,8 +98,9 @@ export const allCurrentDosesQuery: Query<null, (TrackedDose & { isTracked: boole
   async run(session) {
     const rows = await session.connection.query(createCurrentDosesSql('TRUE'));
     return (rows as CurrentDoseRow[]).map((row) => {
+      const [petName, petArchivedOn] = [row[9], row[10]];
       const dose = toCurrentDose(row);
-      return { ...dose, petName: row[9], isTracked: !dose.trackingStopped && row[10] === null };
+      return { ...dose, petName, isTracked: !dose.trackingStopped && petArchivedOn === null };
     });
   },
 };

@@ -11,12 +11,11 @@ import { vaccineDoses } from '../tables';
 import {
   type CaseSummary,
   caseSummaryQuery,
-  currentSchedulesQuery,
   type IllnessEvent,
   listIllnessEvents,
   ongoingCasesQuery,
 } from './illness';
-import { scheduleAdherenceQuery } from './medications';
+import { runningSchedulesQuery, scheduleAdherenceQuery } from './medications';
 import { findRow } from './records';
 import { currentDosesQuery } from './vaccines';
 import { latestWeightQuery, type Weight, weightSeriesQuery } from './weights';
@@ -68,7 +67,7 @@ async function listMedications(
   filter: { caseId?: string; range: DateRange },
 ): Promise<ReportMedication[]> {
   const schedulesInScope = await scheduleAdherenceQuery.run(session, { petId, today, ...filter });
-  const currentSchedules = await currentSchedulesQuery.run(session, { petId, today });
+  const currentSchedules = await runningSchedulesQuery.run(session, { petId, today });
   const currentIds = new Set(currentSchedules.map(({ id }) => id));
   return [
     ...currentSchedules.map((schedule) => ({

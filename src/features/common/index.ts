@@ -23,4 +23,5 @@ export * from './routes';
 export * from './states';
 export * from './TabHeader';
 export * from './useNotificationPermission';
+export * from './useOpenHealthTab';
 export * from './writeHooks';

@@ -4,12 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLiveQuery, usePagedQuery } from '../../data/hooks';
-import {
-  caseSummaryQuery,
-  currentSchedulesQuery,
-  illnessTimelineQuery,
-  ongoingCasesQuery,
-} from '../../data/repositories/illness';
+import { caseSummaryQuery, illnessTimelineQuery, ongoingCasesQuery } from '../../data/repositories/illness';
+import { runningSchedulesQuery } from '../../data/repositories/medications';
 import { latestWeightQuery } from '../../data/repositories/weights';
 import {
   Column,
@@ -45,7 +41,7 @@ function VetTimeline({ caseId, scopeControl }: VetTimelineProps): ReactElement {
   const { id: petId, name } = useCurrentPet();
   const weight = useLiveQuery(latestWeightQuery, petId);
   const ongoingCases = useLiveQuery(ongoingCasesQuery, petId);
-  const schedules = useLiveQuery(currentSchedulesQuery, { petId, today: useCurrentDate() });
+  const schedules = useLiveQuery(runningSchedulesQuery, { petId, today: useCurrentDate() });
   const timeline = usePagedQuery(illnessTimelineQuery, { petId, caseId }, { keepsPreviousResult: true });
   const events = timeline.data;
   if (weight.data === undefined || !ongoingCases.data || !schedules.data || !events)

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLiveQuery, usePagedQuery } from '../../data/hooks';
 import {
-  doseHistoryQuery,
+  medicationHistoryQuery,
   medicationQuery,
   scheduleAdherenceQuery,
 } from '../../data/repositories/medications';
@@ -84,7 +84,7 @@ function ScheduleHistory({
   const options = { keepsPreviousResult: true };
   const statusQuery = useLiveQuery(medicationQuery, { scheduleId, today }, options);
   const adherenceQuery = useLiveQuery(scheduleAdherenceQuery, { petId, scheduleId, today, range }, options);
-  const historyQuery = usePagedQuery(doseHistoryQuery, { scheduleId, lastDate }, options);
+  const historyQuery = usePagedQuery(medicationHistoryQuery, { scheduleId, lastDate }, options);
   const caseQuery = useLiveQuery(createRowQuery('illnessCases'), schedule.caseId ?? '', options);
   const adherence = adherenceQuery.data?.[0]?.adherence;
   const medication = statusQuery.data;

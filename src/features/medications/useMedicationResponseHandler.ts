@@ -6,7 +6,7 @@ import { listReminderDoses } from '../../domain/reminders/medicationReminders';
 import { MEDICATION_LOG_STATUSES } from '../../domain/schemas';
 import type { NotificationResponse } from '../../platform/notifications';
 import { useToast } from '../../ui';
-import { getHealthHref, openTab, usePets, useSelectPet } from '../common';
+import { useOpenHealthTab } from '../common';
 import { useDoseLogging } from './useDoseLogging';
 
 /**
@@ -15,17 +15,14 @@ import { useDoseLogging } from './useDoseLogging';
  */
 export function useMedicationResponseHandler(): (response: NotificationResponse) => Promise<void> {
   const { t } = useTranslation();
-  const pets = usePets();
-  const selectPet = useSelectPet();
+  const openMedications = useOpenHealthTab('medications');
   const { showToast } = useToast();
   const { logDosesNow } = useDoseLogging();
   // A second action can arrive while the first waits for an answer.
   const [mutex] = useState(() => new Mutex());
 
   return async ({ actionId, data, deliveredAt }) => {
-    const pet = pets.find(({ id }) => id === data.petId);
-    if (pet) await selectPet(pet.id);
-    openTab(pet ? getHealthHref('medications') : '/');
+    await openMedications(data.petId);
 
     const status = MEDICATION_LOG_STATUSES.find((candidate) => candidate === actionId);
     if (status === undefined) return;

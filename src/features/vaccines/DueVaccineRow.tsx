@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { TrackedDose } from '../../domain/vaccines';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { DueRow, useCurrentDate, usePets } from '../common';
+import { DueRow, useCurrentDate, useOpenHealthTab, usePets } from '../common';
 import { describeDueDate, getVaccineName } from './describeVaccine';
 import { GivenTodayButton } from './GivenTodayButton';
-import { useOpenVaccines } from './useOpenVaccines';
 
 export function DueVaccineRow({ dose }: { dose: TrackedDose }): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useCurrentDate();
-  const openVaccines = useOpenVaccines();
+  const openVaccines = useOpenHealthTab('vaccines');
   const pet = usePets().find(({ id }) => id === dose.petId);
   if (!pet) return null;
   return (

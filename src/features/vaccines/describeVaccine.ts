@@ -4,12 +4,10 @@ import PillIcon from 'lucide-react-native/icons/pill';
 import Syringe from 'lucide-react-native/icons/syringe';
 
 import { type CalendarDate, countDaysBetween } from '../../domain/dates';
-import type { VaccineDose } from '../../domain/schemas';
+import type { VaccineIdentity } from '../../domain/vaccineKey';
 import { getVaccineState, type VaccineState } from '../../domain/vaccines';
 import type { Formatter } from '../../i18n/formatter';
 import type { IconComponent, Tone } from '../../ui';
-
-type VaccineIdentity = Pick<VaccineDose, 'presetKey' | 'customName'>;
 
 export const STATE_TONES: Record<VaccineState, Tone> = {
   overdue: 'danger',

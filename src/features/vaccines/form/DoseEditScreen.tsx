@@ -9,6 +9,7 @@ import { saveDose } from '../../../data/repositories/vaccineWrites';
 import type { CalendarDate } from '../../../domain/dates';
 import type { VaccineDose } from '../../../domain/schemas';
 import { normalizeName } from '../../../domain/text';
+import type { VaccineIdentity } from '../../../domain/vaccineKey';
 import { listPresetKeys } from '../../../domain/vaccines';
 import { Header, Screen } from '../../../ui';
 import {
@@ -23,8 +24,6 @@ import {
 import { DoseFields } from './DoseFields';
 import { createDoseFormSchema, type DoseFormValues } from './doseFormSchema';
 import { computeDueDate, type DoseFormContext, inferDueRule } from './dueDateOptions';
-
-type VaccineIdentity = Pick<VaccineDose, 'presetKey' | 'customName'>;
 
 /** A new dose starts as the vaccine `vaccineKey`, or as rabies, which every species has. */
 function createDefaultValues(

@@ -1,6 +1,7 @@
 import type { ReportVaccine } from '../../../data/repositories/vetReport';
 import type { CalendarDate } from '../../../domain/dates';
 import { getVaccineState } from '../../../domain/vaccines';
+import { getVaccineName } from '../../vaccines';
 import { type Html, html } from './html';
 import { renderDetail, renderSection, renderTable, renderTag } from './parts';
 import type { Report } from './report';
@@ -8,9 +9,8 @@ import type { Report } from './report';
 /** A vaccine with more earlier doses has them all in the history section, so that the due dates stay on page one. */
 const MAX_INLINE_DATE_COUNT = 4;
 
-function renderName({ presetKey, customName }: ReportVaccine, { formatter }: Report): Html {
-  const name = presetKey === null ? customName : formatter.options.t(`vaccines.presets.${presetKey}`);
-  return html`<strong>${name}</strong>`;
+function renderName(vaccine: ReportVaccine, { formatter }: Report): Html {
+  return html`<strong>${getVaccineName(vaccine, formatter.options.t)}</strong>`;
 }
 
 function renderDates(dates: CalendarDate[], { formatter }: Report): Html {
