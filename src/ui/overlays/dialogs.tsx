@@ -41,12 +41,13 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
     [],
   );
   const [dialog] = queue;
-  const { dismissToast } = useToast();
+  const { dismissToast, setToastDeferred } = useToast();
 
   // A toast is drawn above the dialog, where it would cover the first choice.
   useEffect(() => {
     if (dialog) dismissToast();
-  }, [dialog, dismissToast]);
+    setToastDeferred(dialog !== undefined);
+  }, [dialog, dismissToast, setToastDeferred]);
 
   function closeDialog(choice: string | null): void {
     setQueue((dialogs) => dialogs.filter((candidate) => candidate !== dialog));

@@ -32,6 +32,8 @@ interface ToastControls {
   /** Replaces the visible toast and plays the matching haptic feedback. */
   showToast(toast: Toast): void;
   dismissToast(): void;
+  /** While `isDeferred` is true, a toast stays hidden and its duration does not elapse. */
+  setToastDeferred(isDeferred: boolean): void;
 }
 
 const [ToastContext, useToast] = createRequiredContext<ToastControls>('ToastContext');
@@ -48,7 +50,9 @@ export function useNoticeOffset(): number {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const { haptics } = usePlatform();
-  const [toast, setToast] = useState<Toast | null>(null);
+  const [latestToast, setToast] = useState<Toast | null>(null);
+  const [isDeferred, setToastDeferred] = useState(false);
+  const toast = isDeferred ? null : latestToast;
   const [toastHeight, setToastHeight] = useState(SINGLE_LINE_HEIGHT);
   const controls = useMemo<ToastControls>(
     () => ({
@@ -58,6 +62,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
         setToast(nextToast);
       },
       dismissToast: () => setToast(null),
+      setToastDeferred,
     }),
     [haptics],
   );
