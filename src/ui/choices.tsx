@@ -108,7 +108,7 @@ export function SegmentedControl<Value>({
               styles.segment,
               { borderColor: colors.border },
               isLargeText && styles.largeSegment,
-              isSelected && { backgroundColor: colors.surface },
+              isSelected && { backgroundColor: colors.selectedSegment },
             ]}
           >
             <Text

@@ -8,6 +8,7 @@ const COLOR_PAIRS = [
     ['textMuted', `${tone}Tint`],
   ]),
   ['textMuted', 'border'],
+  ['text', 'selectedSegment'],
   ['onPrimary', 'primary'],
   ['brandAccent', 'brand'],
 ];
