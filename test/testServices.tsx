@@ -94,7 +94,7 @@ export function createTestServices({ now = undefined, locale = {} } = {}) {
       captureView: jest.fn(async () => writeCacheFile('png', 'captured view')),
     },
     pdfPrinter: { printToFile: jest.fn(async (html) => writeCacheFile('pdf', html)) },
-    mapTileCache: { clear: jest.fn(async () => undefined) },
+    mapTileCache: { clearTiles: jest.fn(async () => undefined) },
     MapView,
     DatePicker: TestPicker,
     TimePicker: TestPicker,

@@ -42,7 +42,10 @@ describeNotificationContract(({ isRefused, launchResponse }) => {
   if (launchResponse)
     createNotifications(options).controls.setLaunchResponse(simulateResponse(launchResponse));
   const { service, controls } = createNotifications(options);
-  return { service, respond: (response) => controls.deliverNotificationResponse(simulateResponse(response)) };
+  return {
+    service,
+    emitResponse: (response) => controls.deliverNotificationResponse(simulateResponse(response)),
+  };
 });
 
 describeLocationContract(({ isRefused, position }) => {

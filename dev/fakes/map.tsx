@@ -13,4 +13,4 @@ export function MapView(props: MapViewProps): ReactElement {
 }
 
 /** The browser keeps tiles in its own HTTP cache, which a page cannot clear. */
-export const mapTileCache: MapTileCache = { clear: async () => undefined };
+export const mapTileCache: MapTileCache = { clearTiles: async () => undefined };

@@ -54,7 +54,7 @@ export function createNotifications({ storage, deny }: Pick<PreviewOptions, 'sto
 
   return {
     service: {
-      configure: async () => undefined,
+      applyConfiguration: async () => undefined,
       getPermission,
       requestPermission() {
         updateState({ hasRequestedPermission: true });
@@ -63,8 +63,9 @@ export function createNotifications({ storage, deny }: Pick<PreviewOptions, 'sto
       canScheduleExactAlarms: async () => !deny.includes('exactAlarms'),
       requestExactAlarms: async () => undefined,
       listPendingIds: async () => readState().pending.map(({ id }) => id),
-      schedule: async (request) => updateState({ pending: [...listPendingExcept(request.id), request] }),
-      cancel: async (id) => updateState({ pending: listPendingExcept(id) }),
+      scheduleNotification: async (request) =>
+        updateState({ pending: [...listPendingExcept(request.id), request] }),
+      cancelNotification: async (id) => updateState({ pending: listPendingExcept(id) }),
       subscribeToResponses(listener) {
         listeners.add(listener);
         if (launchResponse) listener(toResponse(launchResponse));

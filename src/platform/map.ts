@@ -35,5 +35,5 @@ export interface MapViewProps {
 
 export interface MapTileCache {
   /** Erases the downloaded tiles, which reveal the places that were viewed. */
-  clear(): Promise<void>;
+  clearTiles(): Promise<void>;
 }

@@ -33,16 +33,16 @@ export interface NotificationResponse {
 }
 
 export interface NotificationService {
-  /** Must be called before `requestPermission` and `schedule`, and again after a language change. */
-  configure(configuration: NotificationConfiguration): Promise<void>;
+  /** Must be called before `requestPermission` and `scheduleNotification`, and again after a language change. */
+  applyConfiguration(configuration: NotificationConfiguration): Promise<void>;
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Always true on iOS. */
   canScheduleExactAlarms(): Promise<boolean>;
   requestExactAlarms(): Promise<void>;
   listPendingIds(): Promise<string[]>;
-  schedule(request: NotificationRequest): Promise<void>;
-  cancel(id: string): Promise<void>;
+  scheduleNotification(request: NotificationRequest): Promise<void>;
+  cancelNotification(id: string): Promise<void>;
   /** Delivers each response once, including the one that launched the app. Returns the unsubscribe function. */
   subscribeToResponses(listener: (response: NotificationResponse) => void): () => void;
 }

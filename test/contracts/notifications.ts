@@ -11,7 +11,7 @@ interface Scenario {
 
 interface Subject {
   service: NotificationService;
-  respond(response: NotificationResponse): void;
+  emitResponse(response: NotificationResponse): void;
 }
 
 export const REQUEST: NotificationRequest = {
@@ -48,24 +48,24 @@ export function describeNotificationContract(createSubject: (scenario: Scenario)
 
     it('replaces a pending notification with the same id', async () => {
       const { service } = createSubject({});
-      await service.schedule(REQUEST);
-      await service.schedule({ ...REQUEST, trigger: { type: 'daily', time: '08:30' } });
+      await service.scheduleNotification(REQUEST);
+      await service.scheduleNotification({ ...REQUEST, trigger: { type: 'daily', time: '08:30' } });
       expect(await service.listPendingIds()).toEqual(['rabies']);
     });
 
     it('cancels only the given id', async () => {
       const { service } = createSubject({});
-      await service.schedule(REQUEST);
-      await service.schedule({ ...REQUEST, id: 'deworming' });
-      await service.cancel('rabies');
+      await service.scheduleNotification(REQUEST);
+      await service.scheduleNotification({ ...REQUEST, id: 'deworming' });
+      await service.cancelNotification('rabies');
       expect(await service.listPendingIds()).toEqual(['deworming']);
     });
 
     it.each([null, 'given'])('delivers a response with the action %s', (actionId) => {
-      const { service, respond } = createSubject({});
+      const { service, emitResponse } = createSubject({});
       const listener = jest.fn();
       service.subscribeToResponses(listener);
-      respond({ ...RESPONSE, actionId });
+      emitResponse({ ...RESPONSE, actionId });
       expect(listener.mock.calls).toEqual([[{ ...RESPONSE, actionId }]]);
     });
 
@@ -78,10 +78,10 @@ export function describeNotificationContract(createSubject: (scenario: Scenario)
     });
 
     it('delivers nothing after unsubscribing', () => {
-      const { service, respond } = createSubject({});
+      const { service, emitResponse } = createSubject({});
       const listener = jest.fn();
       service.subscribeToResponses(listener)();
-      respond(RESPONSE);
+      emitResponse(RESPONSE);
       expect(listener).not.toHaveBeenCalled();
     });
   });

@@ -18,12 +18,12 @@ export class FakeNotifications implements NotificationService {
   private launchResponse: NotificationResponse | null = null;
 
   /** Before the app starts, this makes `response` the one that launches it. */
-  respond(response: NotificationResponse): void {
+  emitResponse(response: NotificationResponse): void {
     if (this.listeners.size === 0) this.launchResponse = response;
     this.listeners.forEach((listener) => listener(response));
   }
 
-  async configure(configuration: NotificationConfiguration): Promise<void> {
+  async applyConfiguration(configuration: NotificationConfiguration): Promise<void> {
     this.configuration = configuration;
   }
 
@@ -48,11 +48,11 @@ export class FakeNotifications implements NotificationService {
     return [...this.pending.keys()];
   }
 
-  async schedule(request: NotificationRequest): Promise<void> {
+  async scheduleNotification(request: NotificationRequest): Promise<void> {
     this.pending.set(request.id, request);
   }
 
-  async cancel(id: string): Promise<void> {
+  async cancelNotification(id: string): Promise<void> {
     this.pending.delete(id);
   }
 

@@ -307,7 +307,7 @@ describe('import', () => {
     });
 
     test("the map's tile cache is cleared", async () => {
-      expect((await completeImport()).mapTileCache.clear).toHaveBeenCalled();
+      expect((await completeImport()).mapTileCache.clearTiles).toHaveBeenCalled();
     });
   });
 

@@ -82,7 +82,7 @@ export function useImport(): ImportFlow {
       options.onProgress(0);
       await stagedImport.commit(options);
       // The import has succeeded. Badges are checked again on the next foreground.
-      await Promise.allSettled([checkAllBadges(store), mapTileCache.clear()]);
+      await Promise.allSettled([checkAllBadges(store), mapTileCache.clearTiles()]);
       haptics.playFeedback('success');
       return { status: 'done', summary: stagedImport.summary };
     });

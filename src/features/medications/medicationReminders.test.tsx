@@ -20,7 +20,9 @@ function findReminder(services, time) {
 
 async function respondToReminder(services, time, actionId, deliveredAt) {
   const { data } = findReminder(services, time);
-  await act(() => services.notifications.respond({ actionId, data, deliveredAt: new Date(deliveredAt) }));
+  await act(() =>
+    services.notifications.emitResponse({ actionId, data, deliveredAt: new Date(deliveredAt) }),
+  );
   await waitUntilIdle();
 }
 
@@ -30,7 +32,11 @@ describe('notification actions', () => {
     const { data } = findReminder(services, '20:00');
     await screen.unmount();
     services.clock.setNow('2026-07-15T00:10');
-    services.notifications.respond({ actionId: 'given', data, deliveredAt: new Date('2026-07-14T20:00') });
+    services.notifications.emitResponse({
+      actionId: 'given',
+      data,
+      deliveredAt: new Date('2026-07-14T20:00'),
+    });
     await restartApp(services);
     expect(await screen.findByText('Insulin marked as given')).toBeOnTheScreen();
     expect(await readLogs(services)).toEqual([['2026-07-14', '20:00', 'given']]);

@@ -76,7 +76,7 @@ test('deleting a pet clears the map’s tile cache', async () => {
   await press('Edit');
   await press('Delete');
   await press('Delete for good');
-  expect(services.mapTileCache.clear).toHaveBeenCalledTimes(1);
+  expect(services.mapTileCache.clearTiles).toHaveBeenCalledTimes(1);
 });
 
 test('deleting the last pet from its profile returns to the first run', async () => {

@@ -36,7 +36,7 @@ export function useDeletePet(): (pet: Pet) => Promise<boolean> {
     if (choice === 'archive') router.replace({ pathname: '/pets/archive/edit', params: { id: pet.id } });
     if (choice !== 'delete' || !(await write((writer) => writer.remove('pets', pet.id)))) return false;
     // The pet is deleted either way, and the cache evicts old tiles by itself.
-    mapTileCache.clear().catch(() => undefined);
+    mapTileCache.clearTiles().catch(() => undefined);
     showToast({ message: t('common.deleted') });
     return true;
   };

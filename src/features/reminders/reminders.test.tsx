@@ -90,7 +90,7 @@ describe('reminders', () => {
   }
 
   async function tapReminder(services, petId) {
-    await act(() => services.notifications.respond(createTap(petId)));
+    await act(() => services.notifications.emitResponse(createTap(petId)));
     await waitUntilIdle();
   }
 
@@ -156,7 +156,7 @@ describe('reminders', () => {
 
   test('a tap that launches the app opens the vaccines of its pet', async () => {
     const services = createTestServices();
-    services.notifications.respond(createTap('tofu'));
+    services.notifications.emitResponse(createTap('tofu'));
     await startAppWithPet({ services, seed: seedSecondPet });
     await waitUntilIdle();
     expectVaccinesOfSecondPet();

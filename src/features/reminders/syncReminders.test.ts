@@ -147,7 +147,7 @@ describe('after a change, the pending reminders match the records', () => {
   });
 
   test('an unchanged reminder is not scheduled again', async () => {
-    const scheduleSpy = jest.spyOn(notifications, 'schedule');
+    const scheduleSpy = jest.spyOn(notifications, 'scheduleNotification');
     await updateSettings(store, { reminderLeadDays: 1 });
     await runSync();
     expect(scheduleSpy.mock.calls).toMatchObject([[{ body: 'Rabies is due tomorrow.' }]]);
@@ -156,7 +156,9 @@ describe('after a change, the pending reminders match the records', () => {
 
 test('one failed schedule call does not block the others', async () => {
   await addDoseDueOn(store, pet, '2026-07-01');
-  jest.spyOn(notifications, 'schedule').mockRejectedValueOnce(new Error('The scheduler is unavailable.'));
+  jest
+    .spyOn(notifications, 'scheduleNotification')
+    .mockRejectedValueOnce(new Error('The scheduler is unavailable.'));
   expect(await runSync()).toHaveLength(2);
 });
 

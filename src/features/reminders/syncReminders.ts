@@ -32,14 +32,14 @@ export async function syncReminders({
 
   // Cancelling first keeps the count under the pending limit. One failed call must not block the others.
   const obsoleteIds = pendingIds.filter((id) => !requests.some((request) => request.id === id));
-  await Promise.allSettled(obsoleteIds.map((id) => notifications.cancel(id)));
+  await Promise.allSettled(obsoleteIds.map((id) => notifications.cancelNotification(id)));
 
-  await notifications.configure(createNotificationConfiguration(formatter.options.t));
+  await notifications.applyConfiguration(createNotificationConfiguration(formatter.options.t));
   let permission = await notifications.getPermission();
   if (permission === 'undetermined' && requests.length > 0 && requestPermission)
     permission = await requestPermission();
   if (permission !== 'granted') return;
 
   const missingRequests = requests.filter((request) => !pendingIds.includes(request.id));
-  await Promise.allSettled(missingRequests.map((request) => notifications.schedule(request)));
+  await Promise.allSettled(missingRequests.map((request) => notifications.scheduleNotification(request)));
 }

@@ -14,7 +14,7 @@ export function MapView(props: MapViewProps): ReactElement {
 }
 
 export const mapTileCache: MapTileCache = {
-  async clear() {
+  async clearTiles() {
     const { OfflineManager } = await import('@maplibre/maplibre-react-native');
     await OfflineManager.clearAmbientCache();
   },

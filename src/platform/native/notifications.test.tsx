@@ -23,7 +23,7 @@ function createSubject({ isRefused = false, launchResponse = null } = {}) {
   notificationCenter.reset({ isRefused, lastResponse: launchResponse && toNativeResponse(launchResponse) });
   return {
     service: createNotificationService(),
-    respond: (response) => notificationCenter.emitResponse(toNativeResponse(response)),
+    emitResponse: (response) => notificationCenter.emitResponse(toNativeResponse(response)),
   };
 }
 
@@ -36,7 +36,7 @@ it.each([
     { type: 'daily', hour: 8, minute: 5 },
   ],
 ])('schedules the trigger %j on its channel', async (trigger, expected) => {
-  await createSubject().service.schedule({ ...REQUEST, trigger, categoryId: 'dose' });
+  await createSubject().service.scheduleNotification({ ...REQUEST, trigger, categoryId: 'dose' });
   expect(notificationCenter.state.pending.get('rabies')).toMatchObject({
     content: {
       title: 'Mochi',
@@ -49,14 +49,14 @@ it.each([
 });
 
 it('names the channels on Android', async () => {
-  await createSubject().service.configure(CONFIGURATION);
+  await createSubject().service.applyConfiguration(CONFIGURATION);
   const { calls } = nativeModules.ExpoNotificationChannelManager.setNotificationChannelAsync.mock;
   const expected = Platform.select({ ios: {}, android: CONFIGURATION.channelNames });
   expect(Object.fromEntries(calls.map(([id, { name }]) => [id, name]))).toEqual(expected);
 });
 
 it('registers actions that open the app', async () => {
-  await createSubject().service.configure(CONFIGURATION);
+  await createSubject().service.applyConfiguration(CONFIGURATION);
   const [[id, actions]] =
     nativeModules.ExpoNotificationCategoriesModule.setNotificationCategoryAsync.mock.calls;
   expect([id, actions]).toEqual([
@@ -66,26 +66,26 @@ it('registers actions that open the app', async () => {
 });
 
 it('delivers a launch response once when it also arrives as an event', () => {
-  const { service, respond } = createSubject({ launchResponse: RESPONSE });
+  const { service, emitResponse } = createSubject({ launchResponse: RESPONSE });
   const listener = jest.fn();
   service.subscribeToResponses(listener);
-  respond(RESPONSE);
+  emitResponse(RESPONSE);
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
 it('delivers each day’s response to a daily notification', () => {
-  const { service, respond } = createSubject();
+  const { service, emitResponse } = createSubject();
   const listener = jest.fn();
   service.subscribeToResponses(listener);
-  respond(RESPONSE);
-  respond({ ...RESPONSE, deliveredAt: new Date('2026-06-15T14:00:00Z') });
+  emitResponse(RESPONSE);
+  emitResponse({ ...RESPONSE, deliveredAt: new Date('2026-06-15T14:00:00Z') });
   expect(listener).toHaveBeenCalledTimes(2);
 });
 
 it('dismisses the notification after an action', () => {
-  const { service, respond } = createSubject();
+  const { service, emitResponse } = createSubject();
   service.subscribeToResponses(jest.fn());
-  respond({ ...RESPONSE, actionId: 'given' });
+  emitResponse({ ...RESPONSE, actionId: 'given' });
   expect(nativeModules.ExpoNotificationPresenter.dismissNotificationAsync).toHaveBeenCalledWith('rabies');
 });
 

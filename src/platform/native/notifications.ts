@@ -30,7 +30,7 @@ async function requestPermission(): Promise<PermissionStatus> {
   return status === 'granted' ? 'granted' : 'denied';
 }
 
-async function configure({ channelNames, categories }: NotificationConfiguration): Promise<void> {
+async function applyConfiguration({ channelNames, categories }: NotificationConfiguration): Promise<void> {
   // Without a handler, a reminder that is due while the app is open is dropped.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -65,7 +65,7 @@ function toTriggerInput({ trigger, channel }: NotificationRequest): Notification
   return { type: DAILY, hour: Number(hour), minute: Number(minute), channelId: channel };
 }
 
-async function schedule(request: NotificationRequest): Promise<void> {
+async function scheduleNotification(request: NotificationRequest): Promise<void> {
   const { id, title, body, data, categoryId } = request;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
@@ -108,7 +108,7 @@ export function createNotificationService(): NotificationService {
   }
 
   return {
-    configure,
+    applyConfiguration,
     getPermission,
     requestPermission,
     canScheduleExactAlarms: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
@@ -116,8 +116,8 @@ export function createNotificationService(): NotificationService {
     async listPendingIds() {
       return (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
     },
-    schedule,
-    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    scheduleNotification,
+    cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
     subscribeToResponses,
   };
 }
