@@ -40,6 +40,7 @@ export interface NotificationService {
   /** Always true on iOS. */
   canScheduleExactAlarms(): Promise<boolean>;
   requestExactAlarms(): Promise<void>;
+  /** After a force stop, Android still lists the notifications whose alarms it has cancelled. */
   listPendingIds(): Promise<string[]>;
   scheduleNotification(request: NotificationRequest): Promise<void>;
   cancelNotification(id: string): Promise<void>;

@@ -14,10 +14,12 @@ import { syncReminders } from './syncReminders';
 let store;
 let pet;
 let notifications;
+let scheduledIds;
 
 beforeEach(async () => {
   store = await openTestStore();
   pet = await addPet(store);
+  scheduledIds = new Set();
   notifications = new FakeNotifications();
   notifications.permission = 'granted';
 });
@@ -25,8 +27,13 @@ beforeEach(async () => {
 afterEach(() => setTimeZone(DEFAULT_TIME_ZONE));
 
 async function runSync(language = 'en') {
-  const formatter = new Formatter({ t: createI18n(language).t, languageTag: language });
-  await syncReminders({ store, notifications, formatter, requestPermission: null });
+  await syncReminders({
+    store,
+    notifications,
+    formatter: new Formatter({ t: createI18n(language).t, languageTag: language }),
+    scheduledIds,
+    requestPermission: null,
+  });
   return [...notifications.pending.values()];
 }
 
@@ -152,6 +159,15 @@ describe('after a change, the pending reminders match the records', () => {
     await runSync();
     expect(scheduleSpy.mock.calls).toMatchObject([[{ body: 'Rabies is due tomorrow.' }]]);
   });
+});
+
+test('a new launch schedules the pending reminders again, because a force stop cancels their alarms', async () => {
+  await addDoseDueOn(store, pet, '2026-07-01');
+  const pendingRequests = await runSync();
+  const scheduleSpy = jest.spyOn(notifications, 'scheduleNotification');
+  scheduledIds = new Set();
+  await runSync();
+  expect(scheduleSpy.mock.calls.flat()).toEqual(pendingRequests);
 });
 
 test('one failed schedule call does not block the others', async () => {

@@ -9,6 +9,8 @@ interface SyncOptions {
   store: Store;
   notifications: NotificationService;
   formatter: Formatter;
+  /** The ids scheduled since launch, which this function adds to. An earlier launch's alarms may have been lost. */
+  scheduledIds: Set<string>;
   /** Called when there are reminders and the owner has not been asked. Null when a prompt would be unexpected. */
   requestPermission: (() => Promise<PermissionStatus>) | null;
 }
@@ -18,6 +20,7 @@ export async function syncReminders({
   store,
   notifications,
   formatter,
+  scheduledIds,
   requestPermission,
 }: SyncOptions): Promise<void> {
   const input = await store.database.read((session) =>
@@ -40,6 +43,11 @@ export async function syncReminders({
     permission = await requestPermission();
   if (permission !== 'granted') return;
 
-  const missingRequests = requests.filter((request) => !pendingIds.includes(request.id));
-  await Promise.allSettled(missingRequests.map((request) => notifications.scheduleNotification(request)));
+  const missingRequests = requests.filter(({ id }) => !pendingIds.includes(id) || !scheduledIds.has(id));
+  await Promise.allSettled(
+    missingRequests.map(async (request) => {
+      await notifications.scheduleNotification(request);
+      scheduledIds.add(request.id);
+    }),
+  );
 }

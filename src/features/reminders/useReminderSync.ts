@@ -19,6 +19,7 @@ export function useReminderSync(): void {
   const today = useCurrentDate();
   const { status, requestPermission } = useNotificationPermission();
   const [mutex] = useState(() => new Mutex());
+  const [scheduledIds] = useState(() => new Set<string>());
 
   useEffect(() => {
     function enqueueSync({ allowsPrompt }: { allowsPrompt: boolean }): void {
@@ -26,6 +27,7 @@ export function useReminderSync(): void {
         store,
         notifications,
         formatter,
+        scheduledIds,
         requestPermission: allowsPrompt ? requestPermission : null,
       };
       // The records are already saved, and the next sync repeats whatever this one failed to do.
@@ -45,5 +47,5 @@ export function useReminderSync(): void {
       unsubscribeFromForeground();
       unsubscribeFromStore();
     };
-  }, [store, notifications, device, mutex, formatter, requestPermission, status, today]);
+  }, [store, notifications, device, mutex, scheduledIds, formatter, requestPermission, status, today]);
 }
