@@ -15,6 +15,8 @@ export const FAULTS = [
   'viewCapture',
   /** Every share sheet is cancelled. */
   'shareCancel',
+  /** Every share sheet closes without a result, as most do on Android. */
+  'shareUnknown',
   /** The next commit or file write rejects with a full disk. The fault then clears itself. */
   'diskFull',
 ] as const;

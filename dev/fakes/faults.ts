@@ -67,7 +67,9 @@ export function addDatabaseFaults(driver: DatabaseDriver, faults: FaultInjector)
 export function addSharingFaults(service: SharingService, faults: FaultInjector): SharingService {
   return {
     ...service,
-    shareFiles: async (paths, mimeType) =>
-      faults.isActive('shareCancel') ? 'cancelled' : service.shareFiles(paths, mimeType),
+    async shareFiles(paths, mimeType) {
+      if (faults.isActive('shareCancel')) return 'cancelled';
+      return faults.isActive('shareUnknown') ? 'unknown' : service.shareFiles(paths, mimeType);
+    },
   };
 }

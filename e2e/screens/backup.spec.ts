@@ -32,7 +32,11 @@ test('export', async ({ preview }) => {
   await waitForText(preview, 'backup.export.readyTitle');
   await preview.capture('backup-export-ready');
   await clearFault(preview, 'shareCancel');
+  await preview.injectFault('shareUnknown');
   await preview.tap(t('backup.export.share'));
+  await waitForText(preview, 'backup.export.confirmTitle');
+  await preview.capture('backup-export-confirm');
+  await preview.tap(t('backup.export.confirmDelivered'));
   await waitForText(preview, 'backup.export.doneTitle');
   await preview.capture('backup-export-done');
 });

@@ -1,7 +1,8 @@
 import type { ComponentRef, RefObject } from 'react';
 import type { View } from 'react-native';
 
-type ShareResult = 'shared' | 'cancelled';
+/** Android reports `unknown` both for a dismissed share sheet and for a receiving app that returns no result. */
+type ShareResult = 'shared' | 'cancelled' | 'unknown';
 
 export interface SharingService {
   /** Opens one share sheet for all `paths`, which must be in the cache directory. */

@@ -133,6 +133,22 @@ describe('export', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  test.each([
+    ['Yes, I sent it', 'Last export: 14 June 2026'],
+    ['Not yet', 'No export from this phone yet'],
+  ])(
+    'after a share with an unknown result, the answer "%s" decides the last export',
+    async (answer, expected) => {
+      const { services } = await startAppWithPet({ url: '/settings' });
+      services.sharing.shareFiles.mockResolvedValue('unknown');
+      await press(EXPORT_ROW);
+      await waitForText('Did you send the backup?');
+      await press(answer);
+      await press('Back');
+      expect(screen.getByText(expected)).toBeOnTheScreen();
+    },
+  );
+
   test('a failed share is reported and can be repeated', async () => {
     const services = await startAppWithExample();
     services.sharing.shareFiles.mockRejectedValueOnce(new Error('No activity'));

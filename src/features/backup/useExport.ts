@@ -5,7 +5,7 @@ import { exportBackup, type ExportedBackup } from '../../data/backup/exportBacku
 import { getStorageErrorCode, type StorageErrorCode } from '../../data/errors';
 import { useStore } from '../../data/hooks';
 import { usePlatform } from '../../platform/PlatformContext';
-import { useToast } from '../../ui';
+import { useShowDialog, useToast } from '../../ui';
 import { useWrite } from '../common';
 import type { ExportDestination } from './exportRoute';
 
@@ -28,9 +28,20 @@ export function useDelivery(): Delivery {
   const { t } = useTranslation();
   const { device, documents, haptics, sharing } = usePlatform();
   const { showToast } = useToast();
+  const showDialog = useShowDialog();
   const write = useWrite();
   const [isDelivered, setIsDelivered] = useState(false);
   const [pendingDestination, setPendingDestination] = useState<ExportDestination | null>(null);
+
+  async function confirmDelivery(): Promise<boolean> {
+    const choice = await showDialog({
+      title: t('backup.export.confirmTitle'),
+      message: t('backup.export.confirmMessage'),
+      choices: [{ value: 'delivered', label: t('backup.export.confirmDelivered') }],
+      cancelLabel: t('backup.export.confirmNotYet'),
+    });
+    return choice === 'delivered';
+  }
 
   async function deliverBackup(
     { path, exportedAt }: ExportedBackup,
@@ -43,7 +54,7 @@ export function useDelivery(): Delivery {
           ? documents.saveToDirectory(path, MIME_TYPE)
           : sharing.shareFiles([path], MIME_TYPE),
       );
-      if (result === 'cancelled') return;
+      if (result === 'cancelled' || (result === 'unknown' && !(await confirmDelivery()))) return;
       haptics.playFeedback('success');
       setIsDelivered(true);
       await write((writer) => writer.updateDeviceState({ lastExportedAt: exportedAt }));

@@ -51,13 +51,10 @@ export function useReportExport(): ReportExport {
     setState({ status: 'sharing', path });
     hasUnsharedFile.current = false;
     const result = await sharing.shareFiles([path], 'application/pdf').catch(() => 'failed');
-    hasUnsharedFile.current = result !== 'shared';
-    if (result === 'shared') {
-      setState({ status: 'idle' });
-      showToast({ message: t('vetReport.shared') });
-    } else {
-      setState({ status: result === 'cancelled' ? 'shareCancelled' : 'shareFailed', path });
-    }
+    hasUnsharedFile.current = result === 'cancelled' || result === 'failed';
+    if (result === 'shared') showToast({ message: t('vetReport.shared') });
+    if (result === 'shared' || result === 'unknown') setState({ status: 'idle' });
+    else setState({ status: result === 'cancelled' ? 'shareCancelled' : 'shareFailed', path });
   }
 
   async function exportReport(records: ReportRecords): Promise<void> {

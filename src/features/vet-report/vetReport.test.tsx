@@ -219,6 +219,14 @@ describe('the export', () => {
     await waitFor(() => expect(listCacheFiles(services)).toEqual([]));
   });
 
+  test('is kept for the receiving app when the result of the share is unknown', async () => {
+    const { services } = await startAppWithPet({ url });
+    services.sharing.shareFiles.mockResolvedValueOnce('unknown');
+    await createReport(services);
+    await press('Back');
+    expect(listCacheFiles(services)).toHaveLength(1);
+  });
+
   test('reports a failed share', async () => {
     const { services } = await startAppWithPet({ url });
     services.sharing.shareFiles.mockRejectedValueOnce(new Error('No activity found.'));

@@ -43,6 +43,11 @@ export const backup = {
     shareAgain: 'Share again',
     saveToDirectory: 'Save to a folder',
     saveToDirectoryHint: 'Exports to a folder that you choose',
+    confirmTitle: 'Did you send the backup?',
+    confirmMessage:
+      'Your phone doesn’t say whether another app received it. It counts as your last export only if you sent it.',
+    confirmDelivered: 'Yes, I sent it',
+    confirmNotYet: 'Not yet',
     deliveryFailed: 'The backup could not be saved there. Try again, or choose another place.',
     failedTitle: 'The export did not finish',
     failedMessage: 'Your records are safe on this phone. Please try again.',

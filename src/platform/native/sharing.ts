@@ -20,7 +20,9 @@ export const sharingService: SharingService = {
     // On Android, `urls` sends a multiple-item intent even for one file, and fewer apps accept those.
     const files = urls.length === 1 ? { url: urls[0] } : { urls };
     const { success } = await Share.open({ ...files, type: mimeType, failOnCancel: false });
-    return success ? 'shared' : 'cancelled';
+    if (success) return 'shared';
+    // Android only passes on the receiving activity's result code, which most apps leave at `RESULT_CANCELED`.
+    return Platform.OS === 'android' ? 'unknown' : 'cancelled';
   },
   async saveImagesToLibrary(paths) {
     if (!(await requestAddOnlyAccess())) return 'denied';
