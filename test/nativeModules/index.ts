@@ -7,6 +7,15 @@ import { TurboModuleRegistry } from 'react-native';
 import { createNotificationModules } from './notifications';
 import { sqliteModule } from './sqlite';
 
+// jest-expo replaces the JavaScript side of this entry point too.
+jest.unmock('expo-file-system/legacy');
+
+/** Lists the in-memory disk, which is loaded on first use so that it sees the modules of this file. */
+async function readDirectoryAsync(uri) {
+  const { Directory } = jest.requireActual('expo-file-system');
+  return new Directory(uri).list().map(({ name }) => name);
+}
+
 function createDialogModule() {
   return { open: jest.fn(), dismiss: jest.fn() };
 }
@@ -19,6 +28,7 @@ export const nativeModules = {
   ExpoGo: null,
   ExpoSQLite: sqliteModule,
   ExpoHaptics: { selectionAsync: jest.fn(), notificationAsync: jest.fn() },
+  ExpoImage: { configureCache: jest.fn() },
   ExpoImageManipulator: { manipulate: jest.fn() },
   ExpoKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
   ExpoLocalization: { getLocales: jest.fn(), getCalendars: jest.fn() },
@@ -30,6 +40,7 @@ export const nativeModules = {
     Album: jest.fn(),
     Query: jest.fn(),
   },
+  ExponentFileSystem: { readDirectoryAsync },
   ExponentImagePicker: {
     requestCameraPermissionsAsync: jest.fn(),
     launchCameraAsync: jest.fn(),

@@ -1,3 +1,5 @@
+import '../../../test/nativeModules';
+
 import { createHash } from 'node:crypto';
 
 import { Directory, File, Paths } from 'expo-file-system';

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileSystem } from '../fileSystem';
 import { toPath, toUri } from './fileUri';
@@ -30,10 +31,8 @@ export function createFileSystem(): FileSystem {
     getFreeSpace: async () => Paths.availableDiskSpace,
     getMd5: async (path) => getFile(path).digest('MD5'),
     createDirectory: async (path) => getDirectory(path).create({ intermediates: true, idempotent: true }),
-    async listDirectory(path) {
-      const directory = getDirectory(path);
-      return directory.exists ? directory.list().map(({ name }) => name) : [];
-    },
+    // `Directory.list` blocks the JavaScript thread while it creates a native object for each of thousands of photos.
+    listDirectory: async (path) => (getDirectory(path).exists ? readDirectoryAsync(toUri(path)) : []),
     async remove(path) {
       // `exists` is false for an entry of the other type.
       [getFile(path), getDirectory(path)].find(({ exists }) => exists)?.delete();
