@@ -70,7 +70,7 @@ function StoredRecordLoader<Kind extends EntityKind>({
 }
 
 /** A tapped notification can select another pet while a form is open. A new record stays with the initial one. */
-function InitialPetProvider({ children }: { children: ReactNode }): ReactElement {
+export function InitialPetProvider({ children }: { children: ReactNode }): ReactElement {
   const selectedPet = use(CurrentPetContext);
   const [initialPetId] = useState(selectedPet?.id);
   const initialPet = usePets().find((pet) => pet.id === initialPetId);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
+import { getDraftKey } from '../../data/repositories/drafts';
 import { saveMemoir } from '../../data/repositories/memoirs';
 import { defineTextInput } from '../../domain/formFields';
 import { memoirSchema } from '../../domain/schemas';
@@ -24,7 +25,8 @@ function ClosingNoteForm({
       form={form}
       title={t('memoir.sections.note')}
       pet={pet}
-      draftKey={`memoirs:${pet.id}:${year}`}
+      // The key omits the record's id, because an export can create the record while a draft exists.
+      draftKey={getDraftKey('memoirs', null, `${pet.id}/${year}`)}
       // The suggested note is not stored, so that it keeps up with the year's records.
       save={(writer, values) =>
         saveMemoir(

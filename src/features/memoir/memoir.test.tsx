@@ -1,10 +1,12 @@
 import { dirname, basename } from 'node:path';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { enterText, press, restartApp, startAppWithPet, withStore } from '../../../test/app';
 import { addDiaryEntry } from '../../../test/diaryEntries';
 import { finishExport } from '../../../test/images';
+import { addPet } from '../../../test/store';
 import { yearRecordsQuery } from '../../data/repositories/memoirs';
 
 function openMemoir({ pet = {}, photoUris = [] } = {}) {
@@ -126,6 +128,20 @@ test('an edited note survives a restart', async () => {
   await press('Save');
   await restartApp(services, '/memoir/note/edit');
   expect(screen.getByLabelText('Your note for 2026')).toHaveDisplayValue('Good dog.');
+});
+
+test('a note is saved for its own pet after a reminder selects another', async () => {
+  const { services } = await startAppWithPet({
+    pet: { id: 'mochi' },
+    seed: (store) => addPet(store, { id: 'tofu', name: 'Tofu', createdAt: '2026-12-01T00:00:00Z' }),
+  });
+  await act(() => router.push('/memoir/note/edit'));
+  await enterText('Your note for 2026', 'Good dog.');
+  const data = { source: 'vaccines', petId: 'tofu' };
+  await act(() => services.notifications.respond({ actionId: null, deliveredAt: new Date(), data }));
+  await press('Keep editing');
+  await press('Save');
+  expect(await readMemoir(services)).toMatchObject({ closingNote: 'Good dog.' });
 });
 
 test('a long note continues on more pages', async () => {
