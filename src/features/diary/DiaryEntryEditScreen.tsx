@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { getDraftKey } from '../../data/repositories/drafts';
 import type { CalendarDate } from '../../domain/dates';
 import { inferMilestoneDate } from '../../domain/diary';
-import { type DiaryEntry, MILESTONE_KEYS, type MilestoneKey } from '../../domain/schemas';
+import { calendarDateSchema, type DiaryEntry, MILESTONE_KEYS, type MilestoneKey } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Banner, DateField, RowGroup, TextField } from '../../ui';
 import {
@@ -30,12 +30,14 @@ function DiaryEntryForm({ entry }: { entry: DiaryEntry | null }): ReactElement {
   const pet = useCurrentPet();
   const today = useCurrentDate();
   const deleteWithUndo = useDeleteWithUndo();
-  const { milestone } = useLocalSearchParams<{ milestone?: string }>();
-  const initialKey = MILESTONE_KEYS.find((key) => key === milestone) ?? null;
+  const parameters = useLocalSearchParams<{ milestone?: string; date?: string }>();
+  const initialKey = MILESTONE_KEYS.find((key) => key === parameters.milestone) ?? null;
+  const requestedDate = calendarDateSchema.catch(today).parse(parameters.date);
+  const initialDate = requestedDate < today ? requestedDate : today;
   const getDefaultTitle = (key: MilestoneKey | null): string =>
     key ? t(`diary.milestones.${key}.title`) : '';
   const getDefaultDate = (key: MilestoneKey | null): CalendarDate =>
-    inferMilestoneDate(pet, key, today) ?? today;
+    inferMilestoneDate(pet, key, today) ?? initialDate;
 
   const form = useRecordForm(createDiaryFormSchema(today, entry), {
     milestoneKey: entry ? entry.milestoneKey : initialKey,
@@ -104,6 +106,7 @@ function DiaryEntryForm({ entry }: { entry: DiaryEntry | null }): ReactElement {
   );
 }
 
+/** A new entry starts with the route's `milestone` and `date`. A future `date` becomes today. */
 export function DiaryEntryEditScreen(): ReactElement {
   return (
     <RecordFormLoader kind="diaryEntries">{(entry) => <DiaryEntryForm entry={entry} />}</RecordFormLoader>

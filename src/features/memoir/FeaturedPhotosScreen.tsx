@@ -1,5 +1,4 @@
 import Images from 'lucide-react-native/icons/images';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,6 +27,7 @@ import { EmptyState, StoredPhoto, useFormExit, useWrite } from '../common';
 import { ChosenPhotos } from './ChosenPhotos';
 import type { MemoirContent } from './memoirContent';
 import { MemoirLoader } from './MemoirLoader';
+import { openNewDiaryEntry } from './openNewDiaryEntry';
 
 /** `position` is 1 for the first featured photo, and 0 for a photo that is not featured. */
 function PhotoOption({
@@ -119,7 +119,7 @@ function FeaturedPhotosForm({
           icon={Images}
           title={t('memoir.photos.emptyTitle', { year })}
           message={t('memoir.photos.emptyMessage')}
-          action={{ label: t('memoir.empty.action'), onPress: () => router.push('/diary-entries/edit') }}
+          action={{ label: t('memoir.empty.action'), onPress: () => openNewDiaryEntry(year) }}
         />
       </Screen>
     );

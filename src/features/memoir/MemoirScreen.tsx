@@ -21,6 +21,7 @@ import {
   useWrite,
 } from '../common';
 import { MemoirPager } from './MemoirPager';
+import { openNewDiaryEntry } from './openNewDiaryEntry';
 import { createMemoirPages } from './pages';
 import { useMemoirContent } from './useMemoirContent';
 import { YearPicker } from './YearPicker';
@@ -35,7 +36,7 @@ function EmptyYear({ year }: { year: number }): ReactElement {
       icon={Sparkles}
       title={t('memoir.empty.title', { year })}
       message={t(isCurrentYear ? 'memoir.empty.currentYear' : 'memoir.empty.pastYear', { name })}
-      action={{ label: t('memoir.empty.action'), onPress: () => router.push('/diary-entries/edit') }}
+      action={{ label: t('memoir.empty.action'), onPress: () => openNewDiaryEntry(year) }}
     />
   );
 }

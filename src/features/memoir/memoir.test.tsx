@@ -37,6 +37,15 @@ test('a year with no records says so and disables Export', async () => {
   expect(screen.getByRole('button', { name: 'Export and share' })).toBeDisabled();
 });
 
+test.each([
+  [2025, /^Date, 31 December 2025/],
+  [2026, /^Date, Today/],
+])('a diary entry written from an empty %i is dated in that year', async (year, expectedName) => {
+  await startAppWithPet({ url: `/memoir?year=${year}` });
+  await press('Write a diary entry');
+  expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
+});
+
 test('Export opens one share sheet for all seven pages', async () => {
   const { services } = await openMemoir();
   await exportMemoir();
