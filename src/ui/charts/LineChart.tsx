@@ -5,6 +5,7 @@ import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Text } from '../Text';
 import { useTheme } from '../theme';
+import { TEXT_VARIANTS } from '../tokens';
 import { ChartScrubber } from './ChartScrubber';
 import {
   type ChartPoint,
@@ -14,7 +15,7 @@ import {
 } from './lineChartGeometry';
 
 const MAX_LABEL_SCALE = 1.3;
-const LABEL_HEIGHT = 18;
+const { fontSize: LABEL_FONT_SIZE, lineHeight: LABEL_HEIGHT } = TEXT_VARIANTS.caption;
 const VALUE_LABEL_WIDTH = 32;
 const DATE_LABEL_WIDTH = 54;
 /** Leaves room for the marker and for half of the top label. */
@@ -30,6 +31,8 @@ interface LineChartProps {
   height: number;
   /** Defaults to the parent's width, which is known only after layout. Pass it for a captured image. */
   width?: number;
+  /** Sizes the labels and strokes of a captured image, in place of the system text size. */
+  scale?: number;
   /** The point that has the marker. Defaults to the last. */
   selectedIndex?: number;
   /** Makes the chart respond to taps and sideways drags. */
@@ -45,6 +48,7 @@ export function LineChart({
   label,
   height,
   width: fixedWidth,
+  scale,
   selectedIndex = points.length - 1,
   onSelectIndex,
 }: LineChartProps): ReactElement {
@@ -52,20 +56,27 @@ export function LineChart({
   const formatter = useFormatter();
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const width = fixedWidth ?? measuredWidth;
-  const labelScale = Math.min(fontScale, MAX_LABEL_SCALE);
+  const labelScale = scale ?? Math.min(fontScale, MAX_LABEL_SCALE);
+  const strokeScale = scale ?? 1;
+  const inset = PLOT_INSET * strokeScale;
   const labelHeight = LABEL_HEIGHT * labelScale;
   const dateLabelWidth = DATE_LABEL_WIDTH * labelScale;
   const gridRight = Math.max(0, width - VALUE_LABEL_WIDTH * labelScale);
-  const bottom = height - labelHeight - PLOT_INSET;
+  const bottom = height - labelHeight - inset;
 
   const geometry = useMemo(() => {
-    const plot = { left: PLOT_INSET, top: PLOT_INSET, right: gridRight - PLOT_INSET, bottom };
+    const plot = { left: inset, top: inset, right: gridRight - inset, bottom };
     const maxDateTickCount = Math.floor(gridRight / dateLabelWidth);
     return computeLineChartGeometry(gridRight > 0 ? points : [], plot, maxDateTickCount);
-  }, [points, gridRight, bottom, dateLabelWidth]);
+  }, [points, inset, gridRight, bottom, dateLabelWidth]);
   const marker = geometry.positions[selectedIndex];
   const tickDigitCount = Math.max(0, ...geometry.valueTicks.map(({ value }) => countDecimals(value)));
-  const labelProps = { variant: 'caption', color: 'textMuted', maxScale: MAX_LABEL_SCALE } as const;
+  const isDense = points.length * strokeScale > gridRight / 2;
+  const labelStyle = {
+    position: 'absolute',
+    fontSize: LABEL_FONT_SIZE * labelScale,
+    lineHeight: labelHeight,
+  } as const;
 
   return (
     <View
@@ -81,43 +92,43 @@ export function LineChart({
         ))}
         <Path d={geometry.areaPath} fill={colors.health} fillOpacity={0.11} />
         {marker && selectedIndex < points.length - 1 && (
-          <Line x1={marker.x} x2={marker.x} y1={PLOT_INSET} y2={bottom} stroke={colors.health} />
+          <Line x1={marker.x} x2={marker.x} y1={inset} y2={bottom} stroke={colors.health} />
         )}
         <Path
           d={geometry.linePath}
           fill="none"
           stroke={colors.health}
-          strokeWidth={points.length > gridRight / 2 ? 1.5 : 3}
+          strokeWidth={(isDense ? 1.5 : 3) * strokeScale}
           strokeLinecap="round"
           strokeLinejoin="round"
         />
         {points.length <= MAX_DOT_COUNT &&
           geometry.positions.map(({ x, y }, index) => (
-            <Circle key={index} cx={x} cy={y} r={3.5} fill={colors.health} />
+            <Circle key={index} cx={x} cy={y} r={3.5 * strokeScale} fill={colors.health} />
           ))}
         {marker && (
           <Circle
             cx={marker.x}
             cy={marker.y}
-            r={6}
+            r={6 * strokeScale}
             fill={colors.surface}
             stroke={colors.health}
-            strokeWidth={3}
+            strokeWidth={3 * strokeScale}
           />
         )}
       </Svg>
       {geometry.valueTicks.map(({ value, y }) => (
-        <Text key={value} {...labelProps} style={[styles.label, { right: 0, top: y - labelHeight / 2 }]}>
+        <Text key={value} color="textMuted" style={[labelStyle, { right: 0, top: y - labelHeight / 2 }]}>
           {formatter.formatNumber(value, { minimumFractionDigits: tickDigitCount })}
         </Text>
       ))}
       {geometry.dateTicks.map((tick) => (
         <Text
           key={tick.date}
-          {...labelProps}
+          color="textMuted"
           align="center"
           numberOfLines={1}
-          style={[styles.label, { bottom: 0, left: tick.x - dateLabelWidth / 2, width: dateLabelWidth }]}
+          style={[labelStyle, { bottom: 0, left: tick.x - dateLabelWidth / 2, width: dateLabelWidth }]}
         >
           {formatDateTick(tick, formatter)}
         </Text>
@@ -128,5 +139,3 @@ export function LineChart({
     </View>
   );
 }
-
-const styles = StyleSheet.create({ label: { position: 'absolute' } });

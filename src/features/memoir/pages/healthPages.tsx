@@ -4,17 +4,20 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { fromKilograms } from '../../../domain/weightUnits';
 import { useFormatter } from '../../../i18n/FormatterContext';
-import { SceneIllustration } from '../../../ui';
-import { ArtFigures, ArtText, joinDetails } from '../../common';
+import { LineChart, SceneIllustration } from '../../../ui';
+import { ArtFigures, ArtText, joinDetails, useArtScale } from '../../common';
 import type { MemoirContent } from '../memoirContent';
-import { IllustratedNote, PageFrame, type PageProps, Panel } from './PageFrame';
+import { CONTENT_WIDTH, IllustratedNote, PageFrame, type PageProps, Panel } from './PageFrame';
 import { measureTagsHeight, paginateTags, type Tag, TagList, TagPageFiller } from './tags';
-import { WeightCurve } from './WeightCurve';
 
 const FIRST_PAGE_TAG_HEIGHT = 111;
 /** The curve's height when the tags take all of theirs. */
 const MIN_CURVE_HEIGHT = 114;
+const CURVE_PADDING = 14;
+/** The size of the curve's labels and strokes, relative to the chart on the Weight tab. */
+const CURVE_SCALE = 0.75;
 
 function WeightSummary({
   content: { pet, weights },
@@ -22,6 +25,7 @@ function WeightSummary({
 }: PageProps & { curveHeight: number }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const artScale = useArtScale();
   const [firstWeight] = weights;
   if (firstWeight === undefined || weights.length === 1) {
     const message = firstWeight
@@ -42,14 +46,26 @@ function WeightSummary({
     formatter.formatWeight(Math.min(...kilograms)),
     formatter.formatWeight(Math.max(...kilograms)),
   ];
+  const summary =
+    lowest === highest
+      ? t('memoir.health.steadyWeight', { weight: lowest })
+      : t('memoir.health.weightRange', { lowest, highest });
+  const points = weights.map(({ date, kg }) => ({
+    date,
+    value: fromKilograms(kg, formatter.options.weightUnit),
+  }));
   return (
-    <Panel fill padding={14}>
+    <Panel fill padding={CURVE_PADDING}>
       <ArtText font="display" size={17} color="health">
-        {lowest === highest
-          ? t('memoir.health.steadyWeight', { weight: lowest })
-          : t('memoir.health.weightRange', { lowest, highest })}
+        {summary}
       </ArtText>
-      <WeightCurve weights={weights} height={curveHeight} />
+      <LineChart
+        points={points}
+        label={summary}
+        width={(CONTENT_WIDTH - 2 * CURVE_PADDING) * artScale}
+        height={curveHeight * artScale}
+        scale={CURVE_SCALE * artScale}
+      />
     </Panel>
   );
 }
