@@ -58,13 +58,13 @@ function FavoriteButton({ checkIn }: { checkIn: CheckIn }): ReactElement {
   const { t } = useTranslation();
   const { haptics } = usePlatform();
   const write = useWrite();
-  const { favorite } = checkIn;
+  const { id, favorite } = checkIn;
   return (
     <Touchable
       aria-label={t(favorite ? 'checkIns.detail.removeFavorite' : 'checkIns.detail.addFavorite')}
       onPress={() => {
         haptics.playFeedback('selection');
-        void write((writer) => writer.save('checkIns', { ...checkIn, favorite: !favorite }));
+        void write((writer) => writer.update('checkIns', id, { favorite: !favorite }));
       }}
       style={styles.favorite}
     >
@@ -110,7 +110,7 @@ function CheckInDetail({ checkIn }: { checkIn: CheckIn }): ReactElement {
           {joinDetails(
             checkIn.city.trim(),
             formatter.formatDate(date),
-            dayNumber !== null && t('checkIns.detail.day', { number: dayNumber }),
+            dayNumber !== null && t('diary.dayNumber', { dayNumber }),
           )}
         </Text>
       </Column>

@@ -78,7 +78,7 @@ function MilestonesSheet({ recordedMilestones, upcomingKeys, onClose }: Mileston
   );
 }
 
-/** Counts the recorded milestones and names those still to come. An archived pet has none to come. */
+/** Counts the recorded milestones and names the first of those still to come. An archived pet has none to come. */
 export function MilestonesCard({
   recordedMilestones,
 }: {
@@ -93,7 +93,7 @@ export function MilestonesCard({
 
   const recordedKeys = new Set(recordedMilestones.map((milestone) => milestone.milestoneKey));
   const upcomingKeys = isArchived ? [] : MILESTONE_KEYS.filter((key) => !recordedKeys.has(key));
-  const upcomingTitles = upcomingKeys.map((key) => t(`diary.milestones.${key}.title`));
+  const [nextKey, ...laterKeys] = upcomingKeys;
 
   return (
     <>
@@ -108,10 +108,11 @@ export function MilestonesCard({
               ? t('diary.progress.count', { count })
               : t('diary.progress.countOfTotal', { recordedCount: count, total: MILESTONE_KEYS.length })}
           </Text>
-          {upcomingKeys.length > 0 && (
-            <Text variant="caption" color="textMuted" numberOfLines={isLargeText ? 2 : 1}>
-              {t('diary.progress.upcomingList', {
-                titles: upcomingTitles.join(t('diary.progress.listSeparator')),
+          {nextKey && (
+            <Text variant="caption" color="textMuted">
+              {t(laterKeys.length > 0 ? 'diary.progress.nextAndLater' : 'diary.progress.next', {
+                title: t(`diary.milestones.${nextKey}.title`),
+                laterCount: laterKeys.length,
               })}
             </Text>
           )}

@@ -17,8 +17,8 @@ import { createPickResult, createTestServices } from '../../../test/testServices
 const pet = { arrivalDate: '2026-01-01' };
 
 function openDiary(entryFields = undefined, options = {}) {
-  const seed = entryFields && ((store, { id }) => addDiaryEntry(store, id, entryFields));
-  return startAppWithPet({ url: '/diary', pet, seed, ...options });
+  const addEntry = entryFields && ((store, { id }) => addDiaryEntry(store, id, entryFields));
+  return startAppWithPet({ url: '/diary', pet, seed: addEntry, ...options });
 }
 
 async function openNewEntry(options = {}) {
@@ -87,7 +87,7 @@ test('writing about a milestone still to come records it', async () => {
   await press(/^Came home/);
   await press('Save');
   expect(await screen.findByRole('button', { name: /^1 of 11 milestones/ })).toHaveTextContent(
-    /Still to come: First bath/,
+    /Still to come: First bath \+9$/,
   );
 });
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { Card, IconButton, Row } from '../../ui';
+import { Card, IconButton, Row, SCREEN_MARGIN } from '../../ui';
 import { StoredPhoto } from '../common';
 
 interface ChosenPhotosProps {
@@ -22,7 +22,12 @@ export function ChosenPhotos({ photoUris, onChange }: ChosenPhotosProps): ReactE
   }
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: 8 }}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={{ marginHorizontal: -SCREEN_MARGIN }}
+      contentContainerStyle={{ gap: 8, paddingHorizontal: SCREEN_MARGIN }}
+    >
       {photoUris.map((photoUri, index) => (
         <Card
           key={photoUri}

@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,7 +38,6 @@ export function YearPicker({ year, disabled, onChange }: YearPickerProps): React
       <Button
         compact
         variant="secondary"
-        icon={ChevronDown}
         label={String(year)}
         accessibilityLabel={t('memoir.changeYear', { year })}
         disabled={disabled}

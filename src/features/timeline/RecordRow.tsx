@@ -6,7 +6,7 @@ import { BADGE_KEYS } from '../../domain/schemas';
 import { createSnippet, splitByMatches } from '../../domain/search';
 import type { TimelineRow } from '../../domain/timeline';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Column, IconTile, RADII, Text, Touchable, useTheme } from '../../ui';
+import { Column, IconTile, RADII, Row, Text, Touchable, useTheme } from '../../ui';
 import { joinDetails, Medal, StoredPhoto, useCurrentPet } from '../common';
 import { describeRow, getRowHref } from './describeRow';
 import { getRowStyle } from './kinds';
@@ -31,11 +31,6 @@ export function RecordRow({ row, labels, words }: RecordRowProps): ReactElement 
   const { title, details, figure } = describeRow(row, labels, formatter);
   const snippet = createSnippet(row.text ?? '', words);
   const lineCount = isLargeText ? 4 : 2;
-  const figureText = figure !== undefined && (
-    <Text strong style={styles.figure}>
-      {figure}
-    </Text>
-  );
 
   function highlightMatches(text: string, variant: 'body' | 'label' | 'caption'): ReactNode {
     return splitByMatches(text, words).map((segment, index) =>
@@ -59,10 +54,12 @@ export function RecordRow({ row, labels, words }: RecordRowProps): ReactElement 
     <Touchable onPress={() => router.push(getRowHref(row, pet))} style={styles.row}>
       {!isLargeText && <RowIcon row={row} />}
       <Column fill gap={1}>
-        <Text strong numberOfLines={lineCount}>
-          {highlightMatches(title, 'body')}
-        </Text>
-        {isLargeText && figureText}
+        <Row wrap justify="space-between" style={styles.titleRow}>
+          <Text strong numberOfLines={lineCount}>
+            {highlightMatches(title, 'body')}
+          </Text>
+          {figure !== undefined && <Text strong>{figure}</Text>}
+        </Row>
         <Text variant="caption" color="textMuted" numberOfLines={lineCount}>
           {highlightMatches(
             joinDetails(formatter.formatDate(row.date, 'mediumWithoutYear'), ...details),
@@ -75,7 +72,6 @@ export function RecordRow({ row, labels, words }: RecordRowProps): ReactElement 
           </Text>
         )}
       </Column>
-      {!isLargeText && figureText}
       {!isLargeText && row.photoUri !== null && <StoredPhoto photoUri={row.photoUri} style={styles.photo} />}
     </Touchable>
   );
@@ -84,6 +80,6 @@ export function RecordRow({ row, labels, words }: RecordRowProps): ReactElement 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, padding: 14 },
   snippet: { marginTop: 3 },
-  figure: { flexShrink: 0 },
+  titleRow: { columnGap: 12 },
   photo: { width: 64, height: 64, borderRadius: RADII.tile },
 });

@@ -54,7 +54,6 @@ export const checkIns = {
   },
   detail: {
     title: 'Check-in',
-    day: 'day {{number, number}}',
     addFavorite: 'Add to favourites',
     removeFavorite: 'Remove from favourites',
     noPositionMessage: 'Add a position and this place gets its own pin.',
@@ -65,7 +64,7 @@ export const checkIns = {
     addTitle: 'New check-in',
     editTitle: 'Edit check-in',
     placeName: 'Place name',
-    placeNamePlaceholder: 'Riverside Park',
+    placeNamePlaceholder: 'Where did you go?',
     placeType: 'Type of place',
     city: 'City',
     cityPlaceholder: 'Type any city',
@@ -91,8 +90,8 @@ export const checkIns = {
   },
   photoOffer: {
     date: 'This photo was taken on {{date}}.',
-    position: 'This photo knows where it was taken.',
-    both: 'This photo was taken on {{date}}, and knows where.',
+    position: 'This photo has a position saved with it.',
+    both: 'This photo was taken on {{date}} and has a position.',
     useDate: 'Use date',
     usePosition: 'Use position',
     useBoth: 'Use date and position',

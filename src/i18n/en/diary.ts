@@ -1,7 +1,7 @@
 export const diary = {
   add: 'Add diary entry',
   milestone: 'Milestone',
-  dayNumber: 'day {{dayNumber, number}}',
+  dayNumber: 'day\u00a0{{dayNumber, number}}',
   ageAtTheTime: '{{age}} old at the time',
   empty: {
     title: '{{name}} has a story to tell',
@@ -15,8 +15,8 @@ export const diary = {
     count_other: '{{count}} milestones',
     countOfTotal: '{{recordedCount}} of {{total}} milestones',
     upcoming: 'Still to come',
-    upcomingList: 'Still to come: {{titles}}',
-    listSeparator: ', ',
+    next: 'Still to come: {{title}}',
+    nextAndLater: 'Still to come: {{title}}\u00a0+{{laterCount}}',
     recorded: 'In the diary',
   },
   form: {
@@ -46,7 +46,7 @@ export const diary = {
     learned_shake: { title: 'Learned to shake', prompt: 'I gave them my paw, and in return I got…' },
     first_walk: { title: 'First walk', prompt: 'The best thing I found outside was…' },
     first_trip: { title: 'First trip', prompt: 'We went a long way from my bed, and I…' },
-    first_sea: { title: 'First time seeing the sea', prompt: 'When the first wave came towards me, I…' },
+    first_sea: { title: 'First time seeing the sea', prompt: 'When the first wave came towards me,\u00a0I…' },
     first_snow: { title: 'First snow', prompt: 'Everything had turned white, so I…' },
     first_birthday: { title: 'First birthday', prompt: 'Now that I am one, I have decided that…' },
     first_vet_visit: { title: 'First vet visit', prompt: 'I was very brave, especially when…' },

@@ -75,6 +75,6 @@ export const memoir = {
     chosenOption: 'Photo from {{date}}, number {{number}}',
     moveEarlier: 'Move photo {{number}} earlier',
     emptyTitle: 'No photos from {{year}}',
-    emptyMessage: 'Photos that you add to the diary or to check-ins appear here.',
+    emptyMessage: 'Diary and check-in photos from that year appear here.',
   },
 };

@@ -51,7 +51,6 @@ export const checkIns: Catalog['checkIns'] = {
   },
   detail: {
     title: '打卡',
-    day: '第 {{number, number}} 天',
     addFavorite: '加入收藏',
     removeFavorite: '取消收藏',
     noPositionMessage: '补上位置，这个地方就会出现在地图上。',
@@ -62,7 +61,7 @@ export const checkIns: Catalog['checkIns'] = {
     addTitle: '新的打卡',
     editTitle: '编辑打卡',
     placeName: '地点名称',
-    placeNamePlaceholder: '河边的小公园',
+    placeNamePlaceholder: '去了哪里？',
     placeType: '地点类型',
     city: '城市',
     cityPlaceholder: '输入城市名或拼音',
@@ -87,9 +86,9 @@ export const checkIns: Catalog['checkIns'] = {
     confirm: '使用这个位置',
   },
   photoOffer: {
-    date: '这张照片拍摄于{{date}}。',
+    date: '这张照片拍摄于 {{date}}。',
     position: '这张照片带有拍摄位置。',
-    both: '这张照片拍摄于{{date}}，还带有拍摄位置。',
+    both: '这张照片拍摄于 {{date}}，还带有拍摄位置。',
     useDate: '使用日期',
     usePosition: '使用位置',
     useBoth: '使用日期和位置',

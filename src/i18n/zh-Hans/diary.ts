@@ -3,7 +3,7 @@ import type { Catalog } from '../catalog';
 export const diary: Catalog['diary'] = {
   add: '写日记',
   milestone: '里程碑',
-  dayNumber: '第 {{dayNumber, number}} 天',
+  dayNumber: '第\u00a0{{dayNumber, number}}\u00a0天',
   ageAtTheTime: '那时 {{age}}',
   empty: {
     title: '{{name}}有故事要讲',
@@ -16,8 +16,8 @@ export const diary: Catalog['diary'] = {
     count_other: '{{count}} 个里程碑',
     countOfTotal: '{{recordedCount}} / {{total}} 个里程碑',
     upcoming: '还在期待',
-    upcomingList: '还在期待：{{titles}}',
-    listSeparator: '、',
+    next: '还在期待：{{title}}',
+    nextAndLater: '还在期待：{{title}}，还有 {{laterCount}} 个',
     recorded: '已写进日记',
   },
   form: {

@@ -12,6 +12,7 @@ import { getRecordHref, joinDetails, StoredPhoto } from '../../common';
 import { PLACE_TYPE_ICONS } from '../placeTypes';
 
 const PICTURE_SIZE = 72;
+const NO_BREAK_SPACE = '\u00a0';
 
 function CheckInPicture({
   checkIn: {
@@ -34,7 +35,7 @@ export function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactElement {
   const details = joinDetails(
     t(`checkIns.placeTypes.${placeType}`),
     checkIn.city.trim(),
-    formatter.formatCompactDate(checkIn.date, 'medium'),
+    formatter.formatCompactDate(checkIn.date, 'medium').replaceAll(' ', NO_BREAK_SPACE),
     getCoordinates(checkIn) === null && t('checkIns.noPosition'),
   );
 
