@@ -21,7 +21,7 @@ test('map, list and filters', async ({ preview }) => {
   await preview.capture('map-cities');
   await preview.tap(/^Ningbo/);
   await captureWithMap(preview, 'map-city');
-  await preview.tap(t('checkIns.filters.allTypes'));
+  await preview.tap(t('checkIns.filters.typeTitle'));
   await preview.capture('map-types');
   await preview.tap(t('checkIns.placeTypes.grooming_shop'), 'radio');
   await preview.capture('map-no-match');

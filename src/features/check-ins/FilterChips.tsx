@@ -9,10 +9,14 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../data/hooks';
 import { cityCountQuery, favoriteCountQuery } from '../../data/repositories/checkIns';
 import type { PlaceType } from '../../domain/schemas';
-import { Chip, ChipGroup, SCREEN_MARGIN, Sheet } from '../../ui';
+import { Chip, ChipGroup, IconButton, SCREEN_MARGIN, Sheet } from '../../ui';
 import { useCurrentPet } from '../common';
 import type { MapFilters } from './mapFilters';
-import { listPlaceTypeOptions, PLACE_TYPE_ICONS } from './placeTypes';
+import { listPlaceTypeOptions } from './placeTypes';
+
+function ActiveFilterChip({ label, onClear }: { label: string; onClear(): void }): ReactElement {
+  return <Chip role="checkbox" selected icon={X} label={label} onPress={onClear} />;
+}
 
 interface FilterChipsProps {
   filters: MapFilters;
@@ -42,51 +46,51 @@ export function FilterChips({
 
   if (cityCount === undefined || favoriteCount === undefined) return null;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
-      {area && (
+    <>
+      <ScrollView
+        // An active filter is listed first, so a new one scrolls back to the start.
+        key={JSON.stringify([area, placeType, city])}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.chips}
+      >
+        {area && (
+          <ActiveFilterChip
+            label={t('checkIns.filters.thisSpot')}
+            onClear={() => onChangeFilters({ area: undefined })}
+          />
+        )}
+        {placeType && (
+          <ActiveFilterChip
+            label={t(`checkIns.placeTypes.${placeType}`)}
+            onClear={() => onChangeFilters({ placeType: undefined })}
+          />
+        )}
+        {city ? (
+          <ActiveFilterChip label={city.name} onClear={() => onChangeFilters({ city: undefined })} />
+        ) : (
+          <Chip
+            role="checkbox"
+            selected={showsCities}
+            icon={Building2}
+            label={t('checkIns.cityCount', { count: cityCount })}
+            onPress={onToggleCities}
+          />
+        )}
         <Chip
           role="checkbox"
-          selected
-          icon={X}
-          label={t('checkIns.filters.thisSpot')}
-          onPress={() => onChangeFilters({ area: undefined })}
+          selected={favoritesOnly}
+          icon={Heart}
+          label={t('checkIns.favoriteCount', { count: favoriteCount })}
+          onPress={() => onChangeFilters({ favoritesOnly: favoritesOnly ? undefined : true })}
         />
-      )}
-      {city ? (
-        <Chip
-          role="checkbox"
-          selected
-          icon={X}
-          label={city.name}
-          onPress={() => onChangeFilters({ city: undefined })}
+        <IconButton
+          icon={ListFilter}
+          label={t('checkIns.filters.typeTitle')}
+          onPress={() => setIsTypeSheetOpen(true)}
         />
-      ) : (
-        <Chip
-          role="checkbox"
-          selected={showsCities}
-          icon={Building2}
-          label={t('checkIns.cityCount', { count: cityCount })}
-          onPress={onToggleCities}
-        />
-      )}
-      <Chip
-        role="checkbox"
-        selected={favoritesOnly}
-        icon={Heart}
-        label={t('checkIns.favoriteCount', { count: favoriteCount })}
-        onPress={() => onChangeFilters({ favoritesOnly: favoritesOnly ? undefined : true })}
-      />
-      <Chip
-        selected={placeType !== undefined}
-        icon={placeType ? PLACE_TYPE_ICONS[placeType] : ListFilter}
-        label={placeType ? t(`checkIns.placeTypes.${placeType}`) : t('checkIns.filters.allTypes')}
-        onPress={() => setIsTypeSheetOpen(true)}
-      />
+      </ScrollView>
       {isTypeSheetOpen && (
         <Sheet title={t('checkIns.filters.typeTitle')} onClose={() => setIsTypeSheetOpen(false)}>
           <ChipGroup
@@ -100,11 +104,11 @@ export function FilterChips({
           />
         </Sheet>
       )}
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
-  chips: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
+  chips: { alignItems: 'center', gap: 8, paddingHorizontal: SCREEN_MARGIN },
 });

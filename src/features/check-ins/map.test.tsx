@@ -26,10 +26,10 @@ const BEACH = {
 };
 
 function openMap(checkIns, options = {}) {
-  async function seed(store, pet) {
+  async function addCheckIns(store, pet) {
     for (const fields of checkIns) await addCheckIn(store, pet.id, fields);
   }
-  return startAppWithPet({ url: '/map', seed, ...options });
+  return startAppWithPet({ url: '/map', seed: addCheckIns, ...options });
 }
 
 function findButton(name) {
@@ -117,7 +117,7 @@ test('a cluster of repeat visits lists them', async () => {
 
 test.each([
   ['favourite', [['1 favourite', 'checkbox']]],
-  ['type', [['All types'], ['Beach', 'radio']]],
+  ['type', [['Show one type of place'], ['Beach', 'radio']]],
   ['city', [['2 cities', 'checkbox'], [/^Ningbo/]]],
 ])('the %s filter narrows the pins and the list', async (_name, presses) => {
   await openMap([LAKE, BEACH]);
@@ -126,6 +126,15 @@ test.each([
   expect(await findButton('1 check-in')).toBeOnTheScreen();
   expect(queryButton('Songlan, Beach')).toBeOnTheScreen();
   expect(queryButton(/West Lake/)).toBeNull();
+});
+
+test('the chip of a type filter clears it', async () => {
+  await openMap([LAKE, BEACH]);
+  await press('Show one type of place');
+  await press('Beach', 'radio');
+  await press('Beach', 'checkbox');
+
+  expect(await findButton('2 check-ins')).toBeOnTheScreen();
 });
 
 test('the back button collapses the list', async () => {

@@ -58,16 +58,18 @@ export function Sheet({ title, onClose, scrolls = true, children }: SheetProps):
   );
 }
 
+/** The position and shape of a panel at the bottom of the screen. */
+export const BOTTOM_PANEL_STYLE = {
+  position: 'absolute',
+  left: 0,
+  right: 0,
+  bottom: 0,
+  borderTopLeftRadius: 28,
+  borderTopRightRadius: 28,
+} as const;
+
 const styles = StyleSheet.create({
-  panel: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    maxHeight: '88%',
-    borderTopLeftRadius: 28,
-    borderTopRightRadius: 28,
-  },
+  panel: { ...BOTTOM_PANEL_STYLE, maxHeight: '88%' },
   header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 16, paddingBottom: 8 },
   content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
 });

@@ -4,7 +4,16 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Column, RADII, Row, SCREEN_MARGIN, Text, Touchable, useTheme } from '../../../ui';
+import {
+  BOTTOM_PANEL_STYLE,
+  Column,
+  RADII,
+  Row,
+  SCREEN_MARGIN,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../../ui';
 
 const TIMING = { duration: 220 };
 /** A released drag settles where it would be after this long at its final velocity. */
@@ -78,15 +87,7 @@ export function Panel({
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    borderTopLeftRadius: 28,
-    borderTopRightRadius: 28,
-    boxShadow: '0 -4px 16px rgba(20, 30, 40, 0.1)',
-  },
+  panel: { ...BOTTOM_PANEL_STYLE, boxShadow: '0 -4px 16px rgba(20, 30, 40, 0.1)' },
   header: { paddingHorizontal: SCREEN_MARGIN },
   handle: {
     position: 'absolute',
