@@ -24,6 +24,7 @@ test.each([
 test.each([
   ['Medication', 'med', true],
   ['Medication', 'cat', false],
+  ['Food', 'o', false],
   ['Pet-friendly restaurant', 'friendly', true],
   ['体内驱虫', '驱虫', true],
 ])('matching the name %j with %j gives %s', (name, word, expected) => {

@@ -12,8 +12,10 @@ export function parseSearchWords(input: string): string[] {
 
 /** Matches a built-in name only where no Latin letter precedes `word`, so that `cat` does not find Medication. */
 export function matchesName(name: string, word: string): boolean {
-  const precedingTexts = foldForSearch(name).split(word).slice(0, -1);
-  return precedingTexts.some((text) => !/[a-z]$/.test(text));
+  const foldedName = foldForSearch(name);
+  return foldedName
+    .split('')
+    .some((_, index) => foldedName.startsWith(word, index) && !/[a-z]/.test(foldedName.charAt(index - 1)));
 }
 
 /** Maps an offset in the folded text to `text`, whose length differs where folding expands or drops characters. */
