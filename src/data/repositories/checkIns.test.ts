@@ -33,16 +33,16 @@ test('a pet without check-ins has no cities', async () => {
   expect(await runQuery(cityCountQuery, petId)).toBe(0);
 });
 
-test('the city count joins spellings and skips an empty city', async () => {
-  await addCheckIns(
-    { city: 'Hangzhou' },
-    { city: '杭州市' },
-    { city: 'ÉVORA' },
-    { city: 'évora' },
-    { city: ' ' },
-  );
+test('the city count joins spellings', async () => {
+  await addCheckIns({ city: 'Hangzhou' }, { city: '杭州市' }, { city: 'ÉVORA' }, { city: 'évora' });
 
   expect(await runQuery(cityCountQuery, petId)).toBe(2);
+});
+
+test('the city count skips an empty city', async () => {
+  await addCheckIns({ city: 'Hangzhou' }, { city: ' ' });
+
+  expect(await runQuery(cityCountQuery, petId)).toBe(1);
 });
 
 test("the city count ignores another pet's check-ins", async () => {
@@ -51,15 +51,23 @@ test("the city count ignores another pet's check-ins", async () => {
   expect(await runQuery(cityCountQuery, petId)).toBe(0);
 });
 
-test('a visited city has its latest spelling, and the latest city comes first', async () => {
+test('a visited city has its latest spelling', async () => {
+  await addCheckIns({ city: '杭州', date: '2026-03-01' }, { city: 'Hangzhou', date: '2026-01-01' });
+
+  expect(await runQuery(visitedCitiesQuery, petId)).toMatchObject([
+    { name: '杭州', checkInCount: 2, lastVisitedOn: '2026-03-01' },
+  ]);
+});
+
+test('the most recently visited city comes first', async () => {
   await addCheckIns(
-    { city: '杭州', date: '2026-03-01' },
+    { city: 'Hangzhou', date: '2026-03-01' },
     { city: 'Hangzhou', date: '2026-01-01' },
     { city: 'Ningbo', date: '2026-02-01' },
   );
 
   expect(await runQuery(visitedCitiesQuery, petId)).toMatchObject([
-    { name: '杭州', checkInCount: 2, lastVisitedOn: '2026-03-01' },
+    { name: 'Hangzhou', checkInCount: 2 },
     { name: 'Ningbo', checkInCount: 1 },
   ]);
 });
@@ -96,15 +104,18 @@ test('check-ins of one date are paged without gaps or repeats', async () => {
   expect(new Set([...firstPage, ...secondPage].map(({ id }) => id)).size).toBe(PAGE_SIZE + 2);
 });
 
-test('a pin carries the first photo, and a check-in without coordinates has no pin', async () => {
-  await addCheckIns(
-    { lat: 0, lng: 0, photoUris: ['photos/a.jpg', 'photos/b.jpg'] },
-    { lat: null, lng: null },
-  );
+test('a pin carries the first photo', async () => {
+  await addCheckIns({ lat: 0, lng: 0, photoUris: ['photos/a.jpg', 'photos/b.jpg'] });
 
   expect(await runQuery(checkInPinsQuery, { petId })).toMatchObject([
     { lat: 0, lng: 0, photoUri: 'photos/a.jpg' },
   ]);
+});
+
+test('a check-in without coordinates has no pin', async () => {
+  await addCheckIns({ lat: null, lng: null });
+
+  expect(await runQuery(checkInPinsQuery, { petId })).toEqual([]);
 });
 
 test('the latest city is that of the newest check-in that names one', async () => {

@@ -61,14 +61,15 @@ type DatedKind = keyof typeof DATE_COLUMNS;
 const DATED_KINDS = Object.keys(DATE_COLUMNS) as DatedKind[];
 
 /** The FROM and WHERE clauses for the rows of pet ?1 from date ?2 to date ?3. */
-function selectYear(kind: DatedKind, joinClause = ''): string {
+function buildYearClauses(kind: DatedKind, joinClause = ''): string {
   return `FROM ${kind} ${joinClause} WHERE petId = ?1 AND ${DATE_COLUMNS[kind]} BETWEEN ?2 AND ?3`;
 }
 
-const HAS_RECORDS_SQL = DATED_KINDS.map((kind) => `EXISTS (SELECT 1 ${selectYear(kind)})`).join(' OR ');
+const HAS_RECORDS_SQL = DATED_KINDS.map((kind) => `EXISTS (SELECT 1 ${buildYearClauses(kind)})`).join(' OR ');
 const PHOTOS_SQL = `FROM (${(['diaryEntries', 'checkIns'] as const)
   .map(
-    (kind) => `SELECT value AS photoUri, date, ${kind}.id, key ${selectYear(kind, ', json_each(photoUris)')}`,
+    (kind) =>
+      `SELECT value AS photoUri, date, ${kind}.id, key ${buildYearClauses(kind, ', json_each(photoUris)')}`,
   )
   .join(' UNION ALL ')}) ORDER BY date DESC, id DESC, key`;
 
@@ -113,25 +114,25 @@ export const yearRecordsQuery: Query<MemoirKey, YearRecords> = {
   async run(session, key) {
     const range = getYearRange(key.year);
     const parameters = [key.petId, range.from, range.to];
-    const select = <Row>(columns: Record<keyof Row, string>, clauses: string): Promise<Row[]> =>
+    const selectRows = <Row>(columns: Record<keyof Row, string>, clauses: string): Promise<Row[]> =>
       selectObjects(session, columns, clauses, parameters);
     const [hasRecordsRow] = await session.connection.query(`SELECT ${HAS_RECORDS_SQL}`, parameters);
-    const photos = await select<YearPhoto>({ photoUri: 'photoUri', date: 'date' }, PHOTOS_SQL);
+    const photos = await selectRows<YearPhoto>({ photoUri: 'photoUri', date: 'date' }, PHOTOS_SQL);
 
     return {
       hasRecords: hasRecordsRow?.[0] === 1,
       memoir: await findMemoir(session, key),
       photos: [...new Map(photos.map((photo) => [photo.photoUri, photo])).values()],
-      vaccines: await select<YearRecords['vaccines'][number]>(
+      vaccines: await selectRows<YearRecords['vaccines'][number]>(
         { presetKey: 'presetKey', customName: 'customName', doseCount: 'count(*)' },
-        `${selectYear('vaccineDoses')} GROUP BY +vaccineKey ORDER BY min(givenOn)`,
+        `${buildYearClauses('vaccineDoses')} GROUP BY +vaccineKey ORDER BY min(givenOn)`,
       ),
-      cases: await select<YearRecords['cases'][number]>(
+      cases: await selectRows<YearRecords['cases'][number]>(
         { title: 'title', status: 'status' },
-        `${selectYear('illnessCases')} ORDER BY startedOn, id`,
+        `${buildYearClauses('illnessCases')} ORDER BY startedOn, id`,
       ),
       weights: await weightSeriesQuery.run(session, { petId: key.petId, ...range }),
-      checkIns: await select<YearRecords['checkIns'][number]>(
+      checkIns: await selectRows<YearRecords['checkIns'][number]>(
         {
           placeName: 'placeName',
           city: 'trim(city)',
@@ -141,11 +142,11 @@ export const yearRecordsQuery: Query<MemoirKey, YearRecords> = {
           favorite: 'favorite',
           date: 'date',
         },
-        `${selectYear('checkIns')} ORDER BY date, id`,
+        `${buildYearClauses('checkIns')} ORDER BY date, id`,
       ),
-      diaryEntries: await select<YearRecords['diaryEntries'][number]>(
+      diaryEntries: await selectRows<YearRecords['diaryEntries'][number]>(
         { title: 'title', date: 'date' },
-        `${selectYear('diaryEntries')} ORDER BY date, id`,
+        `${buildYearClauses('diaryEntries')} ORDER BY date, id`,
       ),
       badges: await listBadges(session, key),
     };

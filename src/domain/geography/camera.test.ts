@@ -38,8 +38,10 @@ test('a single position is shown at the maximum zoom', () => {
 });
 
 test('a fitted camera shows every position', () => {
-  const degrees = (min: number, max: number) => fc.double({ min, max, noNaN: true });
-  const positions = fc.array(fc.record({ lat: degrees(-40, 60), lng: degrees(0, 130) }), { minLength: 1 });
+  const generateDegrees = (min: number, max: number) => fc.double({ min, max, noNaN: true });
+  const positions = fc.array(fc.record({ lat: generateDegrees(-40, 60), lng: generateDegrees(0, 130) }), {
+    minLength: 1,
+  });
 
   fc.assert(
     fc.property(positions, (points) => {

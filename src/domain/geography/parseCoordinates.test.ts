@@ -56,11 +56,11 @@ test.each([
 });
 
 test('reads back any formatted position', () => {
-  const degrees = (limit: number) =>
+  const generateDegrees = (limit: number) =>
     fc.integer({ min: -limit * 1e5, max: limit * 1e5 }).map((value) => value / 1e5);
 
   fc.assert(
-    fc.property(fc.record({ lat: degrees(90), lng: degrees(180) }), (position) => {
+    fc.property(fc.record({ lat: generateDegrees(90), lng: generateDegrees(180) }), (position) => {
       expect(parseCoordinates(formatCoordinates(position))).toEqual({
         coordinates: roundCoordinates(position),
       });

@@ -82,7 +82,7 @@ function parsePair(text: string): Coordinates | null {
   return null;
 }
 
-/** Longer than any position or map link.  */
+/** Longer than any position or map link. */
 const MAX_TEXT_LENGTH = 1_000;
 
 /**

@@ -32,10 +32,14 @@ async function searchFor(text) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('the timeline marks birthdays and each month’s age', async () => {
+test('the timeline marks birthdays', async () => {
   await openTimeline();
   expect(await screen.findByText('Mochi turned 2')).toBeOnTheScreen();
-  expect(screen.getByText('10 months old')).toBeOnTheScreen();
+});
+
+test('each month shows the pet’s age', async () => {
+  await openTimeline();
+  expect(await screen.findByText('10 months old')).toBeOnTheScreen();
 });
 
 test('a filter shows only its kind', async () => {

@@ -152,9 +152,14 @@ describe('coordinates', () => {
     expectValue('Coordinates', '30.25, 120.14');
   });
 
-  test('come from the current location, which is requested only on tap', async () => {
+  test('are not requested when the form opens', async () => {
     const { services } = await openForm();
+
     expect(services.location.getCurrentLocation).not.toHaveBeenCalled();
+  });
+
+  test('come from the current location', async () => {
+    await openForm();
     await press('Current location');
 
     expectValue('Coordinates', '30.25, 120.16');
