@@ -51,3 +51,11 @@ for (const [fault, state] of [
     await preview.capture(`diary-${state}`);
   });
 }
+
+test('an entry that fails to load', async ({ preview }) => {
+  await preview.open('/diary', { dataset: 'sample' });
+  await preview.injectFault('queryError');
+  await preview.tap(/First time seeing the sea/);
+  await preview.getControl(preview.t('common.tryAgain')).waitFor();
+  await preview.capture('diary-entry-error');
+});

@@ -2,13 +2,32 @@ import { test } from '../preview';
 
 const SECTION_NAMES = ['cover', 'days', 'health', 'map', 'moments', 'badges', 'note'];
 
-test('memoir pages', async ({ preview }) => {
-  await preview.open('/memoir', { dataset: 'sample' });
+async function captureSections(preview, prefix) {
   for (const name of SECTION_NAMES) {
     await preview.tap(preview.t(`memoir.sections.${name}`), 'tab');
     await preview.scrollBy(-1_000);
-    await preview.capture(`memoir-${name}`);
+    await preview.capture(`${prefix}-${name}`);
   }
+}
+
+test('memoir pages', async ({ preview }) => {
+  await preview.open('/memoir', { dataset: 'sample' });
+  await captureSections(preview, 'memoir');
+});
+
+test('memoir pages with extreme content', async ({ preview }) => {
+  await preview.open('/memoir', { dataset: 'extreme' });
+  await captureSections(preview, 'memoir-extreme');
+  await preview.tap(preview.t('memoir.changeYear', { year: 2026 }));
+  await preview.capture('memoir-years-extreme');
+});
+
+test('memoir loading', async ({ preview }) => {
+  await preview.open('/', { dataset: 'emptyPet' });
+  await preview.injectFault('queryHang');
+  await preview.tap(new RegExp(`^${preview.t('memoir.title')}`));
+  await preview.page.waitForURL(/memoir/);
+  await preview.capture('memoir-loading');
 });
 
 test('memoir editors', async ({ preview }) => {
