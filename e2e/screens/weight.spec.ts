@@ -10,6 +10,12 @@ test('chart, history and form', async ({ preview }) => {
   await preview.capture('weight-read-out');
   await preview.tap(t('weight.ranges.year'), 'radio');
   await preview.capture('weight-year');
+  await preview.tap(t('weight.form.addTitle'));
+  await preview.capture('weight-add');
+  await preview.enterText(t('weight.form.weight'), '9.85');
+  await preview.capture('weight-add-typed');
+  await preview.tap(t('common.close'));
+  await preview.tap(t('common.form.discard'));
   await preview.scrollBy(500);
   await preview.capture('weight-history');
   await preview.tap(/9\.5/);
@@ -25,7 +31,7 @@ test('empty and first entry', async ({ preview }) => {
   await preview.capture('weight-empty');
   await preview.tap(t('weight.empty.action'));
   await preview.enterText(t('weight.form.weight'), '4.25');
-  await preview.capture('weight-add');
+  await preview.capture('weight-add-first');
   await preview.tap(t('common.save'));
   await preview.page.getByText(t('weight.history'), { exact: true }).waitFor();
   await preview.capture('weight-first-entry');

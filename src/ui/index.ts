@@ -10,6 +10,7 @@ export * from './fonts';
 export * from './forms/choiceFields';
 export * from './forms/FieldFrame';
 export * from './forms/FormScrollView';
+export * from './forms/NumberField';
 export * from './forms/pickerRows';
 export * from './forms/textFields';
 export * from './Icon';

@@ -76,6 +76,23 @@ export const monthSpendQuery: Query<MonthParameters, MonthSpend> = {
   },
 };
 
+/** The total of `month` without the expense `excludedId`, which need not be stored. */
+export const otherExpensesTotalQuery: Query<
+  { petId: string; month: CalendarMonth; excludedId: string },
+  number
+> = {
+  name: 'otherExpensesTotal',
+  tables: ['expenses'],
+  async run(session, { petId, month, excludedId }) {
+    const { from, to } = getMonthRange(month);
+    const [row] = await session.connection.query(
+      `SELECT coalesce(sum(amountCents), 0) ${IN_RANGE} AND id <> ?`,
+      [petId, from, to, excludedId],
+    );
+    return Number(row?.[0]);
+  },
+};
+
 export const monthlyTotalsQuery: Query<{ petId: string } & DateRange, MonthlyTotals> = {
   name: 'monthlyExpenseTotals',
   tables: ['expenses'],

@@ -2,7 +2,7 @@ import { addPet, openTestStore } from '../../../test/store';
 import { addDays } from '../../domain/dates';
 import { PAGE_SIZE } from '../query';
 import { saveRecord } from '../write';
-import { latestWeightQuery, weightHistoryQuery, weightSeriesQuery } from './weights';
+import { earlierWeightsQuery, latestWeightQuery, weightHistoryQuery, weightSeriesQuery } from './weights';
 
 const ENTRY_COUNT = PAGE_SIZE + 2;
 let store;
@@ -41,4 +41,15 @@ test('previousKg continues across a page boundary', async () => {
     { kg: 2, previousKg: 1 },
     { kg: 1, previousKg: null },
   ]);
+});
+
+test('the earlier weights are the six before the date, oldest first', async () => {
+  const weights = await runQuery(earlierWeightsQuery, { petId: 'mochi', id: 'unsaved', date: '2026-01-10' });
+  expect(weights.map(({ kg }) => kg)).toEqual([5, 6, 7, 8, 9, 10]);
+});
+
+test('an entry moved to a later date is not among its own earlier weights', async () => {
+  const [{ id }] = await runQuery(weightSeriesQuery, { petId: 'mochi' });
+  const weights = await runQuery(earlierWeightsQuery, { petId: 'mochi', id, date: '2026-01-04' });
+  expect(weights.map(({ kg }) => kg)).toEqual([2, 3, 4]);
 });

@@ -12,6 +12,7 @@ export interface WeightHistoryRow extends Weight {
 
 const SELECT_WEIGHTS = 'SELECT id, date, kg FROM weightEntries WHERE petId = ?';
 const NEWEST_FIRST = 'ORDER BY date DESC, id DESC';
+const EARLIER_WEIGHT_COUNT = 6;
 
 function toWeight(row: SqlValue[]): Weight {
   return { id: row[0] as string, date: row[1] as CalendarDate, kg: row[2] as number };
@@ -23,6 +24,19 @@ export const latestWeightQuery: Query<string, Weight | null> = {
   async run(session, petId) {
     const [row] = await session.connection.query(`${SELECT_WEIGHTS} ${NEWEST_FIRST} LIMIT 1`, [petId]);
     return row ? toWeight(row) : null;
+  },
+};
+
+/** The last few weights before the entry `id` at `date`, oldest first. That entry need not be stored. */
+export const earlierWeightsQuery: Query<{ petId: string; id: string; date: CalendarDate }, Weight[]> = {
+  name: 'earlierWeights',
+  tables: ['weightEntries'],
+  async run(session, { petId, id, date }) {
+    const rows = await session.connection.query(
+      `${SELECT_WEIGHTS} AND (date, id) < (?, ?) AND id <> ? ${NEWEST_FIRST} LIMIT ${EARLIER_WEIGHT_COUNT}`,
+      [petId, date, id, id],
+    );
+    return rows.map(toWeight).reverse();
   },
 };
 

@@ -10,6 +10,7 @@ export * from './DueRow';
 export * from './forms/RecordForm';
 export * from './forms/useFormExit';
 export * from './forms/useRecordForm';
+export * from './forms/useRecordId';
 export * from './Medal';
 export * from './PetAvatar';
 export * from './photos/PhotoField';

@@ -1,14 +1,26 @@
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useLiveQuery } from '../../data/hooks';
+import { otherExpensesTotalQuery } from '../../data/repositories/expenses';
 import { getCurrencySymbol } from '../../domain/amountInput';
-import { getMonth } from '../../domain/dates';
+import { getMonth, getYear } from '../../domain/dates';
 import { formatDecimalInput } from '../../domain/numberInput';
 import { type Expense, EXPENSE_CATEGORIES } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { usePlatform } from '../../platform/PlatformContext';
-import { ChoiceField, DateField, NumberField, RowGroup, TextField } from '../../ui';
-import { RecordForm, RecordFormLoader, useCurrentPet, useDeleteWithUndo, useRecordForm } from '../common';
+import { ChoiceField, DateField, NumberField, RowGroup, Section, TextField } from '../../ui';
+import {
+  PetAvatar,
+  RecordForm,
+  RecordFormLoader,
+  useCurrentPet,
+  useDeleteWithUndo,
+  useRecordForm,
+  useRecordId,
+} from '../common';
 import { CATEGORY_STYLES } from './categoryStyles';
 import { createExpenseFormSchema } from './expenseFormSchema';
 import { useSelectedMonth } from './selectedMonth';
@@ -22,29 +34,48 @@ function ExpenseForm({ expense }: { expense: Expense | null }): ReactElement {
   const pet = useCurrentPet();
   const deleteWithUndo = useDeleteWithUndo();
   const { selectMonth } = useSelectedMonth();
-  const { today, currency, languageTag } = useFormatter().options;
+  const formatter = useFormatter();
+  const { today, currency, languageTag } = formatter.options;
   const { decimalSeparator } = usePlatform().device.getLocale();
   const locale = { currency, languageTag, decimalSeparator };
-  const form = useRecordForm(createExpenseFormSchema(today, locale, expense), {
+  const id = useRecordId(expense);
+  const schema = createExpenseFormSchema(today, locale, expense);
+  const form = useRecordForm(schema, {
     amountCents: expense ? formatAmountInput(expense.amountCents, decimalSeparator) : '',
     category: expense?.category ?? 'food',
     date: expense?.date ?? today,
     note: expense?.note ?? '',
   });
+  const [amountText, date] = useWatch({ control: form.control, name: ['amountCents', 'date'] });
+  const month = getMonth(date);
+  const otherCents = useLiveQuery(otherExpensesTotalQuery, { petId: pet.id, month, excludedId: id }).data;
+
+  function getCaption(): string {
+    if (otherCents === undefined) return '';
+    const typedCents = schema.shape.amountCents.safeParse(amountText).data;
+    return t(typedCents === undefined ? 'expenses.form.monthTotal' : 'expenses.form.newMonthTotal', {
+      month: formatter.formatMonth(month, getYear(date) === getYear(today) ? 'month' : 'monthAndYear'),
+      total: formatter.formatMoney(otherCents + (typedCents ?? 0)),
+    });
+  }
 
   return (
     <RecordForm
       form={form}
       title={t(expense ? 'expenses.form.editTitle' : 'expenses.add')}
       pet={pet}
-      save={(writer, values) => writer.save('expenses', { id: expense?.id, petId: pet.id, ...values })}
+      save={(writer, values) => writer.save('expenses', { id, petId: pet.id, ...values })}
       onSaved={(savedExpense) => selectMonth(getMonth(savedExpense.date))}
-      onDelete={expense ? () => deleteWithUndo('expenses', expense.id) : undefined}
+      onDelete={expense ? () => deleteWithUndo('expenses', id) : undefined}
     >
       <NumberField
         name="amountCents"
         label={t('expenses.form.amount')}
+        tone="expenses"
+        icon={Wallet}
         prefix={getCurrencySymbol(locale)}
+        picture={<PetAvatar pet={pet} size={72} />}
+        caption={getCaption()}
         autoFocus={expense === null}
       />
       <ChoiceField
@@ -56,15 +87,17 @@ function ExpenseForm({ expense }: { expense: Expense | null }): ReactElement {
           icon: CATEGORY_STYLES[value].icon,
         }))}
       />
-      <RowGroup>
-        <DateField name="date" label={t('expenses.form.date')} />
-        <TextField
-          name="note"
-          label={t('expenses.form.note')}
-          placeholder={t('expenses.form.notePlaceholder')}
-          multiline
-        />
-      </RowGroup>
+      <Section title={t('expenses.form.details')}>
+        <RowGroup>
+          <DateField name="date" label={t('expenses.form.date')} />
+          <TextField
+            name="note"
+            label={t('expenses.form.note')}
+            placeholder={t('expenses.form.notePlaceholder')}
+            multiline
+          />
+        </RowGroup>
+      </Section>
     </RecordForm>
   );
 }

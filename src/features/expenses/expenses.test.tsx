@@ -161,6 +161,33 @@ test('the tab follows the calendar into a new month', async () => {
   expect(await findMonthButton('July 2026')).toBeOnTheScreen();
 });
 
+describe("the form's month total", () => {
+  const rows = [
+    ['2026-06-01', 'food', 500],
+    ['2026-06-02', 'medical', 2_000],
+    ['2025-12-24', 'other', 700],
+  ];
+
+  test('includes the typed amount', async () => {
+    await startWithExpenses(rows, { url: '/expense/edit' });
+    await enterText('Amount', '1.50');
+    expect(screen.getByText('Brings June to $26.50')).toBeOnTheScreen();
+  });
+
+  test('follows the date', async () => {
+    await startWithExpenses(rows, { url: '/expense/edit' });
+    await pickValue('Date', '2025-12-01');
+    expect(screen.getByText('December 2025 so far: $7.00')).toBeOnTheScreen();
+  });
+
+  test('counts an edited expense once', async () => {
+    await startWithExpenses(rows);
+    await press(/^Food/);
+    await enterText('Amount', '6');
+    expect(screen.getByText('Brings June to $26.00')).toBeOnTheScreen();
+  });
+});
+
 describe("Home's Month spend card", () => {
   test("compares the same days of last year's month", async () => {
     await startWithExpenses(

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Weight } from '../../data/repositories/weights';
 import { addMonths } from '../../domain/dates';
 import { fromKilograms } from '../../domain/weightUnits';
-import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Card, Column, Hint, LineChart, Pill, Row, SegmentedControl, Text } from '../../ui';
-import { formatWeightChange } from './formatWeightChange';
+import { describeChange, describeChart } from './weightText';
 
 const CHART_HEIGHT = 196;
 const RANGES = ['threeMonths', 'year', 'all'] as const;
@@ -23,15 +22,6 @@ function selectRange(series: Weight[], latest: Weight, range: Range): Weight[] {
   return series.filter(({ date }) => date >= from);
 }
 
-function describeChart(weights: Weight[], latest: Weight, formatter: Formatter): string {
-  return formatter.options.t('weight.chart', {
-    from: formatter.formatDate((weights[0] ?? latest).date),
-    to: formatter.formatDate(latest.date),
-    lowest: formatter.formatWeight(weights.reduce((least, { kg }) => Math.min(least, kg), latest.kg)),
-    highest: formatter.formatWeight(weights.reduce((greatest, { kg }) => Math.max(greatest, kg), latest.kg)),
-  });
-}
-
 interface WeightFigureProps {
   weight: Weight;
   previous: Weight | undefined;
@@ -43,14 +33,6 @@ function WeightFigure({ weight, previous, isLatest }: WeightFigureProps): ReactE
   const formatter = useFormatter();
   const date = formatter.formatCompactDate(weight.date);
 
-  function describeChange({ kg, date: previousDate }: Weight): string {
-    const change = formatWeightChange(weight.kg, kg, formatter);
-    const since = formatter.formatCompactDate(previousDate, 'medium');
-    return change === null
-      ? t('weight.unchangedSince', { date: since })
-      : t('weight.changeSince', { change, date: since });
-  }
-
   return (
     <Column>
       <Text variant="caption" color="textMuted">
@@ -61,7 +43,7 @@ function WeightFigure({ weight, previous, isLatest }: WeightFigureProps): ReactE
           {formatter.formatWeightValue(weight.kg)}
           <Text variant="title" color="textMuted" maxScale={1.2}>{` ${formatter.formatWeightUnit()}`}</Text>
         </Text>
-        {previous && <Pill tone="health" label={describeChange(previous)} />}
+        {previous && <Pill tone="health" label={describeChange(weight.kg, previous, formatter)} />}
       </Row>
     </Column>
   );

@@ -12,8 +12,8 @@ import {
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Column, List, ListRow, Row, RowGroupItem, ScrollContent, SectionTitle, Text } from '../../ui';
 import { EmptyState, getRecordHref, QueryFallback, useCurrentPet } from '../common';
-import { formatWeightChange } from './formatWeightChange';
 import { WeightChartCard } from './WeightChartCard';
+import { formatWeightChange } from './weightText';
 
 function HistoryRow({ row }: { row: WeightHistoryRow }): ReactElement {
   const formatter = useFormatter();

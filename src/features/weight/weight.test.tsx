@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, failQueries, press, startAppWithPet, withStore } from '../../../test/app';
+import { enterText, failQueries, pickValue, press, startAppWithPet, withStore } from '../../../test/app';
 import { createTestServices } from '../../../test/testServices';
 import { latestWeightQuery } from '../../data/repositories/weights';
 import { saveRecord, updateSettings } from '../../data/write';
@@ -100,4 +100,42 @@ test('Try again reloads after a failed query', async () => {
   stopFailing();
   await press('Try again');
   expect(await screen.findByText('Latest · 10 June')).toBeOnTheScreen();
+});
+
+describe('the form', () => {
+  async function openNewWeightForm() {
+    await openWeightPanel({ '2026-03-08': 9.5, '2026-06-10': 9.6 });
+    await press('Add weight');
+  }
+
+  test('names the previous weight', async () => {
+    await openNewWeightForm();
+    expect(screen.getByText('Last time 9.6 kg · 10 June')).toBeOnTheScreen();
+  });
+
+  test('shows the change as the weight is typed', async () => {
+    await openNewWeightForm();
+    await enterText('Weight', '9.8');
+    expect(screen.getByText('Last time 9.6 kg · +0.2 since 10 Jun')).toBeOnTheScreen();
+  });
+
+  test('compares a backdated weight with the entry before its date', async () => {
+    await openNewWeightForm();
+    await pickValue('Date', '2026-04-01');
+    expect(screen.getByText('Last time 9.5 kg · 8 March')).toBeOnTheScreen();
+  });
+
+  test('draws the typed weight at the end of the trend', async () => {
+    await openNewWeightForm();
+    await enterText('Weight', '9.8');
+    expect(screen.getByRole('img', { name: /^Weight chart/ })).toHaveAccessibleName(
+      'Weight chart from 8 March 2026 to 14 June 2026. Lowest 9.5 kg, highest 9.8 kg.',
+    );
+  });
+
+  test('does not compare an edited entry with itself', async () => {
+    await openWeightPanel({ '2026-06-10': 9.6 });
+    await press(/^10 June/);
+    expect(screen.getByText('Mochi’s first weigh-in')).toBeOnTheScreen();
+  });
 });

@@ -44,7 +44,10 @@ export const expenses = {
   form: {
     editTitle: 'Edit expense',
     amount: 'Amount',
+    monthTotal: '{{month}} so far: {{total}}',
+    newMonthTotal: 'Brings {{month}} to {{total}}',
     category: 'Category',
+    details: 'Details',
     date: 'Date',
     note: 'Note',
     notePlaceholder: 'What was it for?',

@@ -16,6 +16,9 @@ export const weight = {
     editTitle: 'Edit weight',
     weight: 'Weight',
     date: 'Date',
-    latestHint: 'Last time: {{weight}} on {{date}}',
+    first: '{{name}}’s first weigh-in',
+    previous: 'Last time {{weight}}',
+    trend: 'Recent trend',
+    tip: 'No pet scales? Weigh yourself holding {{name}}, then take away your own weight.',
   },
 };

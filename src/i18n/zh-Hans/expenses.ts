@@ -46,7 +46,10 @@ export const expenses: Catalog['expenses'] = {
   form: {
     editTitle: '编辑花销',
     amount: '金额',
+    monthTotal: '{{month}}已花 {{total}}',
+    newMonthTotal: '加上这笔，{{month}}共 {{total}}',
     category: '分类',
+    details: '详情',
     date: '日期',
     note: '备注',
     notePlaceholder: '这笔钱花在了哪里？',

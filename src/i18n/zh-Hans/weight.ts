@@ -18,6 +18,9 @@ export const weight: Catalog['weight'] = {
     editTitle: '编辑体重',
     weight: '体重',
     date: '日期',
-    latestHint: '上次：{{date}}，{{weight}}',
+    first: '{{name}}的第一次称重',
+    previous: '上次 {{weight}}',
+    trend: '近期趋势',
+    tip: '没有宠物秤？抱着{{name}}称一次，再减去自己的体重就好。',
   },
 };
