@@ -19,9 +19,10 @@ for (const [name, fault] of [
   ['home-error', 'queryError'],
 ]) {
   test(name, async ({ preview }) => {
-    await preview.open('/settings', { dataset: 'sample' });
+    // A tab is mounted when it is first opened, so Home's queries start after the fault.
+    await preview.open('/expenses', { dataset: 'sample' });
     await preview.injectFault(fault);
-    await preview.tap(preview.t('common.back'));
+    await preview.tap(preview.t('common.tabs.home'), 'tab');
     await preview.capture(name);
   });
 }

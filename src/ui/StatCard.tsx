@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
@@ -21,16 +22,32 @@ interface StatCardProps {
   tone: Tone;
   /** Undefined while loading. */
   content: StatCardContent | undefined;
+  /** The queries behind `content`. The card reports a failed one, and a press retries it. */
+  queries: { isError: boolean; retry(): void }[];
   onPress(): void;
 }
 
 /** One of Home's four cards. */
-export function StatCard({ title, icon, tone, content, onPress }: StatCardProps): ReactElement {
+export function StatCard({
+  title,
+  icon,
+  tone,
+  content: loadedContent,
+  queries,
+  onPress,
+}: StatCardProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const [contentWidth, setContentWidth] = useState(0);
+  const failedQueries = queries.filter((query) => query.isError);
+  const content: StatCardContent | undefined =
+    failedQueries.length > 0 ? { figure: '–', lines: [t('common.errors.loadTitle')] } : loadedContent;
   return (
     <Touchable
-      onPress={onPress}
+      onPress={() => {
+        failedQueries.forEach((query) => query.retry());
+        onPress();
+      }}
       aria-busy={!content}
       style={{
         flexGrow: 1,

@@ -16,7 +16,7 @@ export function BadgesCard(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const pet = useCurrentPet();
-  const { data, isError } = useLiveQuery(badgeSummaryQuery, { petId: pet.id, today: useCurrentDate() });
+  const summary = useLiveQuery(badgeSummaryQuery, { petId: pet.id, today: useCurrentDate() });
 
   function getLines({ unlockedBadges: [latestBadge], nextGoal }: BadgeSummary): string[] {
     if (nextGoal && pet.archivedOn === null)
@@ -29,11 +29,11 @@ export function BadgesCard(): ReactElement {
   }
 
   function getContent(): StatCardContent | undefined {
-    if (!data) return isError ? { figure: '–', lines: [t('common.errors.loadTitle')] } : undefined;
+    if (!summary.data) return undefined;
     return {
-      figure: String(data.unlockedBadges.length),
+      figure: String(summary.data.unlockedBadges.length),
       figureSuffix: `/ ${BADGE_KEYS.length}`,
-      lines: getLines(data),
+      lines: getLines(summary.data),
     };
   }
 
@@ -43,6 +43,7 @@ export function BadgesCard(): ReactElement {
       icon={Award}
       tone="badges"
       content={getContent()}
+      queries={[summary]}
       onPress={() => router.push('/badges')}
     />
   );

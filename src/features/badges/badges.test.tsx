@@ -47,6 +47,16 @@ test('Home’s card reports a failed query', async () => {
   expect(await screen.findByRole('button', { name: /^Badges/ })).toHaveTextContent(/could not be loaded/);
 });
 
+test('opening Home’s card reloads it after a failed query', async () => {
+  const services = createTestServices();
+  const stopFailing = failQueries(services, /SELECT badgeKey, unlockedAt/);
+  await startAppWithPet({ services });
+  stopFailing();
+  await press(/^Badges.*could not be loaded/);
+  await press('Back');
+  expect(await screen.findByRole('button', { name: /^Badges/ })).toHaveTextContent(/1 \/ 17/);
+});
+
 test('an unlocked badge shows its date', async () => {
   await startAppWithPet({ url: '/badges' });
   await press('First steps 14 Jun 2026, unlocked');

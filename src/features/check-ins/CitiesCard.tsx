@@ -18,8 +18,6 @@ export function CitiesCard(): ReactElement {
   const favoriteCount = useLiveQuery(favoriteCountQuery, pet.id);
 
   function getContent(): StatCardContent | undefined {
-    if (cityCount.isError || latestCity.isError || favoriteCount.isError)
-      return { figure: '–', lines: [t('common.errors.loadTitle')] };
     if (cityCount.data === undefined || latestCity.data === undefined || favoriteCount.data === undefined)
       return undefined;
     const showsPrompt = cityCount.data === 0 && favoriteCount.data === 0 && pet.archivedOn === null;
@@ -38,6 +36,7 @@ export function CitiesCard(): ReactElement {
       icon={MapPin}
       tone="map"
       content={getContent()}
+      queries={[cityCount, latestCity, favoriteCount]}
       onPress={() => router.navigate('/map')}
     />
   );

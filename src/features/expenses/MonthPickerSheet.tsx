@@ -74,12 +74,16 @@ export function MonthPickerSheet({
   );
   const years = new Set([getYear(currentMonth), getYear(selectedMonth), ...(yearsQuery.data ?? [])]);
   const totals = yearsQuery.data && totalsQuery.data;
-  const failedQuery = [yearsQuery, totalsQuery].find((query) => query.isError);
+  const failedQueries = [yearsQuery, totalsQuery].filter((query) => query.isError);
 
   return (
     <Sheet title={t('expenses.months.title')} onClose={onClose}>
       {!totals &&
-        (failedQuery ? <LoadErrorState onRetry={failedQuery.retry} /> : <LoadingState heights={[44, 248]} />)}
+        (failedQueries.length > 0 ? (
+          <LoadErrorState onRetry={() => failedQueries.forEach((query) => query.retry())} />
+        ) : (
+          <LoadingState heights={[44, 248]} />
+        ))}
       {totals && (
         <>
           <ChipGroup

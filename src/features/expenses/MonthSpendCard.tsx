@@ -21,7 +21,6 @@ export function MonthSpendCard(): ReactElement {
   const spend = useLiveQuery(monthSpendQuery, { petId: useCurrentPet().id, month, today });
 
   function getContent(): StatCardContent | undefined {
-    if (spend.isError) return { figure: '–', lines: [t('common.errors.loadTitle')] };
     if (!spend.data) return undefined;
     const detail =
       spend.data.totalCents === 0 ? t('expenses.card.nothingYet') : describeChange(spend.data, formatter);
@@ -32,7 +31,6 @@ export function MonthSpendCard(): ReactElement {
   }
 
   function openExpenses(): void {
-    if (spend.isError) spend.retry();
     selectMonth(month);
     router.navigate('/expenses');
   }
@@ -43,6 +41,7 @@ export function MonthSpendCard(): ReactElement {
       icon={Wallet}
       tone="expenses"
       content={getContent()}
+      queries={[spend]}
       onPress={openExpenses}
     />
   );

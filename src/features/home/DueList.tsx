@@ -11,16 +11,18 @@ export function DueList(): ReactElement | null {
   const { t } = useTranslation();
   const medications = useDueMedications();
   const vaccines = useDueVaccines();
-  const failedQuery = [medications, vaccines].find((query) => query.isError);
+  const failedQueries = [medications, vaccines].filter((query) => query.isError);
 
   // An empty list would read as "nothing is due".
-  if (failedQuery) {
+  if (failedQueries.length > 0) {
     return (
       <Banner
         tone="warning"
         icon={CircleAlert}
         message={t('home.dueFailed')}
-        actions={[{ label: t('common.tryAgain'), onPress: failedQuery.retry }]}
+        actions={[
+          { label: t('common.tryAgain'), onPress: () => failedQueries.forEach((query) => query.retry()) },
+        ]}
       />
     );
   }

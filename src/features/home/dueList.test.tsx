@@ -47,3 +47,16 @@ test('a failed query is reported instead of hiding the list', async () => {
   await startAppWithPet({ services });
   expect(screen.getByText(/What is due today could not be loaded/)).toBeOnTheScreen();
 });
+
+test('one Try again reloads both the vaccines and the medications', async () => {
+  const services = createTestServices();
+  const stopFailing = failQueries(
+    services,
+    /SELECT[^]*(vaccineDoses|medicationSchedules)/i,
+    'disk I/O error',
+  );
+  await startAppWithPet({ services });
+  stopFailing();
+  await press('Try again');
+  expect(screen.queryByText(/What is due today could not be loaded/)).toBeNull();
+});

@@ -49,13 +49,13 @@ export function VaccinesCard(): ReactElement {
   const formatter = useFormatter();
   const today = useCurrentDate();
   const pet = useCurrentPet();
-  const { data: allDoses, isError } = useLiveQuery(allCurrentDosesQuery, null);
-  const doses = allDoses?.filter((dose) => dose.petId === pet.id);
+  const allDoses = useLiveQuery(allCurrentDosesQuery, null);
+  const doses = allDoses.data?.filter((dose) => dose.petId === pet.id);
   const isArchived = pet.archivedOn !== null;
   const trackedDoses = doses?.filter((dose) => dose.isTracked) ?? [];
 
   function getContent(): StatCardContent | undefined {
-    if (!doses) return isError ? { figure: '–', lines: [t('common.errors.loadTitle')] } : undefined;
+    if (!doses) return undefined;
     if (doses.length === 0 && !isArchived)
       return { figure: t('vaccines.card.emptyFigure'), lines: [t('vaccines.empty.action')] };
     return createContent(doses.length, trackedDoses, formatter);
@@ -67,6 +67,7 @@ export function VaccinesCard(): ReactElement {
       icon={Syringe}
       tone={trackedDoses.some((dose) => dose.nextDueOn < today) ? 'danger' : 'health'}
       content={getContent()}
+      queries={[allDoses]}
       onPress={() => router.navigate(getHealthHref('vaccines'))}
     />
   );
