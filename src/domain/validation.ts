@@ -13,6 +13,7 @@ const VALIDATION_CODES = [
   'pastDate',
   'arrivalBeforeBirth',
   'archivedBeforeStart',
+  'afterArchiveDate',
   'dueBeforeGiven',
   'endBeforeStart',
   'duplicateTime',

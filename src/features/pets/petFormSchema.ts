@@ -6,6 +6,21 @@ import { toDialableNumber } from '../../domain/phoneNumber';
 import { type Pet, petSchema } from '../../domain/schemas';
 import { encodeIssue } from '../../domain/validation';
 
+function definePetDateInput(
+  today: CalendarDate,
+  storedPet: Pet | null,
+  name: 'birthDate' | 'arrivalDate',
+): z.ZodType<CalendarDate | null, CalendarDate | null> {
+  const storedDate = storedPet?.[name];
+  const archivedOn = storedPet?.archivedOn ?? null;
+  return definePastDateInput(today, storedDate)
+    .refine(
+      (date) => archivedOn === null || date <= archivedOn || date === storedDate,
+      encodeIssue('afterArchiveDate'),
+    )
+    .nullable();
+}
+
 export function createPetFormSchema(today: CalendarDate, storedPet: Pet | null) {
   const { shape } = petSchema;
   return z
@@ -15,8 +30,8 @@ export function createPetFormSchema(today: CalendarDate, storedPet: Pet | null) 
       breed: defineOptionalTextInput(shape.breed),
       species: shape.species,
       sex: shape.sex,
-      birthDate: definePastDateInput(today, storedPet?.birthDate).nullable(),
-      arrivalDate: definePastDateInput(today, storedPet?.arrivalDate).nullable(),
+      birthDate: definePetDateInput(today, storedPet, 'birthDate'),
+      arrivalDate: definePetDateInput(today, storedPet, 'arrivalDate'),
       microchipNumber: defineOptionalTextInput(shape.microchipNumber),
       neutered: shape.neutered,
       allergies: defineOptionalTextInput(shape.allergies),

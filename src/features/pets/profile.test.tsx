@@ -49,6 +49,14 @@ test('the last day cannot be before the arrival', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/after your time together began/);
 });
 
+test.each(['Born', 'Came home'])('%s cannot be moved past the last day together', async (label) => {
+  await openProfile({ arrivalDate: null, archivedOn: '2026-06-01', archiveReason: 'rehomed' });
+  await press('Edit');
+  await pickValue(label, '2026-06-02');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent('This cannot be after your last day together');
+});
+
 test('remembrance can be undone', async () => {
   await openProfile({ archivedOn: '2026-06-01', archiveReason: 'rehomed' });
   await press('Mochi is still with us');

@@ -12,6 +12,7 @@ export const validation = {
   pastDate: 'Choose today or a later day',
   arrivalBeforeBirth: 'The arrival date cannot be before the birth date',
   archivedBeforeStart: 'Choose a day after your time together began',
+  afterArchiveDate: 'This cannot be after your last day together',
   dueBeforeGiven: 'The due date must be after the date given',
   endBeforeStart: 'The end cannot be before the start',
   duplicateTime: 'This time is already on the list',

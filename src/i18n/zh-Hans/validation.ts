@@ -14,6 +14,7 @@ export const validation: Catalog['validation'] = {
   pastDate: '请选择今天或之后的日期',
   arrivalBeforeBirth: '到家日期不能早于出生日期',
   archivedBeforeStart: '请选择你们相遇之后的日期',
+  afterArchiveDate: '不能晚于相伴的最后一天',
   dueBeforeGiven: '下次日期必须晚于本次日期',
   endBeforeStart: '结束日期不能早于开始日期',
   duplicateTime: '这个时间已经添加过了',
