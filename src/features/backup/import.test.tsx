@@ -134,6 +134,15 @@ test('closing the file picker returns to the first step', async () => {
   expect(screen.getByText('Choose a file')).toBeOnTheScreen();
 });
 
+test('closing the file picker after a refused file does not repeat the error', async () => {
+  const services = await startAppWithExample('/backup/import');
+  await chooseFile(services, writeBackupFile(''));
+  await waitForText('File is not a valid backup');
+  services.documents.pickFile.mockResolvedValue(null);
+  await press('Choose another file');
+  expect(services.haptics.playFeedback.mock.calls.filter(([type]) => type === 'error')).toHaveLength(1);
+});
+
 test('a full disk during the replacement is reported and keeps the data', async () => {
   const services = createTestServices();
   failQueries(services, /INSERT INTO main\.expenses/);

@@ -63,7 +63,7 @@ export function useImport(): ImportFlow {
       // The picker may first download or copy a large file, so progress shows from the start.
       options.onProgress(0);
       const path = await documents.pickFile();
-      if (path === null) return state;
+      if (path === null) return { status: 'idle' };
       const currentCounts = await store.database.read((session) => dataCountsQuery.run(session, null));
       const stagedImport = await stageImport(store, path, options);
       if (options.signal.aborted) {
