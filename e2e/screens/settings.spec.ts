@@ -16,7 +16,7 @@ test('settings', async ({ preview }) => {
 test('about', async ({ preview }) => {
   await preview.open('/about', { dataset: 'emptyPet' });
   await preview.capture('about');
-  await preview.tap(preview.t('settings.about.licencesTitle'));
+  await preview.tap(preview.t('settings.about.licensesTitle'));
   await preview.capture('licenses');
   await preview.tap(/figtree/);
   await preview.capture('license-text');

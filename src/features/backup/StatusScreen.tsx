@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../i18n/FormatterContext';
@@ -14,7 +14,7 @@ import {
   type Tone,
   useTheme,
 } from '../../ui';
-import { useDeviceState, usePets } from '../common';
+import { CurrentPetContext } from '../common';
 
 interface StatusScreenProps {
   headerTitle: string;
@@ -38,9 +38,8 @@ export function StatusScreen({
   children,
 }: StatusScreenProps): ReactElement {
   const { isLargeText } = useTheme();
-  const pets = usePets();
-  const { selectedPetId } = useDeviceState();
-  const species = (pets.find((pet) => pet.id === selectedPetId) ?? pets[0])?.species ?? 'dog';
+  // There is no pet yet when a backup is restored on a new phone.
+  const species = use(CurrentPetContext)?.species ?? 'dog';
   return (
     <Screen header={<Header title={headerTitle} />} footer={!isLargeText && buttons}>
       <Column justify="center" gap={16} style={{ flexGrow: 1 }}>

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ExpenseSummary } from '../../data/repositories/expenses';
-import { getMonth, getYear, shiftMonth } from '../../domain/dates';
+import { type CalendarMonth, getMonth, getYear, shiftMonth } from '../../domain/dates';
+import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
 import {
   Card,
@@ -26,6 +27,11 @@ import { useSelectedMonth } from './selectedMonth';
 
 const CURRENT_YEAR_COLOR = CATEGORY_STYLES.food.color;
 const PREVIOUS_YEAR_COLORS = { light: '#CFC7B8', dark: '#626B65' };
+
+/** The narrow Chinese name, such as `12月`, is wider than its bars, so only the number is kept. */
+function formatAxisLabel(month: CalendarMonth, formatter: Formatter): string {
+  return formatter.formatMonth(month, 'narrowMonth').replace('月', '');
+}
 
 /** The chart's figures as text. */
 function YearTableSheet({ summary, onClose }: { summary: ExpenseSummary; onClose(): void }): ReactElement {
@@ -100,7 +106,7 @@ export function YearComparisonCard({ summary }: { summary: ExpenseSummary }): Re
           previousTotal: formatter.formatMoney(sumYear(monthlyTotals, year - 1)),
         })}
         groups={months.map((month) => ({
-          label: formatter.formatMonth(month, 'narrowMonth').replace('月', ''),
+          label: formatAxisLabel(month, formatter),
           current: monthlyTotals[month] ?? 0,
           previous: monthlyTotals[shiftMonth(month, -12)] ?? 0,
         }))}

@@ -90,7 +90,7 @@ export function AboutScreen(): ReactElement {
             />
           ))}
           <ListRow
-            title={t('settings.about.licencesTitle')}
+            title={t('settings.about.licensesTitle')}
             showsChevron
             onPress={() => router.push('/licenses')}
           />

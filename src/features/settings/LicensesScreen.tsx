@@ -10,7 +10,7 @@ export function LicensesScreen(): ReactElement {
   const { t } = useTranslation();
   const [openLicense, setOpenLicense] = useState<License | null>(null);
   return (
-    <Screen scrolls={false} header={<Header title={t('settings.about.licencesTitle')} />}>
+    <Screen scrolls={false} header={<Header title={t('settings.about.licensesTitle')} />}>
       <List
         data={licenses}
         renderItem={({ item, index }) => (

@@ -107,6 +107,6 @@ export const settings = {
       },
       fonts: { title: 'Typefaces', message: 'Fraunces and Figtree (SIL Open Font License 1.1)' },
     },
-    licencesTitle: 'Open-source licences',
+    licensesTitle: 'Open-source licences',
   },
 };

@@ -104,6 +104,6 @@ export const settings: Catalog['settings'] = {
       },
       fonts: { title: '字体', message: 'Fraunces 和 Figtree（SIL Open Font License 1.1）' },
     },
-    licencesTitle: '开源许可',
+    licensesTitle: '开源许可',
   },
 };

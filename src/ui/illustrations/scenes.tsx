@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
+const PINE_TREE_PATH = 'M0-60l18 30h-9l17 30H3v10h-6V0h-23l17-30h-9z';
+
 function BeachScene(): ReactElement {
   return (
     <G>
@@ -30,21 +32,9 @@ function MountainScene(): ReactElement {
       <Path d="M270 50l44 52-26-8-18 18-14-20-24 6z" fill="#fff" />
       <Path d="M-40 250l130-140 140 140z" fill="#9DB7C6" />
       <Path d="M0 230q120-40 230-4t170-16v90H0z" fill="#6FA583" />
-      <Path
-        transform="translate(40 250) scale(1.1)"
-        d="M0-60l18 30h-9l17 30H3v10h-6V0h-23l17-30h-9z"
-        fill="#2F6F5B"
-      />
-      <Path
-        transform="translate(82 262) scale(0.8)"
-        d="M0-60l18 30h-9l17 30H3v10h-6V0h-23l17-30h-9z"
-        fill="#2F6F5B"
-      />
-      <Path
-        transform="translate(362 250) scale(1.2)"
-        d="M0-60l18 30h-9l17 30H3v10h-6V0h-23l17-30h-9z"
-        fill="#2F6F5B"
-      />
+      <Path transform="translate(40 250) scale(1.1)" d={PINE_TREE_PATH} fill="#2F6F5B" />
+      <Path transform="translate(82 262) scale(0.8)" d={PINE_TREE_PATH} fill="#2F6F5B" />
+      <Path transform="translate(362 250) scale(1.2)" d={PINE_TREE_PATH} fill="#2F6F5B" />
     </G>
   );
 }
@@ -69,16 +59,8 @@ function SnowScene(): ReactElement {
       <Rect width="400" height="300" fill="#B9CCE4" />
       <Path d="M0 200q110-46 220-6t180-14v120H0z" fill="#E6EEF8" />
       <Path d="M0 250q180-50 400 0v50H0z" fill="#fff" />
-      <Path
-        transform="translate(56 215) scale(1.5)"
-        d="M0-60l18 30h-9l17 30H3v10h-6V0h-23l17-30h-9z"
-        fill="#4D7A80"
-      />
-      <Path
-        transform="translate(350 205) scale(1.1)"
-        d="M0-60l18 30h-9l17 30H3v10h-6V0h-23l17-30h-9z"
-        fill="#4D7A80"
-      />
+      <Path transform="translate(56 215) scale(1.5)" d={PINE_TREE_PATH} fill="#4D7A80" />
+      <Path transform="translate(350 205) scale(1.1)" d={PINE_TREE_PATH} fill="#4D7A80" />
       <Circle cx="30" cy="40" r="4" fill="#fff" />
       <Circle cx="120" cy="70" r="4" fill="#fff" />
       <Circle cx="190" cy="30" r="4" fill="#fff" />
