@@ -9,6 +9,9 @@ test('settings', async ({ preview }) => {
   await preview.tap(/^EUR/, 'radio');
   await preview.capture('settings-currency-confirm');
   await preview.tap(t('common.cancel'));
+  await preview.tap(new RegExp(`^${t('settings.reminders.notifications')}`));
+  await preview.page.getByText(t('settings.reminders.statusHint.denied')).waitFor();
+  await preview.capture('settings-notifications-denied');
   await preview.scrollBy(5000);
   await preview.capture('settings-end');
 });
@@ -16,6 +19,8 @@ test('settings', async ({ preview }) => {
 test('about', async ({ preview }) => {
   await preview.open('/about', { dataset: 'emptyPet' });
   await preview.capture('about');
+  await preview.scrollBy(5000);
+  await preview.capture('about-end');
   await preview.tap(preview.t('settings.about.licensesTitle'));
   await preview.capture('licenses');
   await preview.tap(/figtree/);
