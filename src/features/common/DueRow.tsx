@@ -28,7 +28,7 @@ export function DueRow({
 }: DueRowProps): ReactElement {
   const { isLargeText } = useTheme();
   return (
-    <Column gap={8} style={[styles.container, !isLargeText && styles.sideBySide]}>
+    <Column gap={12} style={[styles.container, !isLargeText && styles.sideBySide]}>
       <Touchable onPress={onPress} style={[styles.summary, !isLargeText && { flex: 1 }]}>
         {!isLargeText && <PetAvatar pet={pet} size={40} />}
         <Column fill gap={1}>

@@ -46,7 +46,7 @@ export function GivenTodayButton({
     <Button
       {...buttonProps}
       icon={Check}
-      label={t('vaccines.givenToday.button')}
+      label={t(buttonProps.compact ? 'vaccines.givenToday.compactButton' : 'vaccines.givenToday.button')}
       accessibilityLabel={t('vaccines.givenToday.accessibilityLabel', { vaccine, pet: petName })}
       onPress={logDose}
     />

@@ -35,6 +35,7 @@ export const vaccines = {
   },
   givenToday: {
     button: 'Given today',
+    compactButton: 'Given',
     accessibilityLabel: 'Given today: {{vaccine}} for {{pet}}',
     logged: '{{vaccine}} logged. Next due {{date}}',
     undone: 'Dose removed',

@@ -35,6 +35,7 @@ export const vaccines: Catalog['vaccines'] = {
   },
   givenToday: {
     button: '今天已完成',
+    compactButton: '已完成',
     accessibilityLabel: '今天已完成：{{pet}}的{{vaccine}}',
     logged: '已记录{{vaccine}}，下次 {{date}}到期',
     undone: '已撤销这次记录',
