@@ -60,6 +60,16 @@ describe('an hour after a given dose', () => {
   });
 });
 
+test.each([
+  ['20:00', '13:59', 'tooEarly'],
+  ['20:00', '14:00', 'logged'],
+  ['08:00', '00:30', 'logged'],
+])('with no dose given, the dose of %s given at %s is %s', async (time, loggedTime, type) => {
+  const store = await openStoreWithSchedule();
+  const loggedAt = new Date(`2026-06-14T${loggedTime}`);
+  expect(await giveDose(store, `2026-06-14 ${time}`, { loggedAt })).toMatchObject({ type });
+});
+
 test('a correction replaces the log and is not compared with itself', async () => {
   const store = await openStoreWithSchedule();
   const { log } = await giveDose(store, '2026-06-14 08:00');

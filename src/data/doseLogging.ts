@@ -1,5 +1,6 @@
 import { and, desc, eq, getTableColumns, gt, lt, lte, ne, or, sql } from 'drizzle-orm';
 
+import { toLocalInstant } from '../domain/dates';
 import { type DoseKey, getIntervalMinutes, MILLISECONDS_PER_MINUTE } from '../domain/medications/doses';
 import { listDoses } from '../domain/medications/periods';
 import type { MedicationLog, MedicationSchedule } from '../domain/schemas';
@@ -12,13 +13,15 @@ export interface DoseLogRequest extends DoseKey, Pick<MedicationLog, 'status'> {
   loggedAt: Date;
   /** Replaces the dose's log. Without it, a logged dose is refused. */
   isCorrection?: boolean;
-  /** The owner has confirmed a dose within half an interval of another. */
+  /** The owner has confirmed a dose whose outcome was `tooSoon` or `tooEarly`. */
   isConfirmed?: boolean;
 }
 
 /** `log` is the new log, the dose's existing log, or the log of the nearby dose. */
 export type DoseLogOutcome =
-  { type: 'logged' | 'alreadyLogged' | 'tooSoon'; log: MedicationLog } | { type: 'notScheduled' };
+  | { type: 'logged' | 'alreadyLogged' | 'tooSoon'; log: MedicationLog }
+  | { type: 'notScheduled' }
+  | { type: 'tooEarly' };
 
 function findLog(session: Session, key: DoseKey): Promise<MedicationLog | undefined> {
   const { scheduleId, date, time, isExtra } = medicationLogs;
@@ -87,6 +90,11 @@ export async function logDose(writer: Writer, request: DoseLogRequest): Promise<
       existingLog?.id,
     );
     if (nearbyLog) return { type: 'tooSoon', log: nearbyLog };
+
+    // `loggedAt` is nearer to an earlier dose of the same day, so the owner may have tapped the wrong row.
+    const hasEarlierDose = !isExtra && period?.times.some((otherTime) => otherTime < time);
+    const earlyByMs = toLocalInstant(date, time).getTime() - request.loggedAt.getTime();
+    if (hasEarlierDose && earlyByMs > halfIntervalMs) return { type: 'tooEarly' };
   }
 
   const log = await writer.save('medicationLogs', {

@@ -38,6 +38,17 @@ describe('logging', () => {
     expect(await readLogs(services)).toHaveLength(logCount);
   });
 
+  test.each([
+    ['Don’t log it', 0],
+    ['Log it anyway', 1],
+  ])('for the evening dose in the morning, answering "%s" leaves %i logs', async (answer, logCount) => {
+    const { services } = await startWithInsulin();
+    await press(EVENING_BUTTON);
+    expect(await screen.findByText(/is due today at 20:00/)).toBeOnTheScreen();
+    await press(answer);
+    expect(await readLogs(services)).toHaveLength(logCount);
+  });
+
   test('a failed write is shown and leaves the dose due', async () => {
     const services = createTestServices();
     failQueries(services, /INSERT INTO medicationLogs/);

@@ -10,10 +10,10 @@ import { useFormatter } from '../../i18n/FormatterContext';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useShowDialog, useToast } from '../../ui';
 import { usePets, useWrite } from '../common';
-import { describeGap, describeLogTime } from './doseText';
+import { describeDateTime, describeGap, describeLogTime } from './doseText';
 
 interface DoseLogging {
-  /** Logs one dose, after asking when it is close to another. Resolves to null when nothing was logged. */
+  /** Logs one dose, after asking when it is close to another or far ahead of its time. Resolves to null when nothing was logged. */
   submitLog(request: DoseLogRequest): Promise<MedicationLog | null>;
   /** Logs each dose as given or skipped now, and offers Undo. A call while another is running is ignored. */
   logDosesNow(doses: DoseKey[], status: MedicationLog['status']): Promise<void>;
@@ -44,9 +44,17 @@ export function useDoseLogging(): DoseLogging {
     }
 
     haptics.playFeedback('warning');
+    const pet = pets.find(({ id }) => id === schedule?.petId)?.name;
+    if (outcome.type === 'tooEarly') {
+      const when = describeDateTime(request.date, request.time, formatter);
+      return confirmLog(request, {
+        title: t('medications.guard.tooEarlyTitle'),
+        message: t('medications.guard.tooEarly', { pet, name: schedule?.name, when }),
+      });
+    }
     const { log } = outcome;
     const parameters = {
-      pet: pets.find(({ id }) => id === schedule?.petId)?.name,
+      pet,
       name: log.name,
       when: describeLogTime(log, formatter),
       gap: describeGap(log, request.loggedAt, formatter),
@@ -60,9 +68,18 @@ export function useDoseLogging(): DoseLogging {
       });
       return null;
     }
-    const choice = await showDialog({
+    return confirmLog(request, {
       title: t('medications.guard.tooSoonTitle'),
       message: t('medications.guard.tooSoon', parameters),
+    });
+  }
+
+  async function confirmLog(
+    request: DoseLogRequest,
+    question: { title: string; message: string },
+  ): Promise<MedicationLog | null> {
+    const choice = await showDialog({
+      ...question,
       choices: [{ value: 'log', label: t('medications.guard.logAnyway'), variant: 'danger' }],
       cancelLabel: t('medications.guard.doNotLog'),
     });

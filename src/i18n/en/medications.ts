@@ -101,6 +101,9 @@ export const medications = {
     tooSoonTitle: 'Another dose so soon?',
     tooSoon:
       '{{pet}} was given {{name}} {{when}}. The two doses would be {{gap}} apart. If you are unsure, ask your vet before giving it.',
+    tooEarlyTitle: 'This dose is for later',
+    tooEarly:
+      'This dose of {{name}} for {{pet}} is due {{when}}. If you log it now, it will not be due again then.',
     logAnyway: 'Log it anyway',
     doNotLog: 'Don’t log it',
     alreadyLoggedTitle: 'This dose is already logged',

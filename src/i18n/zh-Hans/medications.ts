@@ -95,6 +95,8 @@ export const medications: Catalog['medications'] = {
   guard: {
     tooSoonTitle: '这么快又给药？',
     tooSoon: '{{pet}}在{{when}} 用过{{name}}，两次只相隔 {{gap}}。如果不确定，请先问医生再给药。',
+    tooEarlyTitle: '这一次还没到时间',
+    tooEarly: '{{pet}}这一次的{{name}}安排在{{when}}。如果现在记录，到时就不会再列为待办。',
     logAnyway: '仍然记录',
     doNotLog: '不记录',
     alreadyLoggedTitle: '这一次已经记录过了',
