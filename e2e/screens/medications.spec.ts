@@ -10,7 +10,7 @@ async function openInsulinPanel(preview, options = {}) {
 }
 
 function getDoseButtons(preview) {
-  return preview.getControl(new RegExp(`^${preview.t('medications.states.given')}[:：]`));
+  return preview.getControl(new RegExp(`^${preview.t('medications.give')}[:：]`));
 }
 
 test('today’s doses and the double-dose question', async ({ preview }) => {

@@ -22,11 +22,7 @@ const isHealthTab = matchLabels(
   'health.tabs.weight',
   'health.tabs.vaccines',
 );
-const isDoseButton = matchLabels(
-  'medications.states.given',
-  'medications.skip',
-  'medications.detail.extraDose',
-);
+const isDoseButton = matchLabels('medications.give', 'medications.skip', 'medications.detail.extraDose');
 
 /**
  * A control belongs to the first group that matches it. A uniform choice would rarely complete a form. The weight

@@ -70,7 +70,7 @@ function DoseRow({ dose, state, lastGiven, onOpen }: DoseRowProps): ReactElement
                 compact
                 icon={Check}
                 variant={state === 'upcoming' ? 'secondary' : 'primary'}
-                label={t('medications.states.given')}
+                label={t('medications.give')}
                 accessibilityLabel={t('medications.markGiven', { name, time })}
                 onPress={() => void logDosesNow([dose], 'given')}
               />

@@ -42,7 +42,7 @@ function DoseButton({ item: { pet, dose, state } }: { item: DueMedication }): Re
       compact
       icon={Check}
       variant={state === 'upcoming' ? 'secondary' : 'primary'}
-      label={t('medications.states.given')}
+      label={t('medications.give')}
       accessibilityLabel={t('medications.markGivenForPet', parameters)}
       onPress={() => void logDosesNow([dose], 'given')}
     />

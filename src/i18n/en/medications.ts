@@ -10,6 +10,7 @@ export const medications = {
     extra: 'Extra',
   },
   scheduleStates: { planned: 'Not started', running: 'Ongoing', ended: 'Ended' },
+  give: 'Given',
   skip: 'Skip',
   markGiven: 'Given: {{name}}, {{time}}',
   markGivenForPet: 'Given: {{name}} for {{pet}}, {{time}}',

@@ -12,9 +12,10 @@ export const medications: Catalog['medications'] = {
     extra: '额外',
   },
   scheduleStates: { planned: '未开始', running: '用药中', ended: '已结束' },
+  give: '确认给药',
   skip: '跳过',
-  markGiven: '已给药：{{name}}，{{time}}',
-  markGivenForPet: '已给药：{{pet}}的{{name}}，{{time}}',
+  markGiven: '确认给药：{{name}}，{{time}}',
+  markGivenForPet: '确认给药：{{pet}}的{{name}}，{{time}}',
   fillIn: '补记',
   fillInForPet: '补记：{{pet}}的{{name}}，{{time}}',
   markSkipped: '跳过：{{name}}，{{time}}',
@@ -131,8 +132,8 @@ export const medications: Catalog['medications'] = {
     given: '{{dose}}（{{date}}这一次已经给过）',
     skipped: '{{dose}}（{{date}}这一次已跳过）',
     actions: {
-      singleDose: { given: '已给药', skipped: '跳过' },
-      multipleDoses: { given: '全部已给', skipped: '全部跳过' },
+      singleDose: { given: '确认给药', skipped: '跳过' },
+      multipleDoses: { given: '全部确认给药', skipped: '全部跳过' },
     },
   },
   describe: {

@@ -34,9 +34,9 @@ export const vaccines: Catalog['vaccines'] = {
     dueSoon: '{{days}} 天内 {{count, number}} 项到期',
   },
   givenToday: {
-    button: '今天已完成',
-    compactButton: '已完成',
-    accessibilityLabel: '今天已完成：{{pet}}的{{vaccine}}',
+    button: '今天记为完成',
+    compactButton: '记为完成',
+    accessibilityLabel: '今天记为完成：{{pet}}的{{vaccine}}',
     logged: '已记录{{vaccine}}，下次 {{date}}到期',
     undone: '已撤销这次记录',
   },
