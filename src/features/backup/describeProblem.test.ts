@@ -26,7 +26,7 @@ test.each([
       value: 'x'.repeat(30_000),
       issue: { code: 'tooLong', limit: '20000' },
     },
-    `Expense 2 (expense-2): “note” cannot be ${'x'.repeat(59)}…. Up to 20000 characters.`,
+    `Expense 2 (expense-2): “note” cannot be ${'x'.repeat(59)}…. Up to 20,000 characters.`,
   ],
   [
     { code: 'elementTooLarge', location: { key: 'photos', index: 0 }, limit: 32 },

@@ -6,7 +6,7 @@ export const validation = {
   invalidNumber: 'Enter a number, like 4.5',
   invalidPhoto: 'This is not a valid photo name',
   invalidPhone: 'Enter a phone number with digits only, like 0571 8800 1234',
-  tooLong: 'Up to {{limit}} characters',
+  tooLong: 'Up to {{limit, number}} characters',
   tooManyPhotos: 'Up to {{limit}} photos',
   futureDate: 'Choose today or an earlier day',
   pastDate: 'Choose today or a later day',

@@ -8,7 +8,7 @@ export const validation: Catalog['validation'] = {
   invalidNumber: '请输入数字，例如 4.5',
   invalidPhoto: '照片名称无效',
   invalidPhone: '请输入电话号码，例如 0571 8800 1234',
-  tooLong: '最多 {{limit}} 个字',
+  tooLong: '最多 {{limit, number}} 个字',
   tooManyPhotos: '最多 {{limit}} 张照片',
   futureDate: '请选择今天或更早的日期',
   pastDate: '请选择今天或之后的日期',
