@@ -3,8 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createRequiredContext } from '../../platform/createRequiredContext';
-import { type Action, IconButton, type IconComponent, Row, screenStyles, Text, Touchable } from '../../ui';
-import { useCurrentPet } from './contexts';
+import {
+  type Action,
+  Column,
+  IconButton,
+  type IconComponent,
+  Row,
+  screenStyles,
+  Text,
+  Touchable,
+} from '../../ui';
+import { useCurrentPet, usePets } from './contexts';
 import { PetAvatar } from './PetAvatar';
 
 /** The tabs layout provides the function that opens the pet switcher. */
@@ -22,17 +31,20 @@ export function TabHeader({ title, addAction, secondaryAction }: TabHeaderProps)
   const { t } = useTranslation();
   const pet = useCurrentPet();
   const openPetSwitcher = useOpenPetSwitcher();
+  // Two pets of one species share a drawing, and often look alike in a small photo.
+  const isPortraitAmbiguous = usePets().some(({ id, species }) => id !== pet.id && species === pet.species);
   return (
     <Row gap={8} style={[screenStyles.header, { pointerEvents: 'box-none' }]}>
-      <Text
-        role="heading"
-        variant="largeTitle"
-        numberOfLines={1}
-        maxScale={1.1}
-        style={{ marginRight: 'auto' }}
-      >
-        {title}
-      </Text>
+      <Column style={{ flexShrink: 1, marginRight: 'auto' }}>
+        <Text role="heading" variant="largeTitle" numberOfLines={1} maxScale={1.1}>
+          {title}
+        </Text>
+        {isPortraitAmbiguous && (
+          <Text variant="caption" strong color="textMuted" numberOfLines={1} maxScale={1.3}>
+            {pet.name}
+          </Text>
+        )}
+      </Column>
       <Touchable
         aria-label={t('common.switchPet', { name: pet.name })}
         onPress={openPetSwitcher}

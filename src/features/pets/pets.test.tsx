@@ -117,6 +117,18 @@ test('discarding a changed form closes it', async () => {
   expect(screen.getByRole('button', { name: 'Add your first pet' })).toBeOnTheScreen();
 });
 
+test.each([
+  ['dog', 1],
+  ['cat', 0],
+])(
+  "when a dog shares the phone with a %s, a tab shows the dog's name %i times",
+  async (species, nameCount) => {
+    await startAppWithPet({ url: '/expenses', seed: (store) => addPet(store, { name: 'Tofu', species }) });
+    await screen.findByRole('button', { name: 'Switch pet. Showing Mochi' });
+    expect(screen.queryAllByText('Mochi')).toHaveLength(nameCount);
+  },
+);
+
 test('the switcher remembers its choice across a restart', async () => {
   const { services } = await startAppWithPet({
     seed: (store) => addPet(store, { name: 'Tofu', species: 'cat' }),
