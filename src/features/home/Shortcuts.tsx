@@ -6,7 +6,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getYear } from '../../domain/dates';
+import { getMonth, getYear, toCalendarDate } from '../../domain/dates';
 import { Card, type IconComponent, IconTile, ListRow, Pair, type Tone } from '../../ui';
 import { useCurrentDate, useCurrentPet } from '../common';
 
@@ -30,16 +30,27 @@ function Shortcut({ href, icon, tone, ...texts }: ShortcutProps): ReactElement {
   );
 }
 
+/** In January the memoir to read is last year's, provided that the pet was added by then. */
+function useMemoirShortcut(): Pick<ShortcutProps, 'href' | 'subtitle'> {
+  const { t } = useTranslation();
+  const pet = useCurrentPet();
+  const today = useCurrentDate();
+  const year = getYear(today);
+  if (pet.archivedOn !== null) return { href: '/memoir', subtitle: t('home.shortcuts.memoirArchived') };
+  const wasAddedEarlier = getYear(toCalendarDate(new Date(pet.createdAt))) < year;
+  if (wasAddedEarlier && getMonth(today) === `${year}-01`) {
+    const params = { year: year - 1 };
+    return { href: { pathname: '/memoir', params }, subtitle: t('home.shortcuts.memoirLastYear', params) };
+  }
+  return { href: '/memoir', subtitle: t('home.shortcuts.memoirYear', { year }) };
+}
+
 /** `diaryEntryCount` is undefined while it loads. */
 export function Shortcuts({ diaryEntryCount }: { diaryEntryCount: number | undefined }): ReactElement {
   const { t } = useTranslation();
-  const isArchived = useCurrentPet().archivedOn !== null;
-  const year = getYear(useCurrentDate());
+  const memoirShortcut = useMemoirShortcut();
   const diarySubtitle =
     diaryEntryCount === undefined ? undefined : t('home.shortcuts.diaryCount', { count: diaryEntryCount });
-  const memoirSubtitle = isArchived
-    ? t('home.shortcuts.memoirArchived')
-    : t('home.shortcuts.memoirYear', { year });
   return (
     <>
       <Pair
@@ -53,13 +64,7 @@ export function Shortcuts({ diaryEntryCount }: { diaryEntryCount: number | undef
           />
         }
         second={
-          <Shortcut
-            href="/memoir"
-            icon={Sparkles}
-            tone="expenses"
-            title={t('home.shortcuts.memoir')}
-            subtitle={memoirSubtitle}
-          />
+          <Shortcut icon={Sparkles} tone="expenses" title={t('home.shortcuts.memoir')} {...memoirShortcut} />
         }
       />
       <Pair

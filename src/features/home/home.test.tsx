@@ -73,6 +73,16 @@ test.each([
   expect(app.getPathname()).toBe(expectedPath);
 });
 
+test.each([
+  ['2026-01-31T12:00', '2025-03-01T12:00:00.000Z', 2025],
+  ['2026-02-01T12:00', '2025-03-01T12:00:00.000Z', 2026],
+  ['2026-01-31T12:00', '2026-01-02T12:00:00.000Z', 2026],
+])('on %s, the Memoir shortcut of a pet added on %s opens %i', async (now, createdAt, expectedYear) => {
+  await startOn(now, { createdAt });
+  await press(new RegExp(`^Memoir.*${expectedYear}`));
+  expect(screen.getByRole('button', { name: `${expectedYear}, change year` })).toBeOnTheScreen();
+});
+
 test('the Cities card names the latest city', async () => {
   await startAppWithPet({ seed: (store, pet) => addCheckIn(store, pet.id, { city: 'Ningbo' }) });
   expect(await screen.findByRole('button', { name: /^Cities/ })).toHaveTextContent(/Latest: Ningbo/);

@@ -17,6 +17,7 @@ export const home = {
     diaryCount_other: '{{count, number}} entries',
     memoir: 'Memoir',
     memoirYear: '{{year}} so far',
+    memoirLastYear: 'All of {{year}}',
     memoirArchived: 'Your years',
     timeline: 'Timeline',
     timelineHint: 'Every record',

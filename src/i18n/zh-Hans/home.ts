@@ -17,6 +17,7 @@ export const home: Catalog['home'] = {
     diaryCount_other: '{{count, number}} 篇',
     memoir: '回忆录',
     memoirYear: '{{year}} 年至今',
+    memoirLastYear: '回顾 {{year}} 年',
     memoirArchived: '相伴的岁月',
     timeline: '时间线',
     timelineHint: '全部记录',
