@@ -16,3 +16,9 @@ test('a first dose has reminders, and its reminder opens the vaccines after a re
   await preview.open('/');
   await expect(preview.getControl(/^External parasite Due 14 July/)).toBeVisible();
 });
+
+test('a refused camera at the end of the form scrolls its explanation into view', async ({ preview }) => {
+  await preview.open('/vaccines/edit', { dataset: 'emptyPet', deny: 'camera' });
+  await preview.tap('Camera');
+  await expect(preview.getControl('Open settings')).toBeInViewport({ ratio: 1 });
+});

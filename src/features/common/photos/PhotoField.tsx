@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -30,7 +30,7 @@ interface PhotoFieldProps {
 export function PhotoField({ label, onPhotoAdded }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { getValues } = useFormContext<{ photoUris: string[] }>();
+  const { getValues, setFocus } = useFormContext<{ photoUris: string[] }>();
   const field = useField<string[]>('photoUris');
   const photoUris = field.value;
   const { pickPhotos, isImporting, problem } = usePhotoImport(
@@ -40,6 +40,10 @@ export function PhotoField({ label, onPhotoAdded }: PhotoFieldProps): ReactEleme
       onPhotoAdded?.(photo);
     },
   );
+  // Scrolls to the field, whose message would otherwise appear behind the Save button.
+  useEffect(() => {
+    if (problem) setFocus('photoUris');
+  }, [problem, setFocus]);
 
   return (
     <FieldFrame field={field}>
