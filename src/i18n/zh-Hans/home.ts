@@ -6,7 +6,7 @@ export const home: Catalog['home'] = {
   profile: '{{name}}的档案',
   daysTogether_other: '天的陪伴',
   since: '从{{date}}开始',
-  period: '{{from}}至{{to}}',
+  period: '{{from}}至\n{{to}}',
   addArrivalDate: '添加到家日',
   addArrivalDateHint: '数一数相伴的日子',
   due: '今日待办',
