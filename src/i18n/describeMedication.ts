@@ -37,6 +37,17 @@ export function describeScheduleDates(
   return t('medications.describe.fromTo', { from, to: formatter.formatDate(endsOn, 'medium') });
 }
 
+/** `Tracked in the app since 7 June 2026`, or null when adherence is counted from the schedule's start. */
+export function describeTrackingStart(
+  { startsOn, trackedFrom }: MedicationSchedule,
+  formatter: Formatter,
+): string | null {
+  if (trackedFrom === null || trackedFrom <= startsOn) return null;
+  return formatter.options.t('medications.describe.trackedFrom', {
+    date: formatter.formatDate(trackedFrom, 'medium'),
+  });
+}
+
 /** `26 of 28 doses given · 1 skipped · 1 not logged`. */
 export function describeAdherence(adherence: Adherence, formatter: Formatter): string {
   const { t } = formatter.options;

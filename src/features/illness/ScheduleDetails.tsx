@@ -5,7 +5,12 @@ import { useLiveQuery } from '../../data/hooks';
 import { scheduleAdherenceQuery } from '../../data/repositories/medications';
 import { listRegimens } from '../../domain/medications/regimens';
 import type { MedicationSchedule } from '../../domain/schemas';
-import { describeAdherence, describeSchedule, describeScheduleDates } from '../../i18n/describeMedication';
+import {
+  describeAdherence,
+  describeSchedule,
+  describeScheduleDates,
+  describeTrackingStart,
+} from '../../i18n/describeMedication';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Column, Text } from '../../ui';
 import { useCurrentDate } from '../common';
@@ -23,6 +28,7 @@ export function ScheduleDetails({ schedule }: { schedule: MedicationSchedule }):
   });
   const adherence = query.data?.[0]?.adherence;
   const [latestRegimen, ...earlierRegimens] = listRegimens(schedule);
+  const trackingStart = describeTrackingStart(schedule, formatter);
   const pendingText = t(query.isError ? 'common.errors.loadTitle' : 'common.loading');
 
   return (
@@ -39,6 +45,11 @@ export function ScheduleDetails({ schedule }: { schedule: MedicationSchedule }):
       <Text variant="label" strong color={adherence ? 'badges' : 'textMuted'}>
         {adherence ? describeAdherence(adherence, formatter) : pendingText}
       </Text>
+      {trackingStart !== null && (
+        <Text variant="label" color="textMuted">
+          {trackingStart}
+        </Text>
+      )}
     </Column>
   );
 }

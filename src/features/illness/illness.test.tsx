@@ -198,6 +198,14 @@ describe('Vet view', () => {
     expect(screen.getByText(/^Earlier: 2 drops .* 3 May 2026 to 9 May 2026$/)).toBeOnTheScreen();
   });
 
+  test('says from which date the doses of a backfilled schedule are counted', async () => {
+    await startWithCase({
+      url: '/illness/vet-view',
+      seed: (store, illnessCase) => addCaseSchedule(store, illnessCase, { trackedFrom: '2026-06-07' }),
+    });
+    expect(await screen.findByText('Tracked in the app since 7 Jun 2026')).toBeOnTheScreen();
+  });
+
   test('leads with the age, the latest weight and the allergies', async () => {
     await startWithCase({
       url: '/illness/vet-view',

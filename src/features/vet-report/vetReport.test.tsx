@@ -5,6 +5,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pickValue, press, restartApp, startAppWithPet, waitUntilIdle } from '../../../test/app';
 import { addCase, addEntry } from '../../../test/illness';
+import { addSchedule } from '../../../test/medications';
 import { addPhoto } from '../../../test/store';
 import { saveRecord } from '../../data/write';
 import { MAX_TOTAL_PHOTO_LENGTH } from './reportPhotos';
@@ -93,6 +94,14 @@ test('a long vaccine history is listed in full', async () => {
   });
   const { html } = await createReport(services);
   expect(html.split('<h2>Vaccine history</h2>')[1].match(/1 Mar 20\d\d/g)).toHaveLength(10);
+});
+
+test('a backfilled schedule has the date from which its doses are counted', async () => {
+  const { services } = await startAppWithPet({
+    url,
+    seed: (store, pet) => addSchedule(store, pet, { startsOn: '2025-02-18', trackedFrom: '2026-06-07' }),
+  });
+  expect((await createReport(services)).html).toContain('Tracked in the app since 7 Jun 2026');
 });
 
 describe('the scope', () => {

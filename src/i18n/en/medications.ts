@@ -151,6 +151,7 @@ export const medications = {
     from: 'From {{from}}',
     fromTo: '{{from}} to {{to}}',
     noDoses: 'No doses logged yet',
+    trackedFrom: 'Tracked in the app since {{date}}',
     given_one: '{{given, number}} of {{count, number}} dose given',
     given_other: '{{given, number}} of {{count, number}} doses given',
     skipped: '{{number, number}} skipped',

@@ -56,7 +56,7 @@ export const vetReport = {
     lastGiven: 'Last given',
     nextDue: 'Next due',
     otherDoses: 'Earlier doses',
-    seeHistory: '{{number, number}}, under Vaccine history',
+    seeHistory: '{{number, number}} doses, see Vaccine history',
     vaccineHistory: 'Vaccine history',
     overdue: 'Overdue',
     dueSoon: 'Due soon',

@@ -142,6 +142,7 @@ export const medications: Catalog['medications'] = {
     from: '{{from}}起',
     fromTo: '{{from}}至{{to}}',
     noDoses: '还没有用药记录',
+    trackedFrom: '{{date}}起在应用中记录',
     given_other: '应给药 {{count, number}} 次，已给 {{given, number}} 次',
     skipped: '跳过 {{number, number}} 次',
     missed: '未记录 {{number, number}} 次',

@@ -1,6 +1,11 @@
 import type { ReportMedication } from '../../../data/repositories/vetReport';
 import { listRegimens } from '../../../domain/medications/regimens';
-import { describeAdherence, describeSchedule, describeScheduleDates } from '../../../i18n/describeMedication';
+import {
+  describeAdherence,
+  describeSchedule,
+  describeScheduleDates,
+  describeTrackingStart,
+} from '../../../i18n/describeMedication';
 import { describeEarlierRegimen } from '../../illness';
 import { type Html, html } from './html';
 import { renderDetail, renderSection, renderStatusTag, renderTable } from './parts';
@@ -34,7 +39,9 @@ function listMedicationCells({ schedule, adherence }: ReportMedication, { format
   return [
     html`<strong>${schedule.name}</strong>`,
     html`${describeSchedule(latestRegimen, formatter)}${details.map(renderDetail)}`,
-    html`${adherence ? describeAdherence(adherence, formatter) : renderDetail(t('vetReport.document.outsideScope'))}`,
+    adherence
+      ? html`${describeAdherence(adherence, formatter)}${renderDetail(describeTrackingStart(schedule, formatter))}`
+      : html`${renderDetail(t('vetReport.document.outsideScope'))}`,
   ];
 }
 
@@ -42,9 +49,9 @@ function renderMedicationTable(medications: ReportMedication[], report: Report):
   const { t } = report.formatter.options;
   return renderTable({
     columns: [
-      [t('vetReport.document.medicine'), 26],
-      [t('vetReport.document.dose'), 40],
-      [t('vetReport.document.adherence'), 34],
+      [t('vetReport.document.medicine'), 22],
+      [t('vetReport.document.dose'), 36],
+      [t('vetReport.document.adherence'), 42],
     ],
     rows: medications.map((medication) => listMedicationCells(medication, report)),
     emptyText: t('vetReport.document.noneRecorded'),
