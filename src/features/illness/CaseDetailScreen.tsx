@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +18,7 @@ import {
 import type { IllnessCase } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Button, Card, Chip, Column, Header, IconButton, List, Pair, Row, Screen, Text } from '../../ui';
-import { getRecordHref, PhotoStrip, QueryFallback, RecordDetailLoader } from '../common';
+import { EmptyState, getRecordHref, PhotoStrip, QueryFallback, RecordDetailLoader } from '../common';
 import { ENTRY_APPEARANCES, SCHEDULE_APPEARANCE } from './appearance';
 import { CaseHeading } from './CaseHeading';
 import { createExcerpt, ExpandableText } from './ExpandableText';
@@ -60,7 +61,7 @@ function CaseOverview({ summary, photoUris }: { summary: CaseSummary; photoUris:
   const { t } = useTranslation();
   const { id: caseId, status, notes } = summary;
   return (
-    <Column gap={16} style={{ paddingBottom: 24 }}>
+    <Column gap={16} style={{ paddingBottom: 16 }}>
       <CaseHeading summary={summary} />
       <Column gap={10}>
         <Pair
@@ -80,22 +81,15 @@ function CaseOverview({ summary, photoUris }: { summary: CaseSummary; photoUris:
             />
           }
         />
-        <Row wrap gap={8}>
+        {status === 'active' && (
           <Chip
-            icon={Pill}
-            label={t('illness.detail.addMedication')}
-            onPress={() => router.push({ pathname: '/medications/edit', params: { caseId } })}
+            icon={Heart}
+            label={t('illness.detail.markRecovered')}
+            onPress={() =>
+              router.push({ pathname: '/illness/entry/edit', params: { caseId, closesCase: 'true' } })
+            }
           />
-          {status === 'active' && (
-            <Chip
-              icon={Heart}
-              label={t('illness.detail.markRecovered')}
-              onPress={() =>
-                router.push({ pathname: '/illness/entry/edit', params: { caseId, closesCase: 'true' } })
-              }
-            />
-          )}
-        </Row>
+        )}
       </Column>
       {(notes !== '' || photoUris.length > 0) && (
         <Card>
@@ -103,6 +97,16 @@ function CaseOverview({ summary, photoUris }: { summary: CaseSummary; photoUris:
           <PhotoStrip photoUris={photoUris} />
         </Card>
       )}
+      <Row wrap gap={8} justify="space-between">
+        <Text role="heading" variant="heading">
+          {t('illness.detail.timeline')}
+        </Text>
+        <Chip
+          icon={Pill}
+          label={t('illness.detail.addMedication')}
+          onPress={() => router.push({ pathname: '/medications/edit', params: { caseId } })}
+        />
+      </Row>
     </Column>
   );
 }
@@ -138,9 +142,12 @@ function CaseDetail({ illnessCase }: { illnessCase: IllnessCase }): ReactElement
           renderItem={({ item, index }) => <CaseEventRow event={item} isLast={index === events.length - 1} />}
           ListHeaderComponent={<CaseOverview summary={summary.data} photoUris={photoUris} />}
           ListEmptyComponent={
-            <Text color="textMuted" align="center" style={{ padding: 16 }}>
-              {t('illness.detail.noEntries')}
-            </Text>
+            <EmptyState
+              tone="health"
+              icon={Thermometer}
+              title={t('illness.detail.noEntriesTitle')}
+              message={t('illness.detail.noEntries')}
+            />
           }
           onEndReached={timeline.loadMore}
         />

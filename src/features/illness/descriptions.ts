@@ -1,23 +1,24 @@
 import type { CaseSummary } from '../../data/repositories/illness';
-import { type CalendarDate, countDaysBetween } from '../../domain/dates';
+import { countDaysBetween, getYear } from '../../domain/dates';
 import type { Regimen } from '../../domain/medications/regimens';
 import type { Pet } from '../../domain/schemas';
 import { describeSchedule, describeScheduleDates } from '../../i18n/describeMedication';
 import type { Formatter } from '../../i18n/formatter';
 import { joinDetails } from '../common';
 
-/** `3 May to 17 May · 15 days`, or `Since 22 March 2025`. `formatDate` defaults to omitting the current year. */
+/** `3 May to 17 May · 15 days`, or `Since 22 Mar 2025`. The year is omitted when all dates are in the current one. */
 export function describeCasePeriod(
   { status, startedOn, endedOn }: CaseSummary,
   formatter: Formatter,
-  formatDate = (date: CalendarDate): string => formatter.formatCompactDate(date, 'medium'),
+  { alwaysShowsYear = false } = {},
 ): string {
-  const { t } = formatter.options;
-  const from = formatDate(startedOn);
+  const { t, today } = formatter.options;
+  const style = alwaysShowsYear || getYear(startedOn) !== getYear(today) ? 'medium' : 'mediumWithoutYear';
+  const from = formatter.formatDate(startedOn, style);
   if (status !== 'recovered') return t('illness.since', { date: from });
   if (endedOn === null || endedOn < startedOn) return t('illness.started', { date: from });
   return joinDetails(
-    endedOn === startedOn ? from : t('illness.period', { from, to: formatDate(endedOn) }),
+    endedOn === startedOn ? from : t('illness.period', { from, to: formatter.formatDate(endedOn, style) }),
     t('illness.dayCount', { count: countDaysBetween(startedOn, endedOn) + 1 }),
   );
 }

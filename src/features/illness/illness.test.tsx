@@ -92,6 +92,12 @@ describe('the end date of a case', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
+  test('has its year when the case started in an earlier one', async () => {
+    const fields = { status: 'recovered', startedOn: '2025-12-30', recoveredOn: '2026-01-02' };
+    await startAppWithPet({ url: LIST_URL, seed: (store, pet) => addCase(store, pet, fields) });
+    expect(await screen.findByText('30 Dec 2025 to 2 Jan 2026 · 4 days')).toBeOnTheScreen();
+  });
+
   test('is ignored when another status is chosen', async () => {
     await enterRecoveryDate('2026-05-02');
     await press('Chronic', 'radio');

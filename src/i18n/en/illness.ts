@@ -19,6 +19,7 @@ export const illness = {
     addEntry: 'Add entry',
     addMedication: 'Add medication',
     timeline: 'Timeline',
+    noEntriesTitle: 'No entries yet',
     noEntries: 'Each check, medicine and sign of recovery that you add appears here.',
     markRecovered: 'Mark as recovered',
   },

@@ -20,6 +20,7 @@ export const illness: Catalog['illness'] = {
     addEntry: '添加记录',
     addMedication: '添加用药',
     timeline: '病程',
+    noEntriesTitle: '还没有病程记录',
     noEntries: '每次检查、用药和好转都记一笔，完整的病程就会出现在这里。',
     markRecovered: '标记为已康复',
   },

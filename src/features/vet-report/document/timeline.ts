@@ -27,7 +27,7 @@ function renderEventText(event: IllnessEvent, { formatter }: Report): Html {
   }
   const { illnessCase } = event;
   const hasEnd = illnessCase.status === 'recovered' && illnessCase.endedOn !== null;
-  const period = describeCasePeriod(illnessCase, formatter, (date) => formatter.formatDate(date, 'medium'));
+  const period = describeCasePeriod(illnessCase, formatter, { alwaysShowsYear: true });
   return html`${illnessCase.notes}${hasEnd && renderDetail(period)}`;
 }
 
