@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLiveQuery } from '../../data/hooks';
@@ -125,10 +125,9 @@ function MedicationFormLoader({ schedule }: { schedule: MedicationSchedule | nul
   const parameters = useLocalSearchParams<{ caseId?: string }>();
   const pets = usePets();
   const today = useCurrentDate();
-  // A reminder can select another pet while the form is open.
-  const [initialPet] = useState(useCurrentPet());
+  const currentPet = useCurrentPet();
   const caseId = schedule ? schedule.caseId : (parameters.caseId ?? null);
-  const casesQuery = useLiveQuery(caseOptionsQuery, { petId: initialPet.id, caseId });
+  const casesQuery = useLiveQuery(caseOptionsQuery, { petId: currentPet.id, caseId });
   const storedQuery = useLiveQuery(
     medicationQuery,
     { scheduleId: schedule?.id ?? '', today },
@@ -145,7 +144,7 @@ function MedicationFormLoader({ schedule }: { schedule: MedicationSchedule | nul
   const linkedCase = casesQuery.data.find(({ id }) => id === caseId);
   return (
     <MedicationForm
-      pet={pets.find(({ id }) => id === linkedCase?.petId) ?? initialPet}
+      pet={pets.find(({ id }) => id === linkedCase?.petId) ?? currentPet}
       medication={storedQuery.data}
       caseId={linkedCase?.id ?? null}
       caseOptions={casesQuery.data}
