@@ -33,6 +33,9 @@ test('the first case', async ({ preview }) => {
   await preview.capture('illness-case-empty');
   await preview.tap(t('illness.detail.markRecovered'));
   await preview.capture('illness-entry-add');
+  await preview.pickValue(t('illness.entryForm.date'), '2026-06-01');
+  await preview.tap(t('common.save'));
+  await preview.capture('illness-entry-invalid');
 });
 
 test('Vet view without records', async ({ preview }) => {
@@ -43,6 +46,8 @@ test('Vet view without records', async ({ preview }) => {
 test('a chronic case with medication', async ({ preview }) => {
   await preview.open('/illness/case?id=case-diabetes', { dataset: 'sample' });
   await preview.capture('illness-case-chronic');
+  await preview.scrollBy(3000);
+  await preview.capture('illness-case-medication');
   await preview.tap(preview.t('illness.vetView.title'));
   await preview.capture('vet-view-chronic');
 });

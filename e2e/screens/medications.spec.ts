@@ -40,20 +40,35 @@ test('detail, correction, stop and edit', async ({ preview }) => {
   await preview.capture('medication-edit');
 });
 
-test('ended course, loading and error', async ({ preview }) => {
+test('an ended course', async ({ preview }) => {
   await preview.open(PANEL_PATH, { dataset: 'sample' });
   await preview.capture('medications-ended');
-  await preview.injectFault('queryHang');
   await preview.tap(/Ear drops/);
-  await preview.capture('medication-detail-loading');
-  await preview.page.evaluate(() => window.previewControls.clearFault('queryHang'));
-  await preview.getControl(/^Ear infection/).waitFor();
   await preview.capture('medication-detail-ended');
-  await preview.open('/health?tab=weight');
-  await preview.injectFault('queryError');
-  await preview.tap(preview.t('health.tabs.medications'), 'tab');
-  await preview.capture('medications-error');
 });
+
+for (const [state, fault] of [
+  ['loading', 'queryHang'],
+  ['error', 'queryError'],
+]) {
+  test(`the panel's ${state} state`, async ({ preview }) => {
+    await preview.open('/health?tab=weight', { dataset: 'emptyPet' });
+    await preview.injectFault(fault);
+    await preview.tap(preview.t('health.tabs.medications'), 'tab');
+    await preview.capture(`medications-${state}`);
+  });
+
+  test(`the ${state} state of the detail screen and the form`, async ({ preview }) => {
+    const { t } = preview;
+    await preview.open(PANEL_PATH, { dataset: 'sample' });
+    await preview.injectFault(fault);
+    await preview.tap(/Ear drops/);
+    await preview.capture(`medication-detail-${state}`);
+    await preview.tap(t('common.back'));
+    await preview.tap(t('health.add.medications'));
+    await preview.capture(`medication-add-${state}`);
+  });
+}
 
 test('the first schedule, without exact alarms', async ({ preview }) => {
   const { t } = preview;

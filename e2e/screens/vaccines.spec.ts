@@ -41,6 +41,18 @@ test('empty, then notifications denied', async ({ preview }) => {
   await preview.capture('vaccines-notifications-denied');
 });
 
+test('an archived pet', async ({ preview }) => {
+  const { t } = preview;
+  await preview.open('/pets/profile?id=mochi', { dataset: 'sample' });
+  await preview.tap(new RegExp(`^${t('pets.archive.entry')}`));
+  await preview.tap(t('common.save'));
+  await preview.tap(t('common.back'));
+  await preview.tap(t('common.tabs.health'), 'tab');
+  await preview.capture('vaccines-archived');
+  await preview.tap(t('health.tabs.medications'), 'tab');
+  await preview.capture('medications-archived');
+});
+
 test('extreme content', async ({ preview }) => {
   await preview.open('/health', { dataset: 'extreme' });
   await preview.capture('vaccines-extreme');
@@ -52,10 +64,21 @@ for (const [state, fault] of [
   ['loading', 'queryHang'],
   ['error', 'queryError'],
 ]) {
-  test(state, async ({ preview }) => {
+  test(`the panel's ${state} state`, async ({ preview }) => {
     await preview.open('/health?tab=weight', { dataset: 'sample' });
     await preview.injectFault(fault);
     await preview.tap(preview.t('health.tabs.vaccines'), 'tab');
     await preview.capture(`vaccines-${state}`);
+  });
+
+  test(`the ${state} state of the history and the form`, async ({ preview }) => {
+    const { t } = preview;
+    await preview.open('/health', { dataset: 'sample' });
+    await preview.injectFault(fault);
+    await preview.tap(new RegExp(`^${t('vaccines.presets.rabies')}`));
+    await preview.capture(`vaccine-history-${state}`);
+    await preview.tap(t('common.back'));
+    await preview.tap(t('health.add.vaccines'));
+    await preview.capture(`vaccine-dose-${state}`);
   });
 }

@@ -24,6 +24,16 @@ test('choosing what the report covers', async ({ preview }) => {
   await preview.capture('vet-report-progress');
 });
 
+test('extreme content and a cancelled share', async ({ preview }) => {
+  const { t } = preview;
+  await preview.open('/vet-report?petId=extreme', { dataset: 'extreme' });
+  await preview.capture('vet-report-extreme');
+  await preview.injectFault('shareCancel');
+  await preview.tap(t('vetReport.create'));
+  await preview.page.getByText(t('vetReport.notShared')).waitFor();
+  await preview.capture('vet-report-not-shared');
+});
+
 test('a pet without records', async ({ preview }) => {
   const { t } = preview;
   await preview.open('/vet-report', { dataset: 'emptyPet' });
