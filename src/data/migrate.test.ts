@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { getTableConfig } from 'drizzle-orm/sqlite-core';
 
-import { openExampleStore, readAllData } from '../../test/backup/backupFiles';
+import { openExampleStore, queryRows, readAllData } from '../../test/backup/backupFiles';
 import { createTestStorageServices, openTestStore } from '../../test/store';
 import { migrateDatabase } from './migrate';
 import scripts from './migrations/scripts.json';
@@ -78,6 +78,15 @@ test('a migration that rebuilds pets keeps their children', async () => {
   );
   await queryDatabase(services, `PRAGMA user_version = ${scripts.length}`);
   expect(await readAllData(await openTestStore(services))).toEqual(data);
+});
+
+test.each([
+  ['journal_mode', 'wal'],
+  ['synchronous', 2],
+  ['fullfsync', 1],
+  ['foreign_keys', 1],
+])('an open store has PRAGMA %s = %s', async (pragma, expected) => {
+  expect(await queryRows(await openTestStore(), `PRAGMA ${pragma}`)).toEqual([[expected]]);
 });
 
 describe('the migrated schema', () => {

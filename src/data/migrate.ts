@@ -32,8 +32,10 @@ export async function migrateDatabase(
     );
   }
 
+  // On iOS, a plain fsync leaves writes in the drive's cache, where a power loss can drop or reorder them.
+  await connection.execute('PRAGMA fullfsync = ON; PRAGMA synchronous = FULL; PRAGMA journal_mode = WAL');
   // Foreign keys cannot be disabled inside a transaction, and with them enabled a table rebuild cascades.
-  await connection.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = OFF');
+  await connection.execute('PRAGMA foreign_keys = OFF');
   for (const [index, script] of scripts.entries()) {
     if (index >= storedVersion) await applyMigration(connection, script, index + 1);
   }
