@@ -41,7 +41,3 @@ export function describeCollection(kind: EntityKind): Collection {
       .filter(({ field }) => fields.includes(field)),
   };
 }
-
-export function joinColumnNames(columns: SQLiteColumn[]): string {
-  return columns.map(({ name }) => `"${name}"`).join(', ');
-}

@@ -1,8 +1,9 @@
-import type { DatabaseConnection, SqlValue } from '../../platform/database';
+import type { DatabaseConnection } from '../../platform/database';
 import type { Database } from '../database';
 import { ENTITIES, ENTITY_KINDS, type EntityKind, type RecordOf } from '../entities';
+import { buildInsertValues, type Column, joinColumnNames, type Row } from '../rowInserts';
 import { STAGING_DATABASE_SUFFIX } from './cleanup';
-import { type Collection, describeCollection, joinColumnNames } from './collections';
+import { type Collection, describeCollection } from './collections';
 import { InvalidBackupError } from './errors';
 import type { BackupRecord } from './readBackup';
 import type { Task } from './task';
@@ -11,6 +12,7 @@ import type { Task } from './task';
 const INSERT_ROW_COUNT = 100;
 /** Bounds the duration and the memory of a statement that runs over a table. */
 const RANGE_ROW_COUNT = 2_000;
+const ROWID_COLUMN: Column = { name: 'rowid', mapToDriverValue: (value) => value };
 
 function buildTableSql(kind: EntityKind, { stagedColumns, uniqueKeys }: Collection): string {
   const definitions = [
@@ -20,24 +22,16 @@ function buildTableSql(kind: EntityKind, { stagedColumns, uniqueKeys }: Collecti
   return `DROP TABLE IF EXISTS staging.${kind}; CREATE TABLE staging.${kind} (${definitions.join(', ')});`;
 }
 
-function buildParameters<Kind extends EntityKind>(
+/** Adds the derived columns and the `rowid` to each of `records`, in place, because copying slows an import. */
+function completeRows<Kind extends EntityKind>(
   kind: Kind,
-  { stagedColumns }: Collection,
   records: RecordOf<Kind>[],
   startIndex: number,
-): SqlValue[] {
+): Row[] {
   const { deriveColumns } = ENTITIES[kind];
-  const parameters: unknown[] = [];
-  records.forEach((record, offset) => {
-    const row: Record<string, unknown> = Object.assign(record, deriveColumns?.(record));
-    parameters.push(startIndex + offset);
-    for (const column of stagedColumns) {
-      const value = row[column.name];
-      const isPlain = value === null || typeof value === 'string';
-      parameters.push(isPlain ? value : column.mapToDriverValue(value));
-    }
-  });
-  return parameters as SqlValue[];
+  return records.map((record, offset) =>
+    Object.assign(record, deriveColumns?.(record), { rowid: startIndex + offset }),
+  );
 }
 
 /**
@@ -87,15 +81,13 @@ export class StagingDatabase {
 
   /** Refuses the first record that repeats an id or another unique key. */
   private async insertBatch(kind: EntityKind, batch: BackupRecord[]): Promise<void> {
-    const collection = this.getCollection(kind);
     const batchIndex = this.recordCounts.get(kind) ?? 0;
-    const placeholders = `(?${', ?'.repeat(collection.stagedColumns.length)})`;
+    const { clause, parameters } = buildInsertValues(
+      [ROWID_COLUMN, ...this.getCollection(kind).stagedColumns],
+      completeRows(kind, batch, batchIndex),
+    );
     await this.database.read(async ({ connection }) => {
-      await connection.query(
-        `INSERT OR IGNORE INTO staging.${kind} (rowid, ${joinColumnNames(collection.stagedColumns)})
-         VALUES ${placeholders}${`, ${placeholders}`.repeat(batch.length - 1)}`,
-        buildParameters(kind, collection, batch, batchIndex),
-      );
+      await connection.query(`INSERT OR IGNORE INTO staging.${kind} ${clause}`, parameters);
       const [changeRow] = await connection.query('SELECT changes()');
       if (changeRow?.[0] !== batch.length)
         throw await this.describeDuplicate(connection, kind, batch, batchIndex);

@@ -3,8 +3,9 @@ import type { Session } from '../database';
 import { ENTITY_KINDS, type EntityKind } from '../entities';
 import { listRecordPhotoUris } from '../photoCleanup';
 import { readSettings } from '../repositories/settings';
+import { joinColumnNames } from '../rowInserts';
 import type { Store } from '../store';
-import { describeCollection, joinColumnNames } from './collections';
+import { describeCollection } from './collections';
 import { SCHEMA_VERSION } from './format';
 import type { Task } from './task';
 
