@@ -1,5 +1,7 @@
+import { getTableColumns } from 'drizzle-orm';
+
 import type { Session } from './database';
-import { ENTITIES, ENTITY_KINDS } from './entities';
+import { ENTITIES, ENTITY_KINDS, getTable } from './entities';
 import type { Store } from './store';
 
 /** Returns the URI of every photo that a record refers to. */
@@ -7,9 +9,10 @@ export async function listRecordPhotoUris(session: Session): Promise<string[]> {
   const selects = ENTITY_KINDS.flatMap((kind) => {
     const { photoField } = ENTITIES[kind];
     if (photoField === undefined) return [];
-    return kind === 'pets'
-      ? `SELECT ${photoField} FROM pets WHERE ${photoField} IS NOT NULL`
-      : `SELECT value FROM ${kind}, json_each(${photoField})`;
+    const isList = getTableColumns(getTable(kind))[photoField]?.dataType === 'json';
+    return isList
+      ? `SELECT value FROM ${kind}, json_each(${photoField})`
+      : `SELECT ${photoField} FROM ${kind} WHERE ${photoField} IS NOT NULL`;
   });
   const rows = await session.connection.query(selects.join(' UNION '));
   return rows.map(([photoUri]) => String(photoUri));

@@ -18,6 +18,7 @@ import { deleteStaleBackupFiles } from './cleanup';
 import { describeCollection } from './collections';
 import { BackupCancelledError } from './errors';
 import { exportBackup } from './exportBackup';
+import { SCHEMA_VERSION } from './format';
 import { estimateExportSize } from './summary';
 
 async function openYearStore() {
@@ -166,6 +167,9 @@ describe('coverage', () => {
   test('every setting is backed up', async () => {
     const store = await openTestStore();
     const settings = await store.database.read(readSettings);
-    expect((await exportParsedBackup(store)).settings).toEqual({ ...settings, schemaVersion: 1 });
+    expect((await exportParsedBackup(store)).settings).toEqual({
+      ...settings,
+      schemaVersion: SCHEMA_VERSION,
+    });
   });
 });

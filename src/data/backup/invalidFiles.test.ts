@@ -6,7 +6,7 @@ import {
   openExampleStore,
   readAllData,
 } from '../../../test/backup/backupFiles';
-import { REQUIRED_KEYS } from './format';
+import { REQUIRED_KEYS, SCHEMA_VERSION } from './format';
 import { MAX_ELEMENT_BYTES, MAX_RECORD_COUNT } from './limits';
 
 const MINIFIED = editExample(() => undefined);
@@ -190,7 +190,7 @@ test.each([
     (backup) => (backup.pets[0].createdAt = '9999-12-31T23:00:00-05:00'),
     { field: 'createdAt' },
   ],
-  ['a newer version', (backup) => (backup.schemaVersion = 2), { code: 'newerVersion' }],
+  ['a newer version', (backup) => (backup.schemaVersion = SCHEMA_VERSION + 1), { code: 'newerVersion' }],
 ])('a file with %s is refused', async (_name, edit, expected) => {
   expect(await findProblem(store, editExample(edit))).toMatchObject(expected);
 });
@@ -199,7 +199,7 @@ test('a newer version is the cause even when it follows records that this versio
   const text = editExample((backup) => {
     backup.pets[0].species = 'rabbit';
     delete backup.schemaVersion;
-    backup.schemaVersion = 2;
+    backup.schemaVersion = SCHEMA_VERSION + 1;
   });
   expect(await findProblem(store, text)).toEqual({ code: 'newerVersion' });
 });

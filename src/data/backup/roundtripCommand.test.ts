@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { editExample, EXAMPLE_PATH, EXAMPLE_TEXT, writeBackupFile } from '../../../test/backup/backupFiles';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
+import { SCHEMA_VERSION } from './format';
 
 function runRoundtrip(inputPath) {
   const outputPath = join(createTemporaryDirectory(), 'the output.json');
@@ -20,7 +21,7 @@ test('backup:roundtrip writes the records and photos of its input', () => {
 
 test("backup:roundtrip refuses a file with the owner's message and writes nothing", () => {
   const { status, stderr, outputPath } = runRoundtrip(
-    writeBackupFile(editExample((backup) => (backup.schemaVersion = 2))),
+    writeBackupFile(editExample((backup) => (backup.schemaVersion = SCHEMA_VERSION + 1))),
   );
   expect(status).toBe(1);
   expect(stderr).toContain(
