@@ -7,9 +7,15 @@ import { drafts } from '../tables';
 
 export type Draft = typeof drafts.$inferSelect;
 
+const NEW_RECORD_SEGMENT = '/new/';
+
 /** A record has one draft, and so has the new record of each parent. */
 export function getDraftKey(kind: EntityKind, record: { id: string } | null, parentId: string): string {
-  return record ? `${kind}/${record.id}` : `${kind}/new/${parentId}`;
+  return record ? `${kind}/${record.id}` : `${kind}${NEW_RECORD_SEGMENT}${parentId}`;
+}
+
+export function isNewRecordDraft(key: string): boolean {
+  return key.includes(NEW_RECORD_SEGMENT);
 }
 
 export async function findDraft(session: Session, key: string): Promise<Draft | null> {

@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useStore } from '../../../data/hooks';
-import { deleteDraft, findDraft, saveDraft } from '../../../data/repositories/drafts';
+import { deleteDraft, findDraft, isNewRecordDraft, saveDraft } from '../../../data/repositories/drafts';
 
-const SAVE_DELAY_MS = 300;
+const SAVE_INTERVAL_MS = 300;
 
 export type DraftStatus = 'loading' | 'restored' | 'none';
 
@@ -15,6 +15,18 @@ interface DraftOptions<Input> {
   overrides: Partial<Input> | undefined;
   /** True while the form saves or closes, when a late write would bring the draft back. */
   isPaused: boolean;
+}
+
+/**
+ * A stored record can change before its draft is restored, so its draft holds only the edited fields. The draft of a
+ * new record holds them all, which keeps the date on which it was started.
+ */
+function selectDraftValues(key: string, values: FieldValues, defaultValues: FieldValues = {}): FieldValues {
+  if (isNewRecordDraft(key)) return values;
+  const editedEntries = Object.entries(values).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaultValues[name]),
+  );
+  return Object.fromEntries(editedEntries);
 }
 
 /** Restores the form's stored draft, then stores each change so that it survives the process being killed. */
@@ -46,18 +58,24 @@ export function useDraft<Input extends FieldValues, Output>(
 
   useEffect(() => {
     if (key === undefined || petId === undefined || isPaused) return;
+    let isDirty = false;
+    const writeDraft = (): Promise<void> => {
+      const values = form.getValues();
+      if (!isDirty) return store.database.runTransaction((session) => deleteDraft(session, key));
+      const formValues = selectDraftValues(key, values, form.formState.defaultValues);
+      return saveDraft(store, { key, petId, formValues, photoUris: values.photoUris ?? [] });
+    };
     let timer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = form.subscribe({
       formState: { values: true, isDirty: true },
-      callback({ values, isDirty }) {
-        clearTimeout(timer);
-        timer = setTimeout(() => {
-          const write = isDirty
-            ? saveDraft(store, { key, petId, formValues: values, photoUris: values.photoUris ?? [] })
-            : store.database.runTransaction((session) => deleteDraft(session, key));
+      callback(state) {
+        isDirty = state.isDirty === true;
+        // A timer that restarted at each change would store nothing during continuous typing.
+        timer ??= setTimeout(() => {
+          timer = undefined;
           // The input is still in the form, and Save reports the same storage failure.
-          write.catch(() => undefined);
-        }, SAVE_DELAY_MS);
+          writeDraft().catch(() => undefined);
+        }, SAVE_INTERVAL_MS);
       },
     });
     return () => {
