@@ -2,7 +2,7 @@
 import { addDays, type CalendarDate, countDaysBetween, type DateRange, type TimeOfDay } from '../dates';
 import { type DosingPeriod, type MedicationSchedule, MIN_DATE } from '../schemas';
 
-/** The end of an open-ended period. It leaves room to add an interval within a four-digit year. */
+/** The latest end of any period. It leaves room to add an interval within a four-digit year. */
 const OPEN_END: CalendarDate = '9000-01-01';
 export const ALL_DATES: DateRange = { from: MIN_DATE, to: OPEN_END };
 
@@ -33,8 +33,12 @@ export function listPeriods(schedule: MedicationSchedule): DosingPeriod[] {
   const lastPeriod = earlierPeriods.at(-1);
   if (lastPeriod) current.from = getFirstDoseDate(current, addDays(lastPeriod.to, 1));
   return [...earlierPeriods, current]
-    .filter((period) => period.from <= period.to)
-    .map((period) => ({ ...period, times: [...period.times].sort() }));
+    .map((period) => ({
+      ...period,
+      to: getEarlierDate(period.to, OPEN_END),
+      times: [...period.times].sort(),
+    }))
+    .filter((period) => period.from <= period.to);
 }
 
 function countDoseDates(period: DosingPeriod, range: DateRange): number {

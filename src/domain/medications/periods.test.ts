@@ -1,0 +1,8 @@
+import { createMedication } from '../../../test/medications';
+import { iterateDoses } from './periods';
+
+test('a schedule that ends on the last four-digit date yields no dose after it', () => {
+  const { schedule } = createMedication({ endsOn: '9999-12-31', times: ['08:00'] });
+  const [, secondDose] = iterateDoses(schedule, '9999-12-31');
+  expect(secondDose).toBeUndefined();
+});
