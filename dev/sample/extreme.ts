@@ -1,6 +1,7 @@
 import { addDays, addMonths } from '../../src/domain/dates';
 import {
   EXPENSE_CATEGORIES,
+  MAX_AMOUNT_CENTS,
   MAX_DESCRIPTION_LENGTH,
   MAX_LONG_TEXT_LENGTH,
   MAX_NAME_LENGTH,
@@ -16,7 +17,6 @@ import type { SamplePhotos } from './photos';
 import { defineDoses, defineIllnessCase, definePet } from './records';
 
 const petId = 'extreme';
-const MAX_AMOUNT_CENTS = 100_000_000;
 
 function createText(length: number): string {
   return ''.padEnd(

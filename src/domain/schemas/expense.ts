@@ -4,8 +4,8 @@ import { encodeIssue } from '../validation';
 import { calendarDateSchema, defineOptional, defineText, idSchema, MAX_LONG_TEXT_LENGTH } from './fields';
 
 export const EXPENSE_CATEGORIES = ['food', 'medical', 'grooming', 'supplies', 'services', 'other'] as const;
+export const MAX_AMOUNT_CENTS = 100_000_000;
 
-const MAX_AMOUNT_CENTS = 100_000_000;
 const amountIssue = encodeIssue('amountOutOfRange');
 
 export const expenseSchema = z.object({

@@ -28,6 +28,8 @@ export const ILLNESS_ENTRY_TYPES = ['medication', 'check', 'recovery'] as const;
 export const MIN_WEIGHT_KG = 0.05;
 export const MAX_WEIGHT_KG = 150;
 
+const weightIssue = encodeIssue('weightOutOfRange', `${MIN_WEIGHT_KG}–${MAX_WEIGHT_KG} kg`);
+
 export const vaccineDoseSchema = z
   .object({
     id: idSchema,
@@ -74,10 +76,7 @@ export const weightEntrySchema = z.object({
   id: idSchema,
   petId: idSchema,
   date: calendarDateSchema,
-  kg: z
-    .number()
-    .min(MIN_WEIGHT_KG, encodeIssue('weightOutOfRange', '0.05–150 kg'))
-    .max(MAX_WEIGHT_KG, encodeIssue('weightOutOfRange', '0.05–150 kg')),
+  kg: z.number().min(MIN_WEIGHT_KG, weightIssue).max(MAX_WEIGHT_KG, weightIssue),
 });
 
 export type VaccinePresetKey = (typeof VACCINE_PRESET_KEYS)[number];
