@@ -1,6 +1,6 @@
 /**
  * Writes `test/fixtures/version<N>/`, where N is the database version: a data directory and its backup, both
- * written by the app. Run it once before releasing a version, and never for a version that owners already have.
+ * written by the app. Run it after each new migration, and never for a version that has been released.
  */
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
