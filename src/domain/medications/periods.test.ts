@@ -1,8 +1,13 @@
 import { createMedication } from '../../../test/medications';
-import { iterateDoses } from './periods';
+import { calendarDateSchema } from '../schemas';
+import { ALL_DATES, iterateDoses } from './periods';
 
 test('a schedule that ends on the last four-digit date yields no dose after it', () => {
   const { schedule } = createMedication({ endsOn: '9999-12-31', times: ['08:00'] });
   const [, secondDose] = iterateDoses(schedule, '9999-12-31');
   expect(secondDose).toBeUndefined();
+});
+
+test('ALL_DATES reaches the last date that a record can have', () => {
+  expect(ALL_DATES.to).toBe(calendarDateSchema.parse('9999-12-31'));
 });

@@ -4,7 +4,7 @@ import { type DosingPeriod, type MedicationSchedule, MIN_DATE } from '../schemas
 
 /** The latest end of any period. It leaves room to add an interval within a four-digit year. */
 const OPEN_END: CalendarDate = '9000-01-01';
-export const ALL_DATES: DateRange = { from: MIN_DATE, to: OPEN_END };
+export const ALL_DATES: DateRange = { from: MIN_DATE, to: '9999-12-31' };
 
 export interface ScheduledDose {
   date: CalendarDate;
