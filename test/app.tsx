@@ -75,16 +75,25 @@ export async function moveToForeground(services) {
   await waitUntilIdle();
 }
 
-/** Makes statements that match `pattern` fail until the returned function is called. Call it before starting the app. */
-export function failQueries(services, pattern, message = 'database or disk is full') {
-  let isFailing = true;
+/** Awaits `beforeQuery` before each statement that matches `pattern`, on connections that are opened later. */
+function interceptQueries(services, pattern, beforeQuery) {
   const { open } = services.databaseDriver;
   services.databaseDriver.open = async (name) => {
     const connection = await open(name);
-    const query = (sql, parameters) =>
-      isFailing && pattern.test(sql) ? Promise.reject(new Error(message)) : connection.query(sql, parameters);
-    return { ...connection, query };
+    async function runQuery(sql, parameters) {
+      if (pattern.test(sql)) await beforeQuery();
+      return connection.query(sql, parameters);
+    }
+    return { ...connection, query: runQuery };
   };
+}
+
+/** Makes statements that match `pattern` fail until the returned function is called. Call it before starting the app. */
+export function failQueries(services, pattern, message = 'database or disk is full') {
+  let isFailing = true;
+  interceptQueries(services, pattern, () => {
+    if (isFailing) throw new Error(message);
+  });
   return () => void (isFailing = false);
 }
 
@@ -94,15 +103,7 @@ export function failQueries(services, pattern, message = 'database or disk is fu
  */
 export function createQueryPause(services, pattern) {
   let pause = null;
-  const { open } = services.databaseDriver;
-  services.databaseDriver.open = async (name) => {
-    const connection = await open(name);
-    async function query(sql, parameters) {
-      if (pattern.test(sql)) await pause?.promise;
-      return connection.query(sql, parameters);
-    }
-    return { ...connection, query };
-  };
+  interceptQueries(services, pattern, () => pause?.promise);
   return () => {
     pause = Promise.withResolvers();
     return pause.resolve;
