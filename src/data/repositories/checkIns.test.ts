@@ -1,13 +1,7 @@
 import { addCheckIn } from '../../../test/checkIns';
 import { addPet, openTestStore } from '../../../test/store';
 import { PAGE_SIZE } from '../query';
-import {
-  checkInPinsQuery,
-  checkInsQuery,
-  cityCountQuery,
-  latestCityQuery,
-  visitedCitiesQuery,
-} from './checkIns';
+import { checkInPinsQuery, checkInsQuery, placeSummaryQuery, visitedCitiesQuery } from './checkIns';
 
 let store;
 let petId;
@@ -30,25 +24,25 @@ async function listNames(filter) {
 }
 
 test('a pet without check-ins has no cities', async () => {
-  expect(await runQuery(cityCountQuery, petId)).toBe(0);
+  expect(await runQuery(placeSummaryQuery, petId)).toMatchObject({ cityCount: 0 });
 });
 
 test('the city count joins spellings', async () => {
   await addCheckIns({ city: 'Hangzhou' }, { city: '杭州市' }, { city: 'ÉVORA' }, { city: 'évora' });
 
-  expect(await runQuery(cityCountQuery, petId)).toBe(2);
+  expect(await runQuery(placeSummaryQuery, petId)).toMatchObject({ cityCount: 2 });
 });
 
 test('the city count skips an empty city', async () => {
   await addCheckIns({ city: 'Hangzhou' }, { city: ' ' });
 
-  expect(await runQuery(cityCountQuery, petId)).toBe(1);
+  expect(await runQuery(placeSummaryQuery, petId)).toMatchObject({ cityCount: 1 });
 });
 
 test("the city count ignores another pet's check-ins", async () => {
   await addCheckIn(store, (await addPet(store, { name: 'Tofu' })).id);
 
-  expect(await runQuery(cityCountQuery, petId)).toBe(0);
+  expect(await runQuery(placeSummaryQuery, petId)).toMatchObject({ cityCount: 0 });
 });
 
 test('a visited city has its latest spelling', async () => {
@@ -124,5 +118,5 @@ test('the latest city is that of the newest check-in that names one', async () =
     { city: 'Suzhou', date: '2026-05-01' },
     { city: '', date: '2026-05-03' },
   );
-  expect(await runQuery(latestCityQuery, petId)).toBe('Ningbo');
+  expect(await runQuery(placeSummaryQuery, petId)).toMatchObject({ latestCity: 'Ningbo' });
 });

@@ -73,19 +73,6 @@ export const checkInCountQuery: Query<CheckInFilter, number> = {
   },
 };
 
-/** Home runs this at launch, so it avoids the query builder that `checkInCountQuery` needs. */
-export const favoriteCountQuery: Query<string, number> = {
-  name: 'favoriteCount',
-  tables: ['checkIns'],
-  async run(session, petId) {
-    const [row] = await session.connection.query(
-      'SELECT count(*) FROM checkIns WHERE petId = ? AND favorite = 1',
-      [petId],
-    );
-    return Number(row?.[0]);
-  },
-};
-
 /** Every matching check-in that has coordinates. */
 export const checkInPinsQuery: Query<CheckInFilter, CheckInPin[]> = {
   name: 'checkInPins',
@@ -118,28 +105,27 @@ const CITY_KEYS_SQL = `
     FROM visited WHERE cityKey IS NOT NULL
   )`;
 
-export const cityCountQuery: Query<string, number> = {
-  name: 'cityCount',
-  tables: ['checkIns'],
-  async run(session, petId) {
-    const [row] = await session.connection.query(`${CITY_KEYS_SQL} SELECT count(cityKey) FROM visited`, [
-      petId,
-    ]);
-    return Number(row?.[0]);
-  },
-};
+interface PlaceSummary {
+  cityCount: number;
+  favoriteCount: number;
+  /** The city of the pet's latest check-in that names one. */
+  latestCity: string | null;
+}
 
-/** The city of the pet's latest check-in that names one. */
-export const latestCityQuery: Query<string, string | null> = {
-  name: 'latestCity',
+const PLACE_SUMMARY_SQL = `${CITY_KEYS_SQL}
+  SELECT
+    (SELECT count(cityKey) FROM visited),
+    (SELECT count(*) FROM checkIns WHERE petId = ?1 AND favorite = 1),
+    (SELECT trim(city) FROM checkIns INDEXED BY checkInsByDate
+     WHERE petId = ?1 AND cityKey IS NOT NULL ORDER BY date DESC, id DESC LIMIT 1)`;
+
+export const placeSummaryQuery: Query<string, PlaceSummary> = {
+  name: 'placeSummary',
   tables: ['checkIns'],
   async run(session, petId) {
-    const [row] = await session.connection.query(
-      `SELECT trim(city) FROM checkIns INDEXED BY checkInsByDate
-       WHERE petId = ? AND cityKey IS NOT NULL ORDER BY date DESC, id DESC LIMIT 1`,
-      [petId],
-    );
-    return row ? String(row[0]) : null;
+    const [row] = await session.connection.query(PLACE_SUMMARY_SQL, [petId]);
+    const [cityCount, favoriteCount, latestCity] = row as [number, number, string | null];
+    return { cityCount, favoriteCount, latestCity };
   },
 };
 

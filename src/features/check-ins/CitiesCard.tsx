@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLiveQuery } from '../../data/hooks';
-import { cityCountQuery, favoriteCountQuery, latestCityQuery } from '../../data/repositories/checkIns';
+import { placeSummaryQuery } from '../../data/repositories/checkIns';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { StatCard, type StatCardContent } from '../../ui';
 import { useCurrentPet } from '../common';
@@ -13,19 +13,17 @@ export function CitiesCard(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const pet = useCurrentPet();
-  const cityCount = useLiveQuery(cityCountQuery, pet.id);
-  const latestCity = useLiveQuery(latestCityQuery, pet.id);
-  const favoriteCount = useLiveQuery(favoriteCountQuery, pet.id);
+  const summary = useLiveQuery(placeSummaryQuery, pet.id);
 
   function getContent(): StatCardContent | undefined {
-    if (cityCount.data === undefined || latestCity.data === undefined || favoriteCount.data === undefined)
-      return undefined;
-    const showsPrompt = cityCount.data === 0 && favoriteCount.data === 0 && pet.archivedOn === null;
+    if (!summary.data) return undefined;
+    const { cityCount, favoriteCount, latestCity } = summary.data;
+    const showsPrompt = cityCount === 0 && favoriteCount === 0 && pet.archivedOn === null;
     return {
-      figure: formatter.formatNumber(cityCount.data),
+      figure: formatter.formatNumber(cityCount),
       lines: [
-        ...(latestCity.data === null ? [] : [t('checkIns.card.latest', { city: latestCity.data })]),
-        showsPrompt ? t('checkIns.card.empty') : t('checkIns.card.favorites', { count: favoriteCount.data }),
+        ...(latestCity === null ? [] : [t('checkIns.card.latest', { city: latestCity })]),
+        showsPrompt ? t('checkIns.card.empty') : t('checkIns.card.favorites', { count: favoriteCount }),
       ],
     };
   }
@@ -36,7 +34,7 @@ export function CitiesCard(): ReactElement {
       icon={MapPin}
       tone="map"
       content={getContent()}
-      queries={[cityCount, latestCity, favoriteCount]}
+      queries={[summary]}
       onPress={() => router.navigate('/map')}
     />
   );

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useLiveQuery } from '../../data/hooks';
-import { cityCountQuery, favoriteCountQuery } from '../../data/repositories/checkIns';
+import { placeSummaryQuery } from '../../data/repositories/checkIns';
 import type { PlaceType } from '../../domain/schemas';
 import { Chip, ChipGroup, IconButton, SCREEN_MARGIN, Sheet } from '../../ui';
 import { useCurrentPet } from '../common';
@@ -34,8 +34,7 @@ export function FilterChips({
 }: FilterChipsProps): ReactElement | null {
   const { t } = useTranslation();
   const petId = useCurrentPet().id;
-  const cityCount = useLiveQuery(cityCountQuery, petId).data;
-  const favoriteCount = useLiveQuery(favoriteCountQuery, petId).data;
+  const summary = useLiveQuery(placeSummaryQuery, petId).data;
   const [isTypeSheetOpen, setIsTypeSheetOpen] = useState(false);
   const { placeType, favoritesOnly, city, area } = filters;
 
@@ -44,7 +43,8 @@ export function FilterChips({
     onChangeFilters({ placeType: selectedType });
   }
 
-  if (cityCount === undefined || favoriteCount === undefined) return null;
+  if (!summary) return null;
+  const { cityCount, favoriteCount } = summary;
   return (
     <>
       <ScrollView

@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useLiveQuery } from '../../data/hooks';
 import { unlockedBadgesQuery } from '../../data/repositories/badges';
-import { cityCountQuery } from '../../data/repositories/checkIns';
+import { placeSummaryQuery } from '../../data/repositories/checkIns';
 import { Column, ErrorState, Header, Hint, Screen, ScrollContent, useTheme } from '../../ui';
 import {
   Artboard,
@@ -63,12 +63,12 @@ function CardPreview({ card, status, onStatusChange }: CardPreviewProps): ReactE
 export function ProfileCardScreen(): ReactElement {
   const { t } = useTranslation();
   const pet = useCurrentPet();
-  const cities = useLiveQuery(cityCountQuery, pet.id);
+  const places = useLiveQuery(placeSummaryQuery, pet.id);
   const badges = useLiveQuery(unlockedBadgesQuery, pet.id);
   const [status, setStatus] = useState<LoadStatus>('loading');
   const card =
-    cities.data !== undefined && badges.data ? (
-      <ProfileCard pet={pet} cityCount={cities.data} badgeCount={badges.data.length} />
+    places.data && badges.data ? (
+      <ProfileCard pet={pet} cityCount={places.data.cityCount} badgeCount={badges.data.length} />
     ) : null;
   const imageExport = useImageExport({
     pages: card ? [card] : [],
@@ -97,7 +97,7 @@ export function ProfileCardScreen(): ReactElement {
             <CardPreview card={card} status={status} onStatusChange={setStatus} />
           </ScrollContent>
         ) : (
-          <QueryFallback queries={[cities, badges]} heights={[466]} />
+          <QueryFallback queries={[places, badges]} heights={[466]} />
         )}
       </Screen>
     </>
