@@ -107,7 +107,7 @@ export function SegmentedControl<Value>({
             style={[
               styles.segment,
               { borderColor: colors.border },
-              isLargeText && styles.largeSegment,
+              isLargeText && (asTabs ? styles.largeTab : styles.largeSegment),
               isSelected && { backgroundColor: colors.selectedSegment },
             ]}
           >
@@ -142,4 +142,5 @@ const styles = StyleSheet.create({
   track: { borderRadius: 24 },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: 24, borderWidth: 3 },
   largeSegment: { paddingHorizontal: 16 },
+  largeTab: { minWidth: '50%' },
 });

@@ -31,7 +31,7 @@ function Figure({
       {value === null ? (
         <Text color="textMuted">{t('illness.vetView.notRecorded')}</Text>
       ) : (
-        <Text variant="title" maxScale={isLargeText ? undefined : 1.1}>
+        <Text variant="title" maxScale={isLargeText ? undefined : 1}>
           {value}
         </Text>
       )}

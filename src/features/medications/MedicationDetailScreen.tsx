@@ -31,6 +31,7 @@ import {
   Screen,
   Section,
   Text,
+  useTheme,
 } from '../../ui';
 import {
   getRecordHref,
@@ -51,11 +52,12 @@ const STATE_TONES = { planned: 'map', running: 'badges', ended: 'neutral' } as c
 
 function CaseLink({ illnessCase }: { illnessCase: IllnessCase }): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <RowGroup>
       <ListRow
         showsChevron
-        leading={<IconTile icon={Stethoscope} tone="health" />}
+        leading={!isLargeText && <IconTile icon={Stethoscope} tone="health" />}
         title={illnessCase.title}
         subtitle={t('medications.form.case')}
         onPress={() => router.push(getRecordHref('illnessCases', illnessCase.id))}
