@@ -5,10 +5,10 @@ import {
   Map as MapLibreMap,
   Marker,
 } from '@maplibre/maplibre-react-native';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { MAX_ZOOM, MIN_ZOOM } from '../../domain/geography/camera';
+import { type MapCamera, MAX_ZOOM, MIN_ZOOM } from '../../domain/geography/camera';
 import type { Coordinates } from '../../domain/geography/coordinates';
 import type { MapMarker, MapStyle, MapViewProps } from '../map';
 
@@ -45,21 +45,20 @@ function renderMarker({ id, coordinates, label, content, onPress }: MapMarker): 
   );
 }
 
-export default function MapLibreView(props: MapViewProps): ReactElement {
+export function MapLibreView(props: MapViewProps): ReactElement {
   const { mapStyle, camera, transitionDurationMs, isInteractive, markers, onCameraChange, onLongPress } =
     props;
   const cameraRef = useRef<CameraRef>(null);
   const [isLoaded, setIsLoaded] = useState(false);
 
+  const moveCamera = useEffectEvent(({ center, zoom }: MapCamera) =>
+    cameraRef.current?.easeTo({ center: toLngLat(center), zoom, duration: transitionDurationMs }),
+  );
+
   // Until the native map is ready, the camera's ref throws and `initialViewState` applies instead.
   useEffect(() => {
-    if (!isLoaded) return;
-    cameraRef.current?.easeTo({
-      center: toLngLat(camera.center),
-      zoom: camera.zoom,
-      duration: transitionDurationMs,
-    });
-  }, [camera, transitionDurationMs, isLoaded]);
+    if (isLoaded) moveCamera(camera);
+  }, [camera, isLoaded]);
 
   return (
     <View style={{ flex: 1, pointerEvents: isInteractive ? 'auto' : 'none' }}>

@@ -1,21 +1,12 @@
-import { lazy, type ReactElement, Suspense } from 'react';
+import { OfflineManager } from '@maplibre/maplibre-react-native';
+import type { ReactElement } from 'react';
 
 import type { MapTileCache, MapViewProps } from '../map';
+import { MapLibreView } from './MapLibreView';
 
-/** MapLibre is evaluated when the first map is shown, not at start-up. */
-const MapLibreView = lazy(() => import('./MapLibreView'));
-
+/** With Metro's inline requires, this wrapper defers the evaluation of MapLibre until the first map is shown. */
 export function MapView(props: MapViewProps): ReactElement {
-  return (
-    <Suspense>
-      <MapLibreView {...props} />
-    </Suspense>
-  );
+  return <MapLibreView {...props} />;
 }
 
-export const mapTileCache: MapTileCache = {
-  async clearTiles() {
-    const { OfflineManager } = await import('@maplibre/maplibre-react-native');
-    await OfflineManager.clearAmbientCache();
-  },
-};
+export const mapTileCache: MapTileCache = { clearTiles: () => OfflineManager.clearAmbientCache() };
