@@ -1,4 +1,4 @@
-/** Where a picked file cannot be read in place, it is copied to this name in the cache directory. */
+/** A picked file that cannot be read in place is kept under this name in the cache directory until the next launch. */
 export const PICKED_FILE_NAME = 'picked-document';
 
 export interface FileReader {

@@ -4,6 +4,8 @@
  */
 import { TurboModuleRegistry } from 'react-native';
 
+import { version } from '../../package.json';
+import { mapLibreModules } from './mapLibre';
 import { createNotificationModules } from './notifications';
 import { sqliteModule } from './sqlite';
 
@@ -24,8 +26,17 @@ export const notificationCenter = createNotificationModules();
 
 export const nativeModules = {
   ...notificationCenter.modules,
+  ...mapLibreModules,
+  Appearance: {
+    getColorScheme: () => 'light',
+    setColorScheme: jest.fn(),
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+  },
   BackupExclusion: { excludeFromBackup: jest.fn() },
+  ExpoAsset: { downloadAsync: jest.fn() },
   ExpoGo: null,
+  ExpoUpdates: null,
   ExpoSQLite: sqliteModule,
   ExpoHaptics: { selectionAsync: jest.fn(), notificationAsync: jest.fn() },
   ExpoImage: { configureCache: jest.fn() },
@@ -41,6 +52,7 @@ export const nativeModules = {
     Query: jest.fn(),
   },
   ExponentFileSystem: { readDirectoryAsync },
+  ExponentConstants: { manifest: { version } },
   ExponentImagePicker: {
     requestCameraPermissionsAsync: jest.fn(),
     launchCameraAsync: jest.fn(),
@@ -56,10 +68,16 @@ export const nativeModules = {
   RNViewShot: { captureRef: jest.fn() },
 };
 
+/** Added to expo-file-system's own mock, whose pickers always succeed. */
+export const filePickers = { pickFileAsync: jest.fn(), pickDirectoryAsync: jest.fn() };
+
 export const reloadApp = jest.fn();
 
 function preferFake(getModule) {
-  return (name) => (name in nativeModules ? nativeModules[name] : getModule(name));
+  return (name) => {
+    if (name === 'FileSystem') return Object.assign(getModule(name), filePickers);
+    return name in nativeModules ? nativeModules[name] : getModule(name);
+  };
 }
 
 // jest-expo has replaced this package with a plain object, which `expo` re-exports.

@@ -8,14 +8,16 @@ import { toPath, toUri } from './fileUri';
 
 const COPY_CHUNK_BYTES = 1 << 20;
 /** Android's own storage providers serve seekable files. A cloud provider may serve a pipe, which a handle cannot read. */
-const SEEKABLE_URI = /^(file:|content:\/\/com\.android\.(externalstorage|providers)\.)/;
+const SEEKABLE_URI = /^content:\/\/com\.android\.(externalstorage|providers)\./;
 
 async function pickFile(): Promise<string | null> {
   const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
   if (!file) return null;
-  if (SEEKABLE_URI.test(file.uri)) return toPath(file.uri);
+  if (SEEKABLE_URI.test(file.uri)) return file.uri;
   const copy = new File(Paths.cache, PICKED_FILE_NAME);
-  await file.copy(copy, { overwrite: true });
+  // The iOS picker returns its own copy in the temporary directory, where the app's clean-up would miss it.
+  if (Platform.OS === 'ios') await file.move(copy, { overwrite: true });
+  else await file.copy(copy, { overwrite: true });
   return toPath(copy.uri);
 }
 
