@@ -30,6 +30,7 @@ export default defineConfig({
     launchOptions: { executablePath },
   },
   projects: [
+    { name: 'contracts', testDir: 'e2e/contracts' },
     { name: 'journeys', testDir: 'e2e/journeys' },
     { name: 'screens-light', ...screenOptions, use: { deviceScaleFactor: 2 } },
     { name: 'screens-dark', ...screenOptions, use: { deviceScaleFactor: 2, colorScheme: 'dark' } },

@@ -6,6 +6,7 @@ import { App } from '../src/App';
 import { createPreviewServices } from './fakes/createPreviewServices';
 import { readPreviewOptions } from './previewOptions';
 import { seedEmptyStorage } from './sample';
+import { createServiceHarness } from './serviceHarness';
 
 async function startPreview(): Promise<void> {
   const options = readPreviewOptions();
@@ -14,7 +15,8 @@ async function startPreview(): Promise<void> {
   if (options.dataset) await seedEmptyStorage(services, options.dataset);
   options.faults.forEach((fault) => controls.injectFault(fault));
   window.previewControls = controls;
-  registerRootComponent(() => <App services={services} />);
+  if (options.harness) window.serviceHarness = createServiceHarness(services);
+  else registerRootComponent(() => <App services={services} />);
 }
 
 void startPreview();

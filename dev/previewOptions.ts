@@ -25,6 +25,8 @@ const optionsSchema = z.object({
   dataset: z.enum(DATASET_NAMES).optional(),
   /** `faults=databaseOpen`: the faults that are active from the start. Not kept across a reload. */
   faults: commaSeparatedList.pipe(z.array(z.enum(FAULTS))),
+  /** `harness=true`: exposes the stand-ins to the contract suites instead of rendering the app. */
+  harness: z.stringbool().default(false),
 });
 
 export type PreviewOptions = z.infer<typeof optionsSchema>;

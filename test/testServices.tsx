@@ -32,6 +32,7 @@ function createListenerSet() {
       return () => void listeners.delete(listener);
     },
     emit: () => listeners.forEach((listener) => listener()),
+    emitToLatest: () => [...listeners].at(-1)?.(),
   };
 }
 
@@ -69,7 +70,7 @@ export function createTestServices({ now = undefined, locale = {} } = {}) {
       subscribeToForeground: foreground.subscribe,
       emitForeground: foreground.emit,
       interceptBackButton: backButton.subscribe,
-      pressBackButton: backButton.emit,
+      pressBackButton: backButton.emitToLatest,
       openSystemSettings: jest.fn(async () => undefined),
       dialPhoneNumber: jest.fn(async () => undefined),
       deferReload: jest.fn(() => jest.fn()),

@@ -3,7 +3,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { Map as GlMap, type MapOptions, Marker } from 'maplibre-gl';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { MAX_ZOOM, MIN_ZOOM } from '../../src/domain/geography/camera';
 import type { MapMarker, MapStyle, MapViewProps } from '../../src/platform/map';
@@ -26,11 +26,17 @@ function GlMarker({ map, marker }: { map: GlMap; marker: MapMarker }): ReactElem
     return () => void glMarker.remove();
   }, [map, element, lat, lng]);
 
-  if (!marker.onPress) return createPortal(marker.content, element);
+  const { label, content, onPress } = marker;
   return createPortal(
-    <Pressable role="button" aria-label={marker.label} onPress={marker.onPress}>
-      {marker.content}
-    </Pressable>,
+    onPress ? (
+      <Pressable role="button" aria-label={label} onPress={onPress}>
+        {content}
+      </Pressable>
+    ) : (
+      <View role="img" aria-label={label}>
+        {content}
+      </View>
+    ),
     element,
   );
 }

@@ -9,20 +9,17 @@ import {
   describePdfPrinterContract,
   describeSharingContract,
 } from '../../test/contracts/sharing';
+import { stubGlobal } from '../../test/stubGlobal';
 import { BlobStore } from './blobStore';
 import { chooseFiles } from './chooseFiles';
-import { createLocationService } from './device';
 import { FaultInjector } from './faults';
 import { createFileSystem } from './fileSystem';
+import { createLocationService } from './location';
 import { createNotifications } from './notifications';
 import { createPhotoPicker } from './photos';
 import { createDocumentService, createPdfPrinter, createSharingService } from './sharing';
 
 jest.mock('./chooseFiles');
-
-function stubGlobal(name, value) {
-  Object.defineProperty(globalThis, name, { value, configurable: true });
-}
 
 async function openFiles(storageName = crypto.randomUUID(), faults = new FaultInjector()) {
   const blobs = await BlobStore.open(storageName, faults);

@@ -4,9 +4,10 @@ import type { PreviewOptions } from '../previewOptions';
 import { assetService } from './assets';
 import { BlobStore } from './blobStore';
 import { createDatabaseDriver } from './database';
-import { createDeviceService, createLocationService } from './device';
+import { clock, createDeviceService, haptics } from './device';
 import { addDatabaseFaults, addSharingFaults, FaultInjector } from './faults';
 import { createFileSystem } from './fileSystem';
+import { createLocationService } from './location';
 import { mapTileCache, MapView } from './map';
 import { createNotifications } from './notifications';
 import { createImageResizer, createPhotoPicker } from './photos';
@@ -25,13 +26,10 @@ export async function createPreviewServices(
       databaseDriver: addDatabaseFaults(createDatabaseDriver(options.storage), faults),
       fileSystem: createFileSystem(blobs),
       imageResizer: createImageResizer(blobs),
-      clock: {
-        getNow: () => new Date(),
-        getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
-      },
+      clock,
       assets: assetService,
       device: createDeviceService(options),
-      haptics: { playFeedback: () => undefined },
+      haptics,
       photoPicker: createPhotoPicker(blobs, options),
       notifications: notifications.service,
       location: createLocationService(options),

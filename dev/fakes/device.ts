@@ -1,8 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { version } from '../../package.json';
-import type { DeviceLocale, DeviceService } from '../../src/platform/device';
-import type { LocationService } from '../../src/platform/location';
+import type { Clock, DeviceLocale, DeviceService, Haptics } from '../../src/platform/device';
 import type { PreviewOptions } from '../previewOptions';
 
 /** A browser does not expose the currency of a region. */
@@ -20,8 +19,6 @@ const REGION_CURRENCIES: Record<string, string> = {
   SG: 'SGD',
   TW: 'TWD',
 };
-
-const LOCATION_TIMEOUT_MS = 10_000;
 
 function getLocale(): DeviceLocale {
   // A POSIX environment makes Chromium report tags such as `en-US@posix`.
@@ -45,6 +42,10 @@ function useIsOffline(): boolean {
 }
 
 export function createDeviceService({ fontScale }: Pick<PreviewOptions, 'fontScale'>): DeviceService {
+  let backButtonListeners: (() => void)[] = [];
+  // The Escape key stands in for the back button.
+  document.addEventListener('keydown', ({ key }) => key === 'Escape' && backButtonListeners.at(-1)?.());
+
   return {
     appVersion: version,
     getLocale,
@@ -58,11 +59,11 @@ export function createDeviceService({ fontScale }: Pick<PreviewOptions, 'fontSca
       document.addEventListener('visibilitychange', notifyIfVisible);
       return () => document.removeEventListener('visibilitychange', notifyIfVisible);
     },
-    /** The Escape key stands in for the back button. */
     interceptBackButton(listener) {
-      const notifyOnEscape = ({ key }: KeyboardEvent): void => void (key === 'Escape' && listener());
-      document.addEventListener('keydown', notifyOnEscape);
-      return () => document.removeEventListener('keydown', notifyOnEscape);
+      backButtonListeners.push(listener);
+      return () => {
+        backButtonListeners = backButtonListeners.filter((candidate) => candidate !== listener);
+      };
     },
     openSystemSettings: async () => console.info('A phone opens the system settings here.'),
     dialPhoneNumber: async (phoneNumber) => console.info(`A phone dials ${phoneNumber} here.`),
@@ -72,19 +73,9 @@ export function createDeviceService({ fontScale }: Pick<PreviewOptions, 'fontSca
   };
 }
 
-/** Uses the browser's geolocation, which Playwright sets with its `geolocation` and `permissions` options. */
-export function createLocationService({ deny }: Pick<PreviewOptions, 'deny'>): LocationService {
-  return {
-    async getCurrentLocation() {
-      if (deny.includes('location')) return { status: 'denied' };
-      return new Promise((resolve) =>
-        navigator.geolocation.getCurrentPosition(
-          ({ coords }) =>
-            resolve({ status: 'located', coordinates: { lat: coords.latitude, lng: coords.longitude } }),
-          (error) => resolve({ status: error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable' }),
-          { timeout: LOCATION_TIMEOUT_MS },
-        ),
-      );
-    },
-  };
-}
+export const clock: Clock = {
+  getNow: () => new Date(),
+  getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+};
+
+export const haptics: Haptics = { playFeedback: () => undefined };

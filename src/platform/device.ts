@@ -23,7 +23,7 @@ export interface DeviceService {
   setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
   /** Calls `listener` each time the app becomes active. Returns the unsubscribe function. */
   subscribeToForeground(listener: () => void): () => void;
-  /** Calls `listener` instead of navigating when the Android back button is pressed. Returns the unsubscribe function. */
+  /** The Android back button calls the latest `listener` instead of navigating. Returns the unsubscribe function. */
   interceptBackButton(listener: () => void): () => void;
   openSystemSettings(): Promise<void>;
   dialPhoneNumber(phoneNumber: string): Promise<void>;

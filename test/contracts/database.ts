@@ -1,12 +1,12 @@
 import type { DatabaseConnection, DatabaseDriver } from '../../src/platform/database';
 
-export function describeDatabaseContract(createDriver: () => DatabaseDriver) {
+export function describeDatabaseContract(createDriver: () => DatabaseDriver | Promise<DatabaseDriver>) {
   describe('DatabaseDriver contract', () => {
     let driver: DatabaseDriver;
     let connection: DatabaseConnection;
 
     beforeEach(async () => {
-      driver = createDriver();
+      driver = await createDriver();
       connection = await driver.open('test.db');
       await connection.execute(
         "CREATE TABLE pets (name TEXT UNIQUE); INSERT INTO pets VALUES ('Ada'), ('Bo')",

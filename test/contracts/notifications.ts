@@ -35,15 +35,19 @@ export function describeNotificationContract(createSubject: (scenario: Scenario)
       expect(await createSubject({}).service.getPermission()).toBe('undetermined');
     });
 
-    it.each([
+    describe.each([
       [false, 'granted'],
       [true, 'denied'],
-    ])('remembers the answer to the prompt (refused: %s)', async (isRefused, expected) => {
-      const { service } = createSubject({ isRefused });
-      expect([await service.requestPermission(), await service.getPermission()]).toEqual([
-        expected,
-        expected,
-      ]);
+    ])('after a prompt (refused: %s)', (isRefused, expected) => {
+      it('returns the answer', async () => {
+        expect(await createSubject({ isRefused }).service.requestPermission()).toBe(expected);
+      });
+
+      it('remembers the answer', async () => {
+        const { service } = createSubject({ isRefused });
+        await service.requestPermission();
+        expect(await service.getPermission()).toBe(expected);
+      });
     });
 
     it('replaces a pending notification with the same id', async () => {

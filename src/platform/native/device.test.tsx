@@ -1,14 +1,39 @@
-import { AppState, Linking } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Linking, Platform } from 'react-native';
 
-import { nativeModules, reloadApp } from '../../../test/nativeModules';
+import {
+  describeBackButtonContract,
+  describeDeviceContract,
+  describeForegroundContract,
+} from '../../../test/contracts/device';
+import { nativeModules } from '../../../test/nativeModules';
+import { leaveAndReturn } from '../../../test/nativeModules/appState';
 import { device } from './device';
-import { haptics } from './haptics';
-import { reloadOnTimeZoneChange } from './timeZoneReload';
 
-const { ExpoLocalization, ExpoKeepAwake, ExpoHaptics } = nativeModules;
+const { Appearance, ExpoLocalization, ExpoKeepAwake, ExpoNetwork } = nativeModules;
 
-function emitAppState(state) {
-  jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state));
+describeDeviceContract(({ locale, fontScale = 1, isOnline = true }) => {
+  ExpoLocalization.getLocales.mockReturnValue([{ ...locale, currencyCode: locale?.currency }]);
+  ExpoNetwork.getNetworkStateAsync.mockResolvedValue({ isInternetReachable: isOnline });
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  Linking.openSettings.mockResolvedValue(undefined);
+  Linking.openURL.mockResolvedValue(undefined);
+  return {
+    device,
+    setOnline(isInternetReachable) {
+      const [, listener] = ExpoNetwork.addListener.mock.lastCall;
+      listener({ isInternetReachable });
+    },
+    getSystemColorScheme: () => Appearance.setColorScheme.mock.lastCall[0].replace('auto', 'system'),
+  };
+});
+
+describeForegroundContract(() => ({ device, leaveAndReturn }));
+
+if (Platform.OS === 'android') {
+  describeBackButtonContract(() => ({
+    device,
+    pressBackButton: () => DeviceEventEmitter.emit('hardwareBackPress'),
+  }));
 }
 
 it('falls back to USD for a locale without a region', () => {
@@ -16,50 +41,6 @@ it('falls back to USD for a locale without a region', () => {
     { languageTag: 'de', currencyCode: null, decimalSeparator: ',' },
   ]);
   expect(device.getLocale()).toEqual({ languageTag: 'de', currency: 'USD', decimalSeparator: ',' });
-});
-
-it('reports only the change to the foreground', () => {
-  const listener = jest.fn();
-  device.subscribeToForeground(listener);
-  ['inactive', 'background', 'active'].forEach(emitAppState);
-  expect(listener).toHaveBeenCalledTimes(1);
-});
-
-it.each([
-  ['Asia/Shanghai', 0],
-  ['America/Chicago', 1],
-])('launched in Shanghai and resumed in %s, reloads %i times', (timeZone, reloadCount) => {
-  ExpoLocalization.getCalendars.mockReturnValue([{ timeZone: 'Asia/Shanghai' }]);
-  reloadOnTimeZoneChange(device);
-  ExpoLocalization.getCalendars.mockReturnValue([{ timeZone }]);
-  emitAppState('active');
-  expect(reloadApp).toHaveBeenCalledTimes(reloadCount);
-});
-
-describe('resumed in another time zone during a deferral', () => {
-  let endDeferral;
-
-  beforeEach(() => {
-    jest.useFakeTimers();
-    ExpoLocalization.getCalendars.mockReturnValue([{ timeZone: 'Asia/Shanghai' }]);
-    reloadOnTimeZoneChange(device);
-    endDeferral = device.deferReload();
-    ExpoLocalization.getCalendars.mockReturnValue([{ timeZone: 'America/Chicago' }]);
-    emitAppState('active');
-  });
-
-  it('does not reload', () => {
-    jest.runOnlyPendingTimers();
-    expect(reloadApp).not.toHaveBeenCalled();
-    endDeferral();
-    jest.clearAllTimers();
-  });
-
-  it('reloads after the deferral ends', () => {
-    endDeferral();
-    jest.runOnlyPendingTimers();
-    expect(reloadApp).toHaveBeenCalledTimes(1);
-  });
 });
 
 it.each([
@@ -83,10 +64,4 @@ it('returns the result of a task when the screen cannot be kept on', async () =>
   ExpoKeepAwake.activate.mockRejectedValueOnce(new Error('No activity'));
   ExpoKeepAwake.deactivate.mockRejectedValueOnce(new Error('No activity'));
   expect(await device.keepAwakeDuring(async () => 'exported')).toBe('exported');
-});
-
-it('plays feedback without throwing on a device that has no haptics', () => {
-  ExpoHaptics.notificationAsync.mockRejectedValueOnce(new Error('No vibrator'));
-  haptics.playFeedback('success');
-  expect(ExpoHaptics.notificationAsync).toHaveBeenCalledWith('success');
 });

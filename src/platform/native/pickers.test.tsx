@@ -1,42 +1,56 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { describePickerContracts, PICKER_PROPS } from '../../../test/contracts/pickers';
+import { mountProbe } from '../../../test/contracts/reactNativeSubjects';
 import { nativeModules } from '../../../test/nativeModules';
+import { toCalendarDate, toTimeOfDay } from '../../domain/dates';
 import { DatePicker, TimePicker } from './pickers';
 
 const { RNCDatePicker, RNCTimePicker } = nativeModules;
-const props = {
-  label: 'Given on',
-  locale: 'en',
-  colorScheme: 'light',
-  accentColor: '#17594F',
-  onChange: jest.fn(),
-  onClose: jest.fn(),
-};
-let closeDialog;
+const props = { ...PICKER_PROPS, onChange: jest.fn(), onClose: jest.fn() };
+let dialog;
 
 beforeEach(() => {
-  const openDialog = () => new Promise((resolve) => (closeDialog = resolve));
+  const openDialog = (options) => new Promise((close) => (dialog = { options, close }));
   RNCDatePicker.open.mockImplementation(openDialog);
   RNCTimePicker.open.mockImplementation(openDialog);
 });
 
-async function chooseInstant(localTime) {
-  const nativeEvent = { timestamp: new Date(localTime).getTime(), utcOffset: 0 };
-  if (Platform.OS === 'ios') await fireEvent(screen.getByLabelText('Given on'), 'change', { nativeEvent });
-  else await act(async () => closeDialog({ action: 'dateSetAction', ...nativeEvent }));
+/** Returns the timestamps that the native view or dialog has received. */
+function getNativeSelection() {
+  if (Platform.OS === 'android') return dialog.options;
+  const { date, minimumDate, maximumDate } = screen.getByLabelText(props.label).props;
+  return { value: date, minimumDate, maximumDate };
 }
 
-it('reports the local calendar date', async () => {
-  await render(<DatePicker {...props} value="2026-06-14" />);
-  await chooseInstant('2026-06-01T23:30');
-  expect(props.onChange.mock.calls).toEqual([['2026-06-01']]);
+async function chooseInstant(localTime) {
+  const nativeEvent = { timestamp: new Date(localTime).getTime(), utcOffset: 0 };
+  if (Platform.OS === 'ios') await fireEvent(screen.getByLabelText(props.label), 'change', { nativeEvent });
+  else await act(async () => dialog.close({ action: 'dateSetAction', ...nativeEvent }));
+}
+
+describePickerContracts(async (name) => {
+  const isDatePicker = name === 'DatePicker';
+  const format = (timestamp) =>
+    timestamp && (isDatePicker ? toCalendarDate : toTimeOfDay)(new Date(timestamp));
+  return {
+    ...(await mountProbe({ DatePicker, TimePicker }[name])),
+    async getSelection() {
+      const { value, minimumDate, maximumDate } = getNativeSelection();
+      return { value: format(value), minimumDate: format(minimumDate), maximumDate: format(maximumDate) };
+    },
+    // Late in the evening, the UTC date is already the next one.
+    chooseValue: (value) => chooseInstant(isDatePicker ? `${value}T23:30` : `2020-01-15T${value}`),
+  };
 });
 
-it('reports the local time of day', async () => {
-  await render(<TimePicker {...props} value="09:00" />);
-  await chooseInstant('2020-01-15T07:05');
-  expect(props.onChange.mock.calls).toEqual([['07:05']]);
+it('keeps a value on the minimum and maximum date within the limits', async () => {
+  await render(
+    <DatePicker {...props} value="2026-06-14" minimumDate="2026-06-14" maximumDate="2026-06-14" />,
+  );
+  const { minimumDate, value, maximumDate } = getNativeSelection();
+  expect(minimumDate <= value && value <= maximumDate).toBe(true);
 });
 
 it('closes after a choice only when it is a dialog', async () => {
@@ -48,7 +62,7 @@ it('closes after a choice only when it is a dialog', async () => {
 if (Platform.OS === 'android') {
   it('closes without a change when the dialog is dismissed', async () => {
     await render(<DatePicker {...props} value="2026-06-14" />);
-    await act(async () => closeDialog({ action: 'dismissedAction' }));
+    await act(async () => dialog.close({ action: 'dismissedAction' }));
     expect([props.onChange.mock.calls.length, props.onClose.mock.calls.length]).toEqual([0, 1]);
   });
 
