@@ -21,3 +21,9 @@ it('prints on A4 paper', async () => {
     [{ html: '<p>Mochi</p>', width: 595, height: 842 }],
   ]);
 });
+
+it('prints text at its own size, whatever the system’s font size', async () => {
+  ExpoPrint.printToFileAsync.mockResolvedValue({ uri: 'file:///cache/report.pdf' });
+  await pdfPrinter.printToFile('<p>Mochi</p>');
+  expect(ExpoPrint.printToFileAsync.mock.calls).toMatchObject([[{ textZoom: 100 }]]);
+});
