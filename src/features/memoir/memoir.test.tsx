@@ -147,7 +147,7 @@ test('a note is saved for its own pet after a reminder selects another', async (
   await act(() => router.push('/memoir/note/edit'));
   await enterText('Your note for 2026', 'Good dog.');
   const data = { source: 'vaccines', petId: 'tofu' };
-  await act(() => services.notifications.respond({ actionId: null, deliveredAt: new Date(), data }));
+  await act(() => services.notifications.emitResponse({ actionId: null, deliveredAt: new Date(), data }));
   await press('Keep editing');
   await press('Save');
   expect(await readMemoir(services)).toMatchObject({ closingNote: 'Good dog.' });
