@@ -29,6 +29,8 @@ test('the first case', async ({ preview }) => {
   await preview.tap(t('common.save'));
   await preview.getControl(/^Limping/).waitFor();
   await preview.capture('illness-list-active');
+  // A reload removes the toast and the badge notice, which would cover the empty timeline.
+  await preview.open('/health?tab=illness');
   await preview.tap(/^Limping/);
   await preview.capture('illness-case-empty');
   await preview.tap(t('illness.detail.markRecovered'));

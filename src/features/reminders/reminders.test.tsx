@@ -68,19 +68,30 @@ describe('the notification permission', () => {
     expect(services.notifications.permission).toBe('granted');
   });
 
-  test('granted in the system settings, it schedules the reminders and hides the banner', async () => {
-    const { services } = await startAppWithPet({
-      services: createServicesWithPermission('denied'),
-      url: '/health',
-      seed: seedUpcomingDose,
+  describe('when granted in the system settings', () => {
+    let services;
+
+    beforeEach(async () => {
+      services = createServicesWithPermission('denied');
+      await startAppWithPet({
+        services,
+        url: '/health',
+        seed: seedUpcomingDose,
+      });
+      services.device.openSystemSettings.mockImplementation(
+        async () => void (services.notifications.permission = 'granted'),
+      );
+      await press('Open settings');
+      await moveToForeground(services);
     });
-    services.device.openSystemSettings.mockImplementation(
-      async () => void (services.notifications.permission = 'granted'),
-    );
-    await press('Open settings');
-    await moveToForeground(services);
-    expect(listReminderInstants(services)).toHaveLength(3);
-    expect(screen.queryByText('Reminders are off')).toBeNull();
+
+    test('schedules the reminders', () => {
+      expect(listReminderInstants(services)).toHaveLength(3);
+    });
+
+    test('hides the banner', () => {
+      expect(screen.queryByText('Reminders are off')).toBeNull();
+    });
   });
 });
 

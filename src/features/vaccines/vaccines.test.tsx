@@ -72,8 +72,11 @@ describe('the dose form', () => {
       await pickValue('Given on', '2026-02-26');
     });
 
-    test('preselects 2026-03-19 and explains it', () => {
+    test('preselects 2026-03-19', () => {
       expect(getDueDateRow()).toHaveAccessibleName('Next due, 19 March 2026');
+    });
+
+    test('explains the interval', () => {
       expect(
         screen.getByText(/every 2 to 4 weeks.*If your vet gave you a date, that comes first/),
       ).toBeOnTheScreen();
@@ -210,7 +213,7 @@ describe('the panel and the history', () => {
     expect(screen.queryByText('Overdue')).toBeNull();
   });
 
-  test('Stop tracking cancels the reminders and keeps the history', async () => {
+  test('Stop tracking cancels the reminders', async () => {
     const { services } = await startAppWithPet({
       services: createServicesWithPermission('granted'),
       url: HISTORY_URL,
@@ -218,6 +221,11 @@ describe('the panel and the history', () => {
     });
     await press('Stop tracking');
     expect(listReminderInstants(services)).toEqual([]);
+  });
+
+  test('Stop tracking keeps the history', async () => {
+    await startAppWithPet({ url: HISTORY_URL, seed: seedUpcomingDose });
+    await press('Stop tracking');
     expect(screen.getByText('20 June 2025')).toBeOnTheScreen();
   });
 
