@@ -38,7 +38,7 @@ function BadgeSummary({ badges }: { badges: BadgeStatus[] }): ReactElement {
         label={t('badges.progressLabel')}
         fraction={unlockedCount / badges.length}
         color="badges"
-        trackColor="surface"
+        trackColor="background"
       />
     </Column>
   );

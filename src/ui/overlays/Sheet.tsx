@@ -35,7 +35,7 @@ export function Sheet({ title, onClose, scrolls = true, children }: SheetProps):
       </Animated.View>
       <Animated.View
         entering={SlideInDown.duration(220)}
-        style={[styles.panel, { backgroundColor: colors.background }]}
+        style={[styles.panel, { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.border}` }]}
       >
         <Row gap={12} justify="space-between" style={styles.header}>
           <Text role="heading" variant="heading" maxScale={1.4}>
