@@ -35,7 +35,7 @@ export function MessageState({ illustration, title, message, action }: MessageSt
         {message}
       </Text>
       {action && (
-        <View style={{ marginTop: 12, maxWidth: '100%' }}>
+        <View style={{ marginTop: 12, minWidth: 148, maxWidth: '100%' }}>
           <Button {...action} />
         </View>
       )}

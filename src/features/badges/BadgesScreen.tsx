@@ -70,7 +70,12 @@ function BadgeCell({ badge, onPress }: { badge: BadgeStatus; onPress(): void }):
         <Text variant="label" strong align={textAlign}>
           {name}
         </Text>
-        <Text variant="caption" color="textMuted" align={textAlign}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          align={textAlign}
+          style={!isLargeText && styles.gridCaption}
+        >
           {caption}
         </Text>
       </Column>
@@ -110,5 +115,6 @@ const styles = StyleSheet.create({
   summary: { padding: 16, borderRadius: RADII.card },
   grid: { rowGap: 18, marginHorizontal: -8, paddingTop: 4 },
   gridCell: { width: '33.3%', alignItems: 'center', gap: 6, paddingHorizontal: 4 },
+  gridCaption: { paddingHorizontal: 4 },
   rowCell: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 8 },
 });

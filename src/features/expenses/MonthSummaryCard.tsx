@@ -29,7 +29,7 @@ import { describeChange } from './spendingText';
 
 const MAX_DONUT_SIZE = 164;
 const DONUT_WINDOW_FRACTION = 0.42;
-const HOLE_MARGIN = 4;
+const HOLE_MARGIN = 8;
 /** A total that would be smaller than this in the hole of the donut goes above the donut instead. */
 const MIN_HOLE_SCALE = 0.7;
 /** The window's width that the card's content does not have. */

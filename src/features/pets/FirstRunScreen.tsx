@@ -44,7 +44,7 @@ export function FirstRunScreen(): ReactElement {
         <Text role="heading" variant="largeTitle" align="center">
           {t('pets.firstRun.title')}
         </Text>
-        <Text variant="bodyLarge" color="textMuted" align="center">
+        <Text variant="bodyLarge" color="textMuted" align="center" style={{ paddingHorizontal: 12 }}>
           {t('pets.firstRun.message')}
         </Text>
       </Column>

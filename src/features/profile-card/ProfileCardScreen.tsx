@@ -29,10 +29,12 @@ interface CardPreviewProps {
 function CardPreview({ card, status, onStatusChange }: CardPreviewProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { species } = useCurrentPet();
   const width = usePreviewWidth();
   if (status === 'failed') {
     return (
       <ErrorState
+        species={species}
         icon={ImageOff}
         title={t('profileCard.failedTitle')}
         message={t('common.images.photoFailed')}

@@ -36,9 +36,9 @@ export const backup = {
     contents_one: '{{size}} · {{count}} photo',
     contents_other: '{{size}} · {{count, number}} photos',
     missingPhotos_one:
-      '{{count}} photo is no longer on this phone, so it is not in the backup. All your records are.',
+      '{{count}} photo is no longer on this phone, so the backup leaves it out. Every record is included.',
     missingPhotos_other:
-      '{{count, number}} photos are no longer on this phone, so they are not in the backup. All your records are.',
+      '{{count, number}} photos are no longer on this phone, so the backup leaves them out. Every record is included.',
     share: 'Share the backup',
     shareAgain: 'Share again',
     saveToDirectory: 'Save to a folder',
@@ -50,14 +50,13 @@ export const backup = {
     confirmNotYet: 'Not yet',
     deliveryFailed: 'The backup could not be saved there. Try again, or choose another place.',
     failedTitle: 'The export did not finish',
-    failedMessage: 'Your records are safe on this phone. Please try again.',
+    failedMessage: 'Your records are safe on this phone.',
     withoutPhotos: 'Export without photos',
   },
   import: {
     title: 'Import',
     introTitle: 'Bring your records back',
-    introMessage:
-      'Choose a backup that you exported from this app. Nothing changes until you have seen what is in it.',
+    introMessage: 'Choose a backup made by this app. You will see what is in it before anything changes.',
     chooseFile: 'Choose a file',
     chooseAnotherFile: 'Choose another file',
     checking: 'Checking the backup',
@@ -69,8 +68,7 @@ export const backup = {
     thisBackup: 'Backup',
     counts: { petCount: 'Pets', recordCount: 'Records', photoCount: 'Photos' },
     countsRow: '{{label}}: {{current}} on this phone, {{incoming}} in the backup',
-    replaceWarning:
-      'The backup from {{date}} takes the place of everything on this phone. This cannot be undone.',
+    replaceWarning: 'The backup from {{date}} replaces everything on this phone. This cannot be undone.',
     keptPhotos_one: '{{count}} photo is not in the file. This phone has it, so it is kept.',
     keptPhotos_other: '{{count, number}} photos are not in the file. This phone has them, so they are kept.',
     missingPhotos_one:

@@ -6,7 +6,7 @@ export const badges = {
   unlockedOn: 'Unlocked on {{date}}',
   locked: 'Not unlocked yet',
   howToEarn: 'How to earn it',
-  howItWasEarned: 'What it takes',
+  howItWasEarned: 'How it was earned',
   progressLabel: 'Progress',
   unlockedCell: '{{name}} {{caption}}, unlocked',
   lockedCell: '{{name}} {{caption}}, locked',
@@ -21,7 +21,7 @@ export const badges = {
     favoriteCount: '{{progress}} of {{threshold}} favourites',
     milestoneCount: '{{progress}} of {{threshold}} milestones',
     expenseMonthCount: '{{progress}} of {{threshold}} months',
-    weightEntryCount: '{{progress}} of {{threshold}} weights',
+    weightEntryCount: '{{progress}} of {{threshold}} weigh-ins',
     daysTogether: '{{progress}} of {{threshold}} days',
   },
   remaining: {

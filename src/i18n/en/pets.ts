@@ -49,8 +49,8 @@ export const pets = {
   archive: {
     title: 'Remembrance',
     entry: 'Passed away or rehomed',
-    entrySubtitle: 'Stop the reminders and keep every memory',
-    heading: '{{name}}’s book stays with you',
+    entrySubtitle: 'Stop reminders, keep every memory',
+    heading: '{{name}}’s book stays with\u00a0you',
     message:
       'Every record, photo and memoir is kept. Reminders stop, and your days together are counted up to the day below. You can change this at any time.',
     reason: 'What happened',

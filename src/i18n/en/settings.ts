@@ -53,8 +53,7 @@ export const settings = {
     leadDays_zero: 'Same day',
     leadDays_one: '{{count}} day',
     leadDays_other: '{{count}} days',
-    leadHint:
-      'Choose how early the first reminder comes. Another comes on the day, and one a week later if the dose is still due.',
+    leadHint: 'How early the first reminder comes. Others follow on the day and, if still due, a week later.',
     notifications: 'Notifications',
     status: { granted: 'On', denied: 'Off', undetermined: 'Not asked yet' },
     statusHint: {
@@ -82,7 +81,7 @@ export const settings = {
           'There is no account, no server and no analytics. Nothing leaves this phone unless you share or export it.',
       },
       backups: {
-        title: 'Out of phone backups too',
+        title: 'Not in phone backups',
         message: 'iCloud and Google backups leave these records out. Export them before you change phones.',
       },
       network: {
@@ -90,7 +89,7 @@ export const settings = {
         message: 'It downloads the map of the area on screen. You can turn that off in Settings.',
       },
     },
-    creditsTitle: 'Data and type',
+    creditsTitle: 'Credits',
     credits: {
       tiles: {
         title: 'Online map',

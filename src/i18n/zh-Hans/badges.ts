@@ -22,7 +22,7 @@ export const badges: Catalog['badges'] = {
     favoriteCount: '{{progress}} / {{threshold}} 个收藏',
     milestoneCount: '{{progress}} / {{threshold}} 个里程碑',
     expenseMonthCount: '{{progress}} / {{threshold}} 个月',
-    weightEntryCount: '{{progress}} / {{threshold}} 次体重',
+    weightEntryCount: '{{progress}} / {{threshold}} 次称重',
     daysTogether: '{{progress}} / {{threshold}} 天',
   },
   remaining: {
@@ -49,7 +49,7 @@ export const badges: Catalog['badges'] = {
     },
     illness_case_recovered: {
       name: '康复啦',
-      condition: '从一次生病中康复',
+      condition: '生病后康复',
       story: '{{name}}又活蹦乱跳了。',
     },
     check_in_count_1: {
@@ -85,7 +85,7 @@ export const badges: Catalog['badges'] = {
     weight_entry_count_10: {
       name: '茁壮成长',
       condition: '记录 10 次体重',
-      story: '称了十次体重，{{name}}差一点就坐稳了。',
+      story: '称了十次体重，{{name}}总算肯乖乖坐好了。',
     },
     days_together_365: { name: '一周年', condition: '相伴 365 天', story: '你和{{name}}相伴整整一年了。' },
   },

@@ -64,7 +64,7 @@ export const common: Catalog['common'] = {
   errors: {
     loadTitle: '内容没能加载',
     dataIsSafe: '你的记录都还好好地保存在这部手机上。',
-    diskFull: '手机存储空间不足。请清理后重试，内容没有丢失。',
+    diskFull: '手机空间不足，请清理后重试。内容没有丢失。',
     unreadableImage: '无法读取这张图片，请换一张试试。',
     newerDatabase: '这些记录由更新的版本保存，请更新应用后再打开。记录没有任何改动。',
     unknown: '操作没有成功。内容没有丢失，请再试一次。',

@@ -37,7 +37,7 @@ export const expenses: Catalog['expenses'] = {
     wholeMonth: '{{month}}支出 {{amount}}',
   },
   comparison: {
-    title: '同比',
+    title: '年度对比',
     tableTitle: '{{year}} 年与 {{previousYear}} 年',
     chart: '每月花销。{{year}} 年：{{total}}。{{previousYear}} 年：{{previousTotal}}。',
     previousTotal: '{{year}} 年：{{total}}',

@@ -3,7 +3,7 @@ import type { Catalog } from '../catalog';
 export const pets: Catalog['pets'] = {
   firstRun: {
     title: '一本册子，\n记下相伴的一生',
-    message: '疫苗、就诊、旅行和每一个第一次，都只保存在这部手机上。',
+    message: '疫苗、就诊、旅行和每一个第一次，\n都只保存在这部手机上。',
     addFirstPet: '添加第一只宠物',
   },
   switcher: { title: '我的宠物', addPet: '再添加一只', overdue: '有逾期' },
@@ -25,10 +25,10 @@ export const pets: Catalog['pets'] = {
   deletion: {
     title: '删除{{name}}？',
     message_zero: '{{name}}还没有任何记录。删除后无法恢复。',
-    message_other: '{{name}}的 {{count, number}} 条记录和照片会一起删除，且无法恢复。',
+    message_other: '{{name}}的 {{count, number}} 条记录和所有照片都会一起删除，删除后无法恢复。',
     confirm: '永久删除',
     archiveInstead: '改为珍藏回忆',
-    archiveHint: '如果{{name}}已经离开或去了新家，你可以停止提醒，并保留全部记录。',
+    archiveHint: '如果{{name}}已经离世或去了新家，你可以停止提醒，并保留全部记录。',
   },
   identity: {
     title: '就诊信息',
@@ -48,12 +48,13 @@ export const pets: Catalog['pets'] = {
   profile: { title: '档案', card: '名片', about: '关于{{name}}' },
   archive: {
     title: '纪念',
-    entry: '已经离开或去了新家',
+    entry: '已经离世或去了新家',
     entrySubtitle: '停止提醒，留下所有回忆',
     heading: '{{name}}的故事会一直陪着你',
-    message: '所有记录、照片和回忆录都会保留。提醒会停止，陪伴天数将停在下面这一天。你随时可以更改。',
-    reason: '情况',
-    reasons: { passed_away: '已经离开', rehomed: '去了新家' },
+    message:
+      '所有记录、照片和回忆录都会保留。提醒不再发送，陪伴天数停在下面这一天。这些设置以后随时都可以更改。',
+    reason: '原因',
+    reasons: { passed_away: '已经离世', rehomed: '去了新家' },
     date: '相伴的最后一天',
     saved: '关于{{name}}的一切都已珍藏',
     undo: '{{name}}还在我们身边',

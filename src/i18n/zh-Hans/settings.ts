@@ -77,17 +77,17 @@ export const settings: Catalog['settings'] = {
     privacyTitle: '只留在这部手机上',
     privacy: {
       records: {
-        title: '每一条记录和照片',
+        title: '所有记录和照片',
         message:
-          '没有账号，没有服务器，也没有数据统计。除非你主动分享或导出，否则任何内容都不会离开这部手机。',
+          '没有账号，没有服务器，也不收集使用数据。除非你主动分享或导出，否则任何内容都不会离开这部手机。',
       },
       backups: {
-        title: '也不进入手机云备份',
+        title: '不会随手机备份上传',
         message: 'iCloud 和 Google 备份不包含这些记录。换手机之前请先导出。',
       },
       network: { title: '只有地图会联网', message: '它只下载屏幕上这片区域的地图，可以在设置中关闭。' },
     },
-    creditsTitle: '数据与字体',
+    creditsTitle: '致谢',
     credits: {
       tiles: {
         title: '在线地图',
