@@ -18,12 +18,13 @@ export function MonthSpendCard(): ReactElement {
   const { selectMonth } = useSelectedMonth();
   const today = useCurrentDate();
   const month = getMonth(today);
-  const spend = useLiveQuery(monthSpendQuery, { petId: useCurrentPet().id, month, today });
+  const pet = useCurrentPet();
+  const spend = useLiveQuery(monthSpendQuery, { petId: pet.id, month, today });
 
   function getContent(): StatCardContent | undefined {
     if (!spend.data) return undefined;
-    const detail =
-      spend.data.totalCents === 0 ? t('expenses.card.nothingYet') : describeChange(spend.data, formatter);
+    const showsPrompt = spend.data.totalCents === 0 && pet.archivedOn === null;
+    const detail = showsPrompt ? t('expenses.card.nothingYet') : describeChange(spend.data, formatter);
     return {
       figure: formatShortTotal(spend.data.totalCents, formatter),
       lines: [formatter.formatMonth(month, 'month'), ...(detail === null ? [] : [detail])],

@@ -217,6 +217,11 @@ describe("Home's Month spend card", () => {
     expect(await findMonthButton('June 2026')).toBeOnTheScreen();
   });
 
+  test('does not expect spending on an archived pet', async () => {
+    await startAppWithPet({ pet: { archivedOn: '2026-01-01', archiveReason: 'passed_away' } });
+    expect(await findMonthSpendCard()).toHaveTextContent(/\$0\.00June$/);
+  });
+
   test('reports a failed query', async () => {
     const services = createTestServices();
     failQueries(services, /sum\(amountCents\)/);
