@@ -13,7 +13,7 @@ import { ENTITY_KINDS } from '../../data/entities';
 import { useStore } from '../../data/hooks';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { usePlatform } from '../../platform/PlatformContext';
-import { Hint, IconTile, ListRow, RowGroup, Section, SwitchRow } from '../../ui';
+import { Hint, ListRow, RowGroup, Section, SwitchRow } from '../../ui';
 import { startExport } from './exportRoute';
 import { formatFileSize } from './formatFileSize';
 import { useLastExportText } from './useLastExportText';
@@ -47,7 +47,7 @@ export function BackupSettingsSection(): ReactElement {
         <ListRow
           title={t('backup.settings.export')}
           subtitle={lastExportText}
-          leading={<IconTile icon={Share} tone="primary" />}
+          tile={{ icon: Share, tone: 'primary' }}
           showsChevron
           onPress={() => startExport({ photos })}
         />
@@ -55,7 +55,7 @@ export function BackupSettingsSection(): ReactElement {
           <ListRow
             title={t('backup.export.saveToDirectory')}
             subtitle={t('backup.export.saveToDirectoryHint')}
-            leading={<IconTile icon={FolderDown} tone="primary" />}
+            tile={{ icon: FolderDown, tone: 'primary' }}
             showsChevron
             onPress={() => startExport({ photos, destination: 'directory' })}
           />
@@ -63,14 +63,14 @@ export function BackupSettingsSection(): ReactElement {
         <SwitchRow
           title={t('backup.settings.includePhotos')}
           subtitle={sizeText}
-          leading={<IconTile icon={Images} tone="primary" />}
+          tile={{ icon: Images, tone: 'primary' }}
           value={includePhotos}
           onChange={setIncludePhotos}
         />
         <ListRow
           title={t('backup.settings.import')}
           subtitle={t('backup.settings.importHint')}
-          leading={<IconTile icon={ArchiveRestore} tone="map" />}
+          tile={{ icon: ArchiveRestore, tone: 'map' }}
           showsChevron
           onPress={() => router.navigate('/backup/import')}
         />

@@ -24,7 +24,7 @@ export function CountsList({ counts }: { counts: DataCounts }): ReactElement {
         <ListRow
           key={key}
           title={t(`backup.import.counts.${key}`)}
-          leading={<IconTile icon={icon} tone={tone} />}
+          tile={{ icon, tone }}
           trailing={<Text variant="heading">{formatter.formatNumber(counts[key])}</Text>}
         />
       ))}

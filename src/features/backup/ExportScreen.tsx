@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import type { ExportedBackup } from '../../data/backup/exportBackup';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { usePlatform } from '../../platform/PlatformContext';
-import { Banner, Button, goBack, IconTile, ListRow, RowGroup, useTheme } from '../../ui';
+import { Banner, Button, goBack, ListRow, RowGroup } from '../../ui';
 import type { ExportDestination, ExportParameters } from './exportRoute';
 import { formatFileSize } from './formatFileSize';
 import { ProgressScreen, StatusScreen } from './StatusScreen';
@@ -21,7 +21,6 @@ function ReadyScreen({ backup, delivery }: { backup: ExportedBackup; delivery: D
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { documents } = usePlatform();
-  const { isLargeText } = useTheme();
   const { isDelivered, pendingDestination, deliverBackup } = delivery;
 
   function renderDestinationButton(destination: ExportDestination, label: string): ReactElement {
@@ -61,7 +60,7 @@ function ReadyScreen({ backup, delivery }: { backup: ExportedBackup; delivery: D
             size: formatFileSize(formatter, backup.byteCount),
             count: backup.photoCount,
           })}
-          leading={!isLargeText && <IconTile icon={FileText} tone="primary" />}
+          tile={{ icon: FileText, tone: 'primary' }}
         />
       </RowGroup>
       {backup.missingPhotoCount > 0 && (

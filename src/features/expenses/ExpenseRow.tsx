@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ExpenseListRow } from '../../data/repositories/expenses';
-import { IconTile, ListRow, useTheme } from '../../ui';
+import { ListRow } from '../../ui';
 import { getRecordHref, useDeleteWithUndo } from '../common';
 import { Amount } from './Amount';
 import { CATEGORY_STYLES } from './categoryStyles';
@@ -11,7 +11,6 @@ import { SwipeToDelete } from './SwipeToDelete';
 
 export function ExpenseRow({ expense }: { expense: ExpenseListRow }): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   const deleteWithUndo = useDeleteWithUndo();
   const { icon, tone } = CATEGORY_STYLES[expense.category];
   const categoryName = t(`expenses.categories.${expense.category}`);
@@ -27,7 +26,7 @@ export function ExpenseRow({ expense }: { expense: ExpenseListRow }): ReactEleme
         <ListRow
           title={note || categoryName}
           subtitle={note ? categoryName : undefined}
-          leading={!isLargeText && <IconTile icon={icon} tone={tone} />}
+          tile={{ icon, tone }}
           trailing={<Amount amountCents={expense.amountCents} />}
           onPress={() => {
             if (!isSwiped()) router.push(getRecordHref('expenses', expense.id));

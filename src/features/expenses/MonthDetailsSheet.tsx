@@ -6,7 +6,7 @@ import { getMonth, getMonthRange } from '../../domain/dates';
 import { getComparisonRanges } from '../../domain/spending';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Hint, IconTile, ListRow, RowGroup, Sheet, useTheme } from '../../ui';
+import { Hint, ListRow, RowGroup, Sheet } from '../../ui';
 import { Amount } from './Amount';
 import { listCategoryShares } from './categoryShares';
 
@@ -29,7 +29,6 @@ export function MonthDetailsSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { isLargeText } = useTheme();
   return (
     <Sheet title={formatter.formatMonth(summary.month)} onClose={onClose}>
       <RowGroup>
@@ -38,7 +37,7 @@ export function MonthDetailsSheet({
             key={name}
             title={name}
             subtitle={shareText}
-            leading={!isLargeText && <IconTile icon={icon} tone={tone} />}
+            tile={{ icon, tone }}
             trailing={<Amount amountCents={totalCents} />}
           />
         ))}

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getMonth, getYear, toCalendarDate } from '../../domain/dates';
-import { Card, type IconComponent, IconTile, ListRow, Pair, type Tone } from '../../ui';
+import { Card, type IconComponent, ListRow, Pair, type Tone } from '../../ui';
 import { useCurrentDate, useCurrentPet } from '../common';
 
 interface ShortcutProps {
@@ -21,11 +21,7 @@ interface ShortcutProps {
 function Shortcut({ href, icon, tone, ...texts }: ShortcutProps): ReactElement {
   return (
     <Card style={{ flexGrow: 1, justifyContent: 'center', padding: 0 }}>
-      <ListRow
-        leading={<IconTile icon={icon} tone={tone} />}
-        onPress={() => router.navigate(href)}
-        {...texts}
-      />
+      <ListRow tile={{ icon, tone }} onPress={() => router.navigate(href)} {...texts} />
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { toDialableNumber } from '../../domain/phoneNumber';
 import type { Pet } from '../../domain/schemas';
 import { usePlatform } from '../../platform/PlatformContext';
-import { DetailRow, IconTile, ListRow, RowGroup, Section, useToast } from '../../ui';
+import { DetailRow, ListRow, RowGroup, Section, useToast } from '../../ui';
 
 function VetPhoneRow({ phone }: { phone: string }): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ function VetPhoneRow({ phone }: { phone: string }): ReactElement {
   if (number === null) return <DetailRow label={t('pets.identity.vetPhone')} value={phone} />;
   return (
     <ListRow
-      leading={<IconTile icon={Phone} tone="health" />}
+      tile={{ icon: Phone, tone: 'health' }}
       title={t('pets.identity.call', { phone })}
       subtitle={t('pets.identity.vetPhone')}
       onPress={() =>
@@ -37,7 +37,7 @@ export function IdentitySection({ pet, onEdit }: { pet: Pet; onEdit(): void }): 
       <RowGroup>
         {isEmpty && (
           <ListRow
-            leading={<IconTile icon={Stethoscope} tone="health" />}
+            tile={{ icon: Stethoscope, tone: 'health' }}
             title={t('pets.identity.emptyTitle')}
             subtitle={t('pets.identity.emptySubtitle')}
             showsChevron

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Pet } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { IconTile, ListRow, RowGroup, Section, useToast } from '../../ui';
+import { ListRow, RowGroup, Section, useToast } from '../../ui';
 import { useWrite } from '../common';
 
 export function RemembranceSection({
@@ -30,7 +30,7 @@ export function RemembranceSection({
     <Section title={t('pets.archive.title')}>
       <RowGroup>
         <ListRow
-          leading={<IconTile icon={Flower} tone="neutral" />}
+          tile={{ icon: Flower, tone: 'neutral' }}
           title={archiveReason ? t(`pets.archive.reasons.${archiveReason}`) : t('pets.archive.entry')}
           subtitle={archivedOn ? formatter.formatDate(archivedOn) : t('pets.archive.entrySubtitle')}
           showsChevron
@@ -38,7 +38,7 @@ export function RemembranceSection({
         />
         {archivedOn && (
           <ListRow
-            leading={<IconTile icon={Undo} tone="neutral" />}
+            tile={{ icon: Undo, tone: 'neutral' }}
             title={t('pets.archive.undo', { name })}
             onPress={unarchivePet}
           />

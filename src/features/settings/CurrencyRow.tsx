@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { usePlatform } from '../../platform/PlatformContext';
-import { Icon, IconTile, ListRow, RowGroup, Sheet, useShowDialog } from '../../ui';
+import { Icon, ListRow, RowGroup, Sheet, useShowDialog } from '../../ui';
 import { joinDetails, useSettings } from '../common';
 import { useUpdateSettings } from './useUpdateSettings';
 
@@ -40,7 +40,7 @@ export function CurrencyRow(): ReactElement {
   return (
     <>
       <ListRow
-        leading={<IconTile icon={Coins} tone="expenses" />}
+        tile={{ icon: Coins, tone: 'expenses' }}
         title={t('settings.currency.title')}
         subtitle={joinDetails(currency, names[currency])}
         showsChevron

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../platform/PlatformContext';
-import { IconTile, ListRow, Pill } from '../../ui';
+import { ListRow, Pill } from '../../ui';
 import { useNotificationPermission } from '../common';
 
 const STATUS_TONES = { granted: 'health', denied: 'warning', undetermined: 'neutral' } as const;
@@ -15,9 +15,7 @@ export function NotificationStatusRow(): ReactElement {
   const { status, requestPermission } = useNotificationPermission();
   return (
     <ListRow
-      leading={
-        <IconTile icon={status === 'denied' ? BellOff : Bell} tone={STATUS_TONES[status ?? 'undetermined']} />
-      }
+      tile={{ icon: status === 'denied' ? BellOff : Bell, tone: STATUS_TONES[status ?? 'undetermined'] }}
       title={t('settings.reminders.notifications')}
       subtitle={status && t(`settings.reminders.statusHint.${status}`)}
       trailing={

@@ -14,7 +14,6 @@ import {
 import {
   Header,
   Hint,
-  IconTile,
   ListRow,
   type Option,
   RowGroup,
@@ -101,7 +100,7 @@ export function SettingsScreen(): ReactElement {
       <Section title={t('settings.onlineTiles.section')}>
         <RowGroup>
           <SwitchRow
-            leading={<IconTile icon={Globe} tone="map" />}
+            tile={{ icon: Globe, tone: 'map' }}
             title={t('settings.onlineTiles.title')}
             subtitle={t('settings.onlineTiles.subtitle')}
             value={onlineTilesEnabled}
@@ -112,7 +111,7 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <RowGroup>
         <ListRow
-          leading={<IconTile icon={Info} tone="neutral" />}
+          tile={{ icon: Info, tone: 'neutral' }}
           title={t('settings.about.title')}
           showsChevron
           onPress={() => router.push('/about')}

@@ -58,7 +58,7 @@ export const settings = {
     status: { granted: 'On', denied: 'Off', undetermined: 'Not asked yet' },
     statusHint: {
       granted: 'Reminders arrive on this phone',
-      denied: 'Due dates still show in the app. Tap to open system settings',
+      denied: 'Due dates still show in the app. Tap to turn on',
       undetermined: 'Tap to allow reminders',
     },
   },
