@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Action } from './Button';
+import { CaptionIcon } from './CaptionIcon';
 import { Icon, type IconComponent } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -17,19 +18,19 @@ interface BannerProps {
 }
 
 export function Banner({ tone, icon, title, message, actions = [] }: BannerProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   return (
     <Row
       gap={12}
       align="flex-start"
       style={{
         padding: 16,
-        paddingBottom: actions.length > 0 ? 4 : 16,
+        paddingBottom: actions.length > 0 && !isLargeText ? 4 : 16,
         borderRadius: RADII.card,
         backgroundColor: colors[`${tone}Tint`],
       }}
     >
-      <Icon icon={icon} color={tone} />
+      {!isLargeText && <Icon icon={icon} color={tone} />}
       <Column fill>
         {title !== undefined && <Text strong>{title}</Text>}
         <Text variant="label" role={tone === 'danger' ? 'alert' : undefined}>
@@ -57,7 +58,7 @@ export function Banner({ tone, icon, title, message, actions = [] }: BannerProps
 export function Hint({ icon, children }: { icon?: IconComponent; children: ReactNode }): ReactElement {
   return (
     <Row gap={8} align="flex-start" style={{ paddingHorizontal: 4 }}>
-      {icon && <Icon icon={icon} color="primary" size={17} />}
+      {icon && <CaptionIcon icon={icon} color="primary" />}
       <Text variant="caption" color="textMuted">
         {children}
       </Text>

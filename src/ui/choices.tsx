@@ -8,6 +8,8 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { Touchable } from './Touchable';
 
+const MAX_LARGE_SEGMENTS_PER_ROW = 3;
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -107,7 +109,8 @@ export function SegmentedControl<Value>({
             style={[
               styles.segment,
               { borderColor: colors.border },
-              isLargeText && (asTabs ? styles.largeTab : styles.largeSegment),
+              isLargeText && styles.largeSegment,
+              isLargeText && options.length > MAX_LARGE_SEGMENTS_PER_ROW && styles.halfRowSegment,
               isSelected && { backgroundColor: colors.selectedSegment },
             ]}
           >
@@ -141,6 +144,6 @@ const styles = StyleSheet.create({
   },
   track: { borderRadius: 24 },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: 24, borderWidth: 3 },
-  largeSegment: { paddingHorizontal: 16 },
-  largeTab: { minWidth: '50%' },
+  largeSegment: { paddingHorizontal: 10 },
+  halfRowSegment: { minWidth: '50%' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Species } from '../domain/schemas';
 import { type Action, Button } from './Button';
@@ -11,6 +11,9 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { RADII, type Tone } from './tokens';
 
+/** Below this window height, divided by the text size factor, the illustration would push the action off screen. */
+const MIN_ILLUSTRATED_HEIGHT = 400;
+
 interface MessageStateProps {
   illustration: ReactNode;
   title: string;
@@ -20,14 +23,16 @@ interface MessageStateProps {
 
 /** An illustration, one sentence and the action that follows. Empty and error states are made of it. */
 export function MessageState({ illustration, title, message, action }: MessageStateProps): ReactElement {
+  const { fontScale } = useTheme();
+  const isCompact = useWindowDimensions().height / fontScale < MIN_ILLUSTRATED_HEIGHT;
   return (
     <Column
       align="center"
       justify="center"
       gap={8}
-      style={{ flexGrow: 1, paddingVertical: 24, paddingHorizontal: 12 }}
+      style={[{ flexGrow: 1 }, !isCompact && { paddingVertical: 24, paddingHorizontal: 12 }]}
     >
-      {illustration}
+      {!isCompact && illustration}
       <Text role="heading" variant="heading" align="center" style={{ marginTop: 12 }}>
         {title}
       </Text>

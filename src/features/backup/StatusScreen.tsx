@@ -41,7 +41,12 @@ export function StatusScreen({
   // There is no pet yet when a backup is restored on a new phone.
   const species = use(CurrentPetContext)?.species ?? 'dog';
   return (
-    <Screen header={<Header title={headerTitle} />} footer={!isLargeText && buttons}>
+    // With large text the buttons are at the end, so the key returns the next step to the top.
+    <Screen
+      key={isLargeText ? title : undefined}
+      header={<Header title={headerTitle} />}
+      footer={!isLargeText && buttons}
+    >
       <Column justify="center" gap={16} style={{ flexGrow: 1 }}>
         <Column align="center" gap={8} aria-live="polite" style={{ marginBottom: 4 }}>
           {icon && !isLargeText && <SpotIllustration species={species} tone={tone} icon={icon} />}

@@ -31,7 +31,7 @@ export function HomeHeader(): ReactElement {
         <Touchable
           aria-label={t('common.switchPet', { name: pet.name })}
           onPress={openPetSwitcher}
-          style={{ justifyContent: 'flex-end' }}
+          style={{ justifyContent: isLargeText ? 'center' : 'flex-end' }}
         >
           <Row gap={4}>
             <Text
@@ -45,9 +45,11 @@ export function HomeHeader(): ReactElement {
             <Icon icon={ChevronDown} size={18} />
           </Row>
         </Touchable>
-        <Text variant="caption" color="textMuted" numberOfLines={1} maxScale={1.2}>
-          {describePet(pet, formatter)}
-        </Text>
+        {!isLargeText && (
+          <Text variant="caption" color="textMuted" numberOfLines={1} maxScale={1.2}>
+            {describePet(pet, formatter)}
+          </Text>
+        )}
       </Column>
       <IconButton
         icon={Search}

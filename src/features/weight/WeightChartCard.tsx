@@ -38,7 +38,7 @@ function WeightFigure({ weight, previous, isLatest }: WeightFigureProps): ReactE
       <Text variant="caption" color="textMuted">
         {isLatest ? t('weight.latest', { date }) : date}
       </Text>
-      <Row wrap justify="space-between" style={{ columnGap: 8 }}>
+      <Row wrap justify="space-between" style={{ columnGap: 8, rowGap: 4 }}>
         <Text variant="figure">
           {formatter.formatWeightValue(weight.kg)}
           <Text variant="title" color="textMuted" maxScale={1.2}>{` ${formatter.formatWeightUnit()}`}</Text>

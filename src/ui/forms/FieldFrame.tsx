@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewInstance } from 'react-native';
 
 import { decodeIssue } from '../../domain/validation';
-import { Icon } from '../Icon';
+import { CaptionIcon } from '../CaptionIcon';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { useScrollToField } from './FormScrollView';
@@ -26,7 +26,7 @@ export function useField<Value>(name: string): Field<Value> {
 export function FieldError({ message }: { message: string }): ReactElement {
   return (
     <Row gap={6} align="flex-start">
-      <Icon icon={CircleAlert} color="danger" size={17} />
+      <CaptionIcon icon={CircleAlert} color="danger" />
       <Text role="alert" variant="caption" strong color="danger">
         {message}
       </Text>
