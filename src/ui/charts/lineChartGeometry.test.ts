@@ -61,6 +61,11 @@ test('a three-year series has a tick for each new year', () => {
   ]);
 });
 
+test('the only tick of a one-year series is labelled with its year', () => {
+  const { dateTicks } = computeLineChartGeometry(createPoints([3, 7], 365), plot, 2);
+  expect(dateTicks).toMatchObject([{ date: '2012-01-01', unit: 'year' }]);
+});
+
 describe('a series of 5,000 points', () => {
   const values = Array.from({ length: 5_000 }, (_, index) => 9 + Math.sin(index) / 10);
   values[1_234] = 14;

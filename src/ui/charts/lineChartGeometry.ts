@@ -16,6 +16,8 @@ const COLUMN_WIDTH = 2;
 /** The value axis spans at least this fraction of the highest value, so that noise does not look like a trend. */
 const MIN_RELATIVE_SPAN = 0.1;
 const VALUE_TICK_COUNT = 3;
+/** A shorter date axis is labelled with days, even when its tick is the first of a month. */
+const MIN_MONTH_AXIS_DAYS = 28;
 
 export interface ChartPoint {
   date: CalendarDate;
@@ -86,7 +88,9 @@ function listTickDates(scale: ScaleTime<number, number>, maxCount: number): Cale
 
 function listDateTicks(scale: ScaleTime<number, number>, maxCount: number): DateTick[] {
   const dates = listTickDates(scale, maxCount);
-  const areMonthStarts = dates.length > 1 && dates.every((date) => date.endsWith('-01'));
+  const [start = 0, end = 0] = scale.domain().map(Number);
+  const spansMonths = end - start >= MIN_MONTH_AXIS_DAYS * MILLISECONDS_PER_DAY;
+  const areMonthStarts = spansMonths && dates.every((date) => date.endsWith('-01'));
   return dates.map((date) => {
     const startedUnit = date.endsWith('-01-01') ? 'year' : 'month';
     return { date, x: scale(toUtcTimestamp(date)), unit: areMonthStarts ? startedUnit : 'day' };
