@@ -19,7 +19,7 @@ export const validation: Catalog['validation'] = {
   endBeforeStart: '结束日期不能早于开始日期',
   duplicateTime: '这个时间已经添加过了',
   intervalOutOfRange: '请输入 1 到 {{limit}} 之间的整数',
-  weightOutOfRange: '体重应在 {{limit}} 之间',
+  weightOutOfRange: '体重范围是 {{limit}}',
   amountOutOfRange: '金额应大于 0 且不超过 1,000,000',
   tooManyDecimals: '最多保留两位小数',
   otherCurrency: '金额以 {{limit}} 记录，请先换算',
