@@ -17,6 +17,7 @@ test('export', async ({ preview }) => {
   const { t } = preview;
   const exportRow = new RegExp(`^${t('backup.settings.export')}`);
   await preview.open('/settings', { dataset: 'sample' });
+  await preview.page.getByText(/\d KB/).waitFor();
   await scrollToControl(preview, new RegExp(`^${t('backup.settings.includePhotos')}`), 'switch');
   await preview.capture('backup-settings');
   await preview.injectFault('queryHang');

@@ -9,7 +9,7 @@ for (const [name, dataset] of [
     await preview.open('/', { dataset });
     await expect(preview.page.locator('[aria-busy=true]')).toHaveCount(0);
     await preview.capture(name);
-    await preview.scrollBy(3000);
+    await preview.scrollBy(10_000);
     await preview.capture(`${name}-end`);
   });
 }

@@ -3,6 +3,7 @@ import { test } from '../preview';
 test('settings', async ({ preview }) => {
   const { t } = preview;
   await preview.open('/settings', { dataset: 'sample', deny: 'notifications' });
+  await preview.page.getByText(/\d KB/).waitFor();
   await preview.capture('settings');
   await preview.tap(new RegExp(`^${t('settings.currency.title')}`));
   await preview.capture('settings-currency');
