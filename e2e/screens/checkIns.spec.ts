@@ -85,15 +85,19 @@ test('fifteen years', async ({ preview }) => {
   await captureWithMap(preview, 'map-fifteen-years');
 });
 
-for (const [name, fault] of [
-  ['map-loading', 'queryHang'],
-  ['map-error', 'queryError'],
-]) {
-  test(name, async ({ preview }) => {
-    await preview.open('/', { dataset: 'emptyPet' });
-    await preview.injectFault(fault);
-    await preview.tap(preview.t('common.tabs.map'), 'tab');
-    await preview.page.getByRole('heading', { name: preview.t('common.tabs.map'), exact: true }).waitFor();
-    await preview.capture(name);
-  });
+async function openMapWithFault(preview, fault) {
+  await preview.open('/', { dataset: 'emptyPet' });
+  await preview.injectFault(fault);
+  await preview.tap(preview.t('common.tabs.map'), 'tab');
+  await preview.getControl(preview.t('common.tabs.map'), 'heading').waitFor();
 }
+
+test('loading', async ({ preview }) => {
+  await openMapWithFault(preview, 'queryHang');
+  await preview.capture('map-loading');
+});
+
+test('error', async ({ preview }) => {
+  await openMapWithFault(preview, 'queryError');
+  await captureWithMap(preview, 'map-error');
+});

@@ -34,7 +34,7 @@ export const checkIns: Catalog['checkIns'] = {
   },
   filters: {
     allTypes: '全部类型',
-    typeTitle: '只看一种地点',
+    typeTitle: '按地点类型筛选',
     thisSpot: '这个位置',
     clear: '清除筛选',
     noMatchTitle: '没有符合条件的打卡',
@@ -44,7 +44,7 @@ export const checkIns: Catalog['checkIns'] = {
     title: '打卡',
     newestFirst: '最新在前',
     emptyTitle: '{{name}}去过哪些地方？',
-    emptyMessage: '添加一次打卡，或在地图上长按你们去过的地方。',
+    emptyMessage: '添加打卡，或在地图上长按去过的地方。',
     lastVisit: '最近一次 {{date}}',
     noCitiesTitle: '还没有城市',
     noCitiesMessage: '打卡时填上城市，就会计入这里。',
@@ -58,7 +58,7 @@ export const checkIns: Catalog['checkIns'] = {
     addPosition: '添加位置',
   },
   form: {
-    addTitle: '新的打卡',
+    addTitle: '添加打卡',
     editTitle: '编辑打卡',
     placeName: '地点名称',
     placeNamePlaceholder: '去了哪里？',
