@@ -21,10 +21,19 @@ interface ChipProps {
   icon?: IconComponent;
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
+  /** True where the parent sets the width, which the label may then use in full. */
+  stretches?: boolean;
   onPress(): void;
 }
 
-export function Chip({ label, icon, role = 'button', selected = false, onPress }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  icon,
+  role = 'button',
+  selected = false,
+  stretches,
+  onPress,
+}: ChipProps): ReactElement {
   const { colors } = useTheme();
   const { haptics } = usePlatform();
   const foreground = selected ? 'onPrimary' : 'text';
@@ -38,6 +47,7 @@ export function Chip({ label, icon, role = 'button', selected = false, onPress }
       }}
       style={[
         styles.chip,
+        stretches && { paddingHorizontal: 0 },
         {
           backgroundColor: selected ? colors.primary : colors.surface,
           borderColor: selected ? colors.primary : colors.border,

@@ -26,3 +26,4 @@ export * from './TabHeader';
 export * from './useNotificationPermission';
 export * from './useOpenHealthTab';
 export * from './writeHooks';
+export * from './YearGrid';

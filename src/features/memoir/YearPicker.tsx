@@ -5,8 +5,8 @@ import { useLiveQuery } from '../../data/hooks';
 import { recordYearsQuery } from '../../data/repositories/memoirs';
 import { getYear } from '../../domain/dates';
 import { clampToArchiveDate, getStartDate } from '../../domain/petAge';
-import { Button, ChipGroup, Sheet } from '../../ui';
-import { useCurrentDate, useCurrentPet } from '../common';
+import { Button, Sheet } from '../../ui';
+import { useCurrentDate, useCurrentPet, YearGrid } from '../common';
 
 interface YearPickerProps {
   year: number;
@@ -45,12 +45,7 @@ export function YearPicker({ year, disabled, onChange }: YearPickerProps): React
       />
       {isOpen && (
         <Sheet title={t('memoir.chooseYear')} onClose={() => setIsOpen(false)}>
-          <ChipGroup
-            label={t('memoir.chooseYear')}
-            options={years.map((value) => ({ value, label: String(value) }))}
-            value={year}
-            onChange={selectYear}
-          />
+          <YearGrid label={t('memoir.chooseYear')} years={years} selectedYear={year} onSelect={selectYear} />
         </Sheet>
       )}
     </>

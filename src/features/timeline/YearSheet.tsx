@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useLiveQuery } from '../../data/hooks';
 import { timelineYearsQuery } from '../../data/repositories/timeline';
 import { getYear } from '../../domain/dates';
-import { ChipGroup, LoadingState, Sheet } from '../../ui';
-import { LoadErrorState, useCurrentDate, useCurrentPet } from '../common';
+import { LoadingState, Sheet } from '../../ui';
+import { LoadErrorState, useCurrentDate, useCurrentPet, YearGrid } from '../common';
 
 interface YearSheetProps {
   /** Null stands for the current year, which has no upper limit. */
@@ -19,20 +19,21 @@ export function YearSheet({ year, onChange, onClose }: YearSheetProps): ReactEle
   const today = useCurrentDate();
   const { data: years, isError, retry } = useLiveQuery(timelineYearsQuery, { pet: useCurrentPet(), today });
   const fallback = isError ? <LoadErrorState onRetry={retry} /> : <LoadingState heights={[44]} />;
+  const currentYear = getYear(today);
+
+  function selectYear(selectedYear: number): void {
+    onChange(selectedYear === currentYear ? null : selectedYear);
+    onClose();
+  }
+
   return (
     <Sheet title={t('timeline.jumpToYear')} onClose={onClose}>
       {years ? (
-        <ChipGroup
+        <YearGrid
           label={t('timeline.jumpToYear')}
-          options={years.map((option) => ({
-            value: option === getYear(today) ? null : option,
-            label: String(option),
-          }))}
-          value={year}
-          onChange={(nextYear) => {
-            onChange(nextYear);
-            onClose();
-          }}
+          years={years}
+          selectedYear={year ?? currentYear}
+          onSelect={selectYear}
         />
       ) : (
         fallback
