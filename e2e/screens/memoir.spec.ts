@@ -48,13 +48,14 @@ test('memoir editors', async ({ preview }) => {
 
 test('memoir export', async ({ preview }) => {
   const { t } = preview;
+  const exportLabel = new RegExp(`^${t('memoir.exportShort')}`);
   await preview.open('/memoir', { dataset: 'sample' });
-  await preview.tap(t('memoir.export'));
+  await preview.tap(exportLabel);
   await preview.capture('memoir-exporting');
   await preview.page.reload();
   await preview.getControl(t('memoir.editNote')).waitFor();
   await preview.injectFault('viewCapture');
-  await preview.tap(t('memoir.export'));
+  await preview.tap(exportLabel);
   await preview.getControl(t('common.tryAgain')).waitFor();
   await preview.capture('memoir-export-failed');
 });

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getDayNumber } from '../../domain/diary';
 import type { CheckIn } from '../../domain/schemas';
@@ -20,6 +20,7 @@ import {
   RADII,
   Row,
   Screen,
+  SCREEN_MARGIN,
   Text,
   Touchable,
 } from '../../ui';
@@ -37,19 +38,24 @@ import { PLACE_TYPE_ICONS } from './placeTypes';
 import { PositionCard } from './PositionCard';
 import { openCheckInEdit } from './routes';
 
+const THUMBNAIL_COLUMN_COUNT = 4;
+const PHOTO_GAP = 8;
+
 function Photos({ photoUris }: { photoUris: string[] }): ReactElement | null {
   const { t } = useTranslation();
+  const rowWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const thumbnailSize = Math.floor((rowWidth + PHOTO_GAP) / THUMBNAIL_COLUMN_COUNT) - PHOTO_GAP;
   const [coverUri] = photoUris;
   if (coverUri === undefined) return null;
   return (
-    <Column gap={8}>
+    <Column gap={PHOTO_GAP}>
       <Touchable
         aria-label={t('common.photos.open', { number: 1, total: photoUris.length })}
         onPress={() => router.push(getPhotoViewerHref(photoUris, 0))}
       >
         <StoredPhoto photoUri={coverUri} size="full" style={styles.cover} />
       </Touchable>
-      <PhotoStrip photoUris={photoUris} startIndex={1} size={81} />
+      <PhotoStrip photoUris={photoUris} startIndex={1} size={thumbnailSize} />
     </Column>
   );
 }

@@ -31,13 +31,16 @@ function MilestoneOptions({
       <RowGroup>
         {[null, ...MILESTONE_KEYS].map((key) => {
           const recordedOn = recordedMilestones?.find((milestone) => milestone.milestoneKey === key)?.date;
+          const checkMark = key === value && <Icon icon={Check} color="primary" />;
           return (
             <ListRow
               key={String(key)}
               role="radio"
               aria-checked={key === value}
               leading={
-                !isLargeText && (
+                isLargeText ? (
+                  checkMark
+                ) : (
                   <IconTile icon={key ? MILESTONE_ICONS[key] : Feather} tone={key ? 'diary' : 'neutral'} />
                 )
               }
@@ -45,7 +48,7 @@ function MilestoneOptions({
               subtitle={
                 recordedOn && t('diary.form.recordedOn', { date: formatter.formatDate(recordedOn, 'medium') })
               }
-              trailing={key === value && <Icon icon={Check} color="primary" />}
+              trailing={!isLargeText && checkMark}
               onPress={() => {
                 onChange(key);
                 onClose();

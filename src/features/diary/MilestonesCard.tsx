@@ -24,6 +24,9 @@ import {
 import { getRecordHref, useCurrentPet } from '../common';
 import { MILESTONE_ICONS } from './milestoneIcons';
 
+/** Keeps the first entry on a small screen. The sheet repeats the card's text at full size. */
+const MAX_TEXT_SCALE = 1.5;
+
 interface MilestonesSheetProps {
   recordedMilestones: RecordedMilestone[];
   upcomingKeys: MilestoneKey[];
@@ -103,13 +106,13 @@ export function MilestonesCard({
       >
         {!isLargeText && <Icon icon={Flag} color="diary" />}
         <Column fill>
-          <Text variant="label" strong color="diary">
+          <Text variant="label" strong color="diary" maxScale={MAX_TEXT_SCALE}>
             {isArchived
               ? t('diary.progress.count', { count })
               : t('diary.progress.countOfTotal', { recordedCount: count, total: MILESTONE_KEYS.length })}
           </Text>
           {nextKey && (
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" maxScale={MAX_TEXT_SCALE}>
               {t(laterKeys.length > 0 ? 'diary.progress.nextAndLater' : 'diary.progress.next', {
                 title: t(`diary.milestones.${nextKey}.title`),
                 laterCount: laterKeys.length,

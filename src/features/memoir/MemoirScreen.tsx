@@ -9,7 +9,7 @@ import { useLandOutlines } from '../../data/geography';
 import { saveMemoir } from '../../data/repositories/memoirs';
 import { getYear } from '../../domain/dates';
 import { usePlatform } from '../../platform/PlatformContext';
-import { Button, Header, Pair, Screen, ScrollContent } from '../../ui';
+import { Button, Header, Pair, Screen, ScrollContent, useTheme } from '../../ui';
 import {
   EmptyState,
   ImageExportControls,
@@ -72,6 +72,7 @@ function EditButtons({ year, disabled }: { year: number; disabled: boolean }): R
 export function MemoirScreen(): ReactElement {
   const { t } = useTranslation();
   const { clock } = usePlatform();
+  const { isLargeText } = useTheme();
   const pet = useCurrentPet();
   const write = useWrite();
   const query = useMemoirContent();
@@ -112,7 +113,7 @@ export function MemoirScreen(): ReactElement {
             <ImageExportProblem imageExport={imageExport} />
             <ImageExportControls
               imageExport={imageExport}
-              shareLabel={t('memoir.export')}
+              shareLabel={t(isLargeText ? 'memoir.exportShort' : 'memoir.export')}
               disabled={pages.length === 0}
             />
           </>

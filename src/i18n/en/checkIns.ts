@@ -64,7 +64,7 @@ export const checkIns = {
     addTitle: 'New check-in',
     editTitle: 'Edit check-in',
     placeName: 'Place name',
-    placeNamePlaceholder: 'Where did you go?',
+    placeNamePlaceholder: 'Name the place',
     placeType: 'Type of place',
     city: 'City',
     cityPlaceholder: 'Type any city',

@@ -1,6 +1,7 @@
 export const memoir = {
   title: 'Memoir',
   export: 'Export and share',
+  exportShort: 'Export',
   editNote: 'Edit note',
   changeYear: '{{year}}, change year',
   chooseYear: 'Choose a year',
@@ -75,6 +76,6 @@ export const memoir = {
     chosenOption: 'Photo from {{date}}, number {{number}}',
     moveEarlier: 'Move photo {{number}} earlier',
     emptyTitle: 'No photos from {{year}}',
-    emptyMessage: 'Diary and check-in photos from that year appear here.',
+    emptyMessage: 'Photos from the diary and the map appear here.',
   },
 };

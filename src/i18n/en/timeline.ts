@@ -2,7 +2,7 @@ export const timeline = {
   title: 'Timeline',
   age: '{{age}} old',
   jumpToYear: 'Jump to a year',
-  untilYear: '{{year}} and earlier · {{name}}',
+  untilYear: 'Up to {{year}} · {{name}}',
   backToToday: 'Back to today',
   memoirTitle: '{{year}} memoir',
   filterLabel: 'Kind of record',

@@ -3,6 +3,7 @@ import type { Catalog } from '../catalog';
 export const memoir: Catalog['memoir'] = {
   title: '回忆录',
   export: '导出并分享',
+  exportShort: '导出',
   editNote: '编辑寄语',
   changeYear: '{{year}} 年，更换年份',
   chooseYear: '选择年份',
@@ -63,7 +64,7 @@ export const memoir: Catalog['memoir'] = {
   photos: {
     title: '选择照片',
     chosen: '已选 {{number}} / {{total}}',
-    hint: '第一张照片也会用作封面。一张都不选时，使用最近的九张。',
+    hint: '第一张会用作封面。不选则使用最近的九张。',
     all: '{{year}} 年日记和打卡中的照片',
     option: '{{date}}的照片',
     chosenOption: '{{date}}的照片，第 {{number}} 张',

@@ -43,7 +43,7 @@ export function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactElement {
     <Touchable
       testID="check-in-row"
       onPress={() => router.push(getRecordHref('checkIns', checkIn.id))}
-      style={styles.row}
+      style={[styles.row, isLargeText && styles.largeTextRow]}
     >
       {!isLargeText && <CheckInPicture checkIn={checkIn} />}
       <Column fill gap={1}>
@@ -70,5 +70,6 @@ export function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingBottom: 12 },
+  largeTextRow: { paddingBottom: 24 },
   photo: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: RADII.tile },
 });
