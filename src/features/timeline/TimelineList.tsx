@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { getMonth } from '../../domain/dates';
 import { LIFE_EVENT_KEYS, type TimelineRow } from '../../domain/timeline';
-import { List, RowGroupItem } from '../../ui';
+import { Hint, List, RowGroupItem } from '../../ui';
 import type { Labels } from './labels';
 import { LifeEventRow, MonthHeading } from './markers';
 import { RecordRow } from './RecordRow';
@@ -27,11 +27,13 @@ interface TimelineListProps {
   labels: Labels;
   /** The folded search words to highlight. */
   words: string[];
+  /** Shown below the last row. */
+  hint?: string;
   onEndReached(): void;
 }
 
 /** One card of rows for each month. */
-export function TimelineList({ rows, labels, words, onEndReached }: TimelineListProps): ReactElement {
+export function TimelineList({ rows, labels, words, hint, onEndReached }: TimelineListProps): ReactElement {
   const items = useMemo(() => listItems(rows), [rows]);
 
   function renderItem({ item: { row, startsMonth, endsMonth } }: { item: TimelineItem }): ReactElement {
@@ -56,6 +58,8 @@ export function TimelineList({ rows, labels, words, onEndReached }: TimelineList
       keyExtractor={({ row }) => row.sortKey}
       getItemType={({ row }) => row.kind}
       renderItem={renderItem}
+      ListFooterComponent={hint === undefined ? undefined : <Hint>{hint}</Hint>}
+      ListFooterComponentStyle={{ paddingTop: 12 }}
       keyboardDismissMode="on-drag"
       onEndReached={onEndReached}
     />

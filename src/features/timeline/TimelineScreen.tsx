@@ -48,19 +48,25 @@ function TimelineResults({
   // The previous selection's empty state says nothing about this one.
   if (!query.data || (query.isPreviousResult && query.data.length === 0))
     return <QueryFallback queries={[query]} heights={[32, 220, 32, 180]} />;
+  const isFiltered = filterName !== 'all' || latestYear !== null;
   if (query.data.length > 0) {
+    // A new pet already has life events and a badge, so its unfiltered timeline is never empty.
+    const isNewPet =
+      !isFiltered &&
+      terms.length === 0 &&
+      query.data.every(({ kind }) => kind === 'pets' || kind === 'badgeUnlocks');
     return (
       <TimelineList
         key={listKey}
         rows={query.data}
         labels={labels}
         words={words}
+        hint={isNewPet ? t('timeline.empty.message', { name: pet.name }) : undefined}
         onEndReached={query.loadMore}
       />
     );
   }
   const state = terms.length > 0 ? 'noMatch' : 'empty';
-  const isFiltered = filterName !== 'all' || latestYear !== null;
   return (
     <ScrollContent>
       <EmptyState

@@ -42,6 +42,11 @@ test('each month shows the pet’s age', async () => {
   expect(await screen.findByText('10 months old')).toBeOnTheScreen();
 });
 
+test('a new pet’s timeline says what will fill it', async () => {
+  await openTimeline({ seed: undefined });
+  expect(await screen.findByText(/^Whatever you record for Mochi/)).toBeOnTheScreen();
+});
+
 test('a filter shows only its kind', async () => {
   await openTimeline();
   await press('Weight', 'radio');
