@@ -7,6 +7,7 @@ import { describePhotoPickerContract } from '../../test/contracts/photoPicker';
 import {
   describeDocumentContract,
   describePdfPrinterContract,
+  describeSaveToDirectoryContract,
   describeSharingContract,
 } from '../../test/contracts/sharing';
 import { stubGlobal } from '../../test/stubGlobal';
@@ -26,7 +27,22 @@ async function openFiles(storageName = crypto.randomUUID(), faults = new FaultIn
   return { blobs, files: createFileSystem(blobs) };
 }
 
-describeFileSystemContract(async () => (await openFiles()).files);
+function recordDownloads() {
+  const downloadedNames = [];
+  stubGlobal('document', {
+    createElement: () => ({
+      click() {
+        downloadedNames.push(this.download);
+      },
+    }),
+  });
+  return downloadedNames;
+}
+
+describeFileSystemContract(async () => {
+  stubGlobal('navigator', { storage: { estimate: async () => ({ quota: 1_000_000, usage: 1_000 }) } });
+  return (await openFiles()).files;
+});
 
 describeNotificationContract(({ isRefused, launchResponse }) => {
   const items = new Map();
@@ -58,14 +74,7 @@ describePhotoPickerContract(async ({ chosenCount, isCameraRefused }) => {
 });
 
 describeSharingContract(async ({ isRefused }) => {
-  const downloadedNames = [];
-  stubGlobal('document', {
-    createElement: () => ({
-      click() {
-        downloadedNames.push(this.download);
-      },
-    }),
-  });
+  const downloadedNames = recordDownloads();
   const { blobs, files } = await openFiles();
   const service = createSharingService(blobs, { deny: isRefused ? ['library'] : [] });
   return { service, files, listExportedNames: () => downloadedNames };
@@ -75,6 +84,12 @@ describeDocumentContract(async (chosenText) => {
   jest.mocked(chooseFiles).mockResolvedValue(chosenText === null ? [] : [new Blob([chosenText])]);
   const { blobs, files } = await openFiles();
   return { service: createDocumentService(blobs), files };
+});
+
+describeSaveToDirectoryContract(async () => {
+  const downloadedNames = recordDownloads();
+  const { blobs, files } = await openFiles();
+  return { service: createDocumentService(blobs), files, listExportedNames: () => downloadedNames };
 });
 
 describePdfPrinterContract(async () => {

@@ -29,6 +29,16 @@ export function describeFileSystemContract(createFileSystem: () => FileSystem | 
       expect([await files.getSize(path), await files.getSize(`${directory}/missing`)]).toEqual([0, null]);
     });
 
+    it('reports the free space', async () => {
+      expect(await files.getFreeSpace()).toBeGreaterThan(0);
+    });
+
+    it('gives each file its own stable display URI', async () => {
+      await files.copyFile(path, `${path}.copy`);
+      const uris = [path, path, `${path}.copy`].map((filePath) => files.getDisplayUri(filePath));
+      expect(new Set(uris).size).toBe(2);
+    });
+
     it('computes a lower-case MD5 digest', async () => {
       expect(await files.getMd5(path)).toBe('5d41402abc4b2a76b9719d911017c592');
     });

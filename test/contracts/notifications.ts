@@ -14,6 +14,11 @@ interface Subject {
   emitResponse(response: NotificationResponse): void;
 }
 
+export const CONFIGURATION = {
+  channelNames: { vaccines: 'Vaccines', medications: 'Medications' },
+  categories: [{ id: 'dose', actions: [{ id: 'given', title: 'Given' }] }],
+};
+
 export const REQUEST: NotificationRequest = {
   id: 'rabies',
   channel: 'vaccines',
@@ -48,6 +53,20 @@ export function describeNotificationContract(createSubject: (scenario: Scenario)
         await service.requestPermission();
         expect(await service.getPermission()).toBe(expected);
       });
+    });
+
+    it('can schedule exact alarms once the owner has allowed them', async () => {
+      const { service } = createSubject({});
+      await service.requestExactAlarms();
+      expect(await service.canScheduleExactAlarms()).toBe(true);
+    });
+
+    it('keeps pending notifications when the configuration is applied again', async () => {
+      const { service } = createSubject({});
+      await service.applyConfiguration(CONFIGURATION);
+      await service.scheduleNotification({ ...REQUEST, categoryId: 'dose' });
+      await service.applyConfiguration(CONFIGURATION);
+      expect(await service.listPendingIds()).toEqual(['rabies']);
     });
 
     it('replaces a pending notification with the same id', async () => {

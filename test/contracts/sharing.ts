@@ -6,7 +6,7 @@ interface Subject<Service> {
   files: FileSystem;
 }
 
-interface SharingSubject extends Subject<SharingService> {
+interface ExportSubject<Service> extends Subject<Service> {
   /** The names of the files that have left the app, by sharing or saving. */
   listExportedNames(): string[];
 }
@@ -20,7 +20,7 @@ async function writeImages(files: FileSystem) {
 }
 
 export function describeSharingContract(
-  createSubject: (scenario: { isRefused?: boolean }) => Promise<SharingSubject>,
+  createSubject: (scenario: { isRefused?: boolean }) => Promise<ExportSubject<SharingService>>,
 ) {
   describe('SharingService contract', () => {
     it.each([1, 2])('shares %i files under their names', async (fileCount) => {
@@ -58,6 +58,27 @@ export function describeDocumentContract(
     it('returns null on cancellation', async () => {
       const { service } = await createSubject(null);
       expect(await service.pickFile()).toBeNull();
+    });
+  });
+}
+
+/** For the implementations whose `saveToDirectory` is not null. */
+export function describeSaveToDirectoryContract(
+  createSubject: () => Promise<ExportSubject<DocumentService>>,
+) {
+  describe('DocumentService saveToDirectory contract', () => {
+    it('saves the file under its name', async () => {
+      const { service, files, listExportedNames } = await createSubject();
+      const [path] = await writeImages(files);
+      expect(await service.saveToDirectory(path, 'image/png')).toBe('saved');
+      expect(listExportedNames()).toEqual([IMAGE_NAMES[0]]);
+    });
+
+    it('keeps the source file', async () => {
+      const { service, files } = await createSubject();
+      const [path] = await writeImages(files);
+      await service.saveToDirectory(path, 'image/png');
+      expect(await files.readBase64(path)).toBe('AQID');
     });
   });
 }

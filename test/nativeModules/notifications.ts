@@ -8,7 +8,14 @@ function getPermissionResponse(answer: 'granted' | 'denied' | null) {
 }
 
 function createInitialState() {
-  return { isRefused: false, answer: null, lastResponse: null, pending: new Map(), listeners: new Set() };
+  return {
+    isRefused: false,
+    answer: null,
+    allowsExactAlarms: false,
+    lastResponse: null,
+    pending: new Map(),
+    listeners: new Set(),
+  };
 }
 
 export function createNotificationModules() {
@@ -22,7 +29,11 @@ export function createNotificationModules() {
         state.answer = state.isRefused ? 'denied' : 'granted';
         return getPermissionResponse(state.answer);
       },
-      getExactAlarmPermissionsAsync: async () => ({ status: 'denied', granted: false }),
+      getExactAlarmPermissionsAsync: async () => ({ granted: state.allowsExactAlarms }),
+      async requestExactAlarmPermissionsAsync() {
+        state.allowsExactAlarms = !state.isRefused;
+        return { granted: state.allowsExactAlarms };
+      },
     },
     ExpoNotificationScheduler: {
       scheduleNotificationAsync: async (identifier, content, trigger) =>

@@ -4,7 +4,7 @@ import { filePickers } from '../../../test/nativeModules';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { describeDocumentContract } from '../../../test/contracts/sharing';
+import { describeDocumentContract, describeSaveToDirectoryContract } from '../../../test/contracts/sharing';
 import { documentService } from './documents';
 import { createFileSystem } from './fileSystem';
 
@@ -74,6 +74,12 @@ if (Platform.OS === 'android') {
         return file;
       });
     });
+
+    describeSaveToDirectoryContract(async () => ({
+      service: documentService,
+      files,
+      listExportedNames: () => directory.list().map(({ name }) => name),
+    }));
 
     it('copies a file of several chunks under its name', async () => {
       expect(await saveBackup()).toBe('saved');

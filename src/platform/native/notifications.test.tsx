@@ -1,14 +1,14 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { describeNotificationContract, REQUEST, RESPONSE } from '../../../test/contracts/notifications';
+import {
+  CONFIGURATION,
+  describeNotificationContract,
+  REQUEST,
+  RESPONSE,
+} from '../../../test/contracts/notifications';
 import { nativeModules, notificationCenter } from '../../../test/nativeModules';
 import { createNotificationService } from './notifications';
-
-const CONFIGURATION = {
-  channelNames: { vaccines: 'Vaccines', medications: 'Medications' },
-  categories: [{ id: 'dose', actions: [{ id: 'given', title: 'Given' }] }],
-};
 
 function toNativeResponse({ actionId, deliveredAt, data }) {
   const content = Platform.select({ ios: { data }, android: { dataString: JSON.stringify(data) } });
