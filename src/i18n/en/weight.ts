@@ -8,7 +8,7 @@ export const weight = {
   ranges: { title: 'Chart range', threeMonths: '3 months', year: 'Year', all: 'All' },
   empty: {
     title: 'No weights yet',
-    message: 'Weigh {{name}} now and then to see the trend over the years.',
+    message: 'Weigh {{name}} now and then to see the trend.',
     action: 'Add the first weight',
   },
   form: {

@@ -21,6 +21,6 @@ export const weight: Catalog['weight'] = {
     first: '{{name}}的第一次称重',
     previous: '上次 {{weight}}',
     trend: '近期趋势',
-    tip: '没有宠物秤？抱着{{name}}称一次，再减去自己的体重就好。',
+    tip: '没有宠物秤？抱着{{name}}称一次，再减去自己的体重。',
   },
 };
