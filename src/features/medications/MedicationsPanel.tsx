@@ -129,6 +129,7 @@ export function MedicationsPanel(): ReactElement {
   );
   const medications = currentQuery.data?.filter(({ schedule }) => schedule.petId === pet.id);
   const endedSchedules = endedQuery.data;
+  const hasRunningMedication = medications?.some(({ schedule }) => !hasEnded(schedule, today));
 
   // A list of doses that failed to refresh could offer a dose that has been given.
   if (!medications || !endedSchedules || currentQuery.isError)
@@ -149,7 +150,7 @@ export function MedicationsPanel(): ReactElement {
       ListHeaderComponent={
         <Column gap={16} style={{ paddingBottom: 8 }}>
           <CurrentMedications medications={medications} />
-          {medications.length === 0 && !pet.archivedOn && (
+          {!hasRunningMedication && !pet.archivedOn && (
             <NoMedicationState title={t('medications.empty.noneRunningTitle')} />
           )}
           {endedSchedules.length > 0 && <SectionTitle>{t('medications.panel.ended')}</SectionTitle>}

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { enterText, pickValue, press, startAppWithPet } from '../../../test/app';
 import { addCase } from '../../../test/illness';
-import { DETAIL_URL, readRows, startWithInsulin } from '../../../test/medicationScreens';
+import { addSchedule } from '../../../test/medications';
+import { DETAIL_URL, PANEL_URL, readRows, startWithInsulin } from '../../../test/medicationScreens';
 import { addPet } from '../../../test/store';
 
 describe('the form', () => {
@@ -64,4 +65,12 @@ test('Stop ends a schedule and its reminders', async () => {
   await press('Stop medication');
   expect(await screen.findByText('Ended')).toBeOnTheScreen();
   expect(services.notifications.pending.size).toBe(0);
+});
+
+test('the day after the only course ends, the panel says that none is running', async () => {
+  await startAppWithPet({
+    url: PANEL_URL,
+    seed: (store, pet) => addSchedule(store, pet, { endsOn: '2026-06-13' }),
+  });
+  expect(await screen.findByText('No medication right now')).toBeOnTheScreen();
 });
