@@ -1,6 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   compareDoses,
@@ -61,8 +63,20 @@ function DoseRow({ dose, state, lastGiven, onOpen }: DoseRowProps): ReactElement
         trailing={<Pill tone={tone} label={t(`medications.states.${dose.isExtra ? 'extra' : state}`)} />}
         onPress={onOpen}
       />
+      {state === 'missed' && (
+        <Column style={styles.actions}>
+          <Button
+            compact
+            icon={Pencil}
+            variant="secondary"
+            label={t('medications.fillIn')}
+            accessibilityLabel={t('medications.fillInDose', { name, time })}
+            onPress={onOpen}
+          />
+        </Column>
+      )}
       {!log && state !== 'missed' && (
-        <Column style={{ paddingHorizontal: 16, paddingBottom: 14 }}>
+        <Column style={styles.actions}>
           <Pair
             gap={8}
             first={
@@ -125,3 +139,5 @@ export function CurrentDoses({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ actions: { paddingHorizontal: 16, paddingBottom: 14 } });

@@ -19,6 +19,7 @@ import { Card, Column, Icon, Row, Text, useTheme } from '../../ui';
 const DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 const RING_RADIUS = 16;
 const RING_WIDTH = 5;
+const UNFILLED_OPACITY = 0.3;
 const FULL_TURN = 2 * Math.PI;
 
 function listTrackedDoses(medications: Medication[], date: CalendarDate): Dose[] {
@@ -31,8 +32,12 @@ function listTrackedDoses(medications: Medication[], date: CalendarDate): Dose[]
     .sort(compareDoses);
 }
 
-function countGiven(doses: Dose[]): number {
-  return doses.filter((dose) => dose.log?.status === 'given').length;
+function isGiven({ log }: Dose): boolean {
+  return log?.status === 'given';
+}
+
+function countGivenDoses(doses: Dose[]): number {
+  return doses.filter(isGiven).length;
 }
 
 /** One segment for each dose, filled once it is given. */
@@ -43,11 +48,12 @@ function DayRing({ doses }: { doses: Dose[] }): ReactElement {
     <Column align="center" justify="center" style={styles.ring}>
       <Svg width={RING_RADIUS * 2} height={RING_RADIUS * 2} style={StyleSheet.absoluteFill}>
         <G transform={`translate(${RING_RADIUS} ${RING_RADIUS})`}>
-          {doses.length === 0 && <Circle r={3} fill={colors.border} />}
+          {doses.length === 0 && <Circle r={3} fill={colors.textMuted} opacity={UNFILLED_OPACITY} />}
           {doses.map((dose, index) => (
             <Path
               key={getDoseId(dose)}
-              fill={dose.log?.status === 'given' ? colors.health : colors.border}
+              fill={isGiven(dose) ? colors.health : colors.textMuted}
+              opacity={isGiven(dose) ? 1 : UNFILLED_OPACITY}
               d={
                 arc().cornerRadius(2)({
                   innerRadius: RING_RADIUS - RING_WIDTH,
@@ -61,7 +67,7 @@ function DayRing({ doses }: { doses: Dose[] }): ReactElement {
           ))}
         </G>
       </Svg>
-      {doses.length > 0 && countGiven(doses) === doses.length && (
+      {doses.length > 0 && countGivenDoses(doses) === doses.length && (
         <Icon icon={Check} color="health" size={14} />
       )}
     </Column>
@@ -77,7 +83,7 @@ export function WeekCard({ medications, now }: { medications: Medication[]; now:
   const describeCount = (doses: Dose[]): string =>
     doses.length === 0
       ? t('medications.week.noDoses')
-      : t('medications.describe.given', { given: countGiven(doses), count: doses.length });
+      : t('medications.describe.given', { given: countGivenDoses(doses), count: doses.length });
 
   return (
     <Card>
@@ -86,7 +92,7 @@ export function WeekCard({ medications, now }: { medications: Medication[]; now:
       ) : (
         <Row wrap align="baseline" style={{ columnGap: 8 }}>
           <Text variant="largeTitle">
-            {t('medications.week.count', { given: countGiven(todayDoses), total: todayDoses.length })}
+            {t('medications.week.count', { given: countGivenDoses(todayDoses), total: todayDoses.length })}
           </Text>
           <Text color="textMuted">{t('medications.week.givenToday')}</Text>
         </Row>

@@ -96,9 +96,12 @@ describe('an unlogged morning dose in the evening', () => {
     expect(screen.queryByRole('button', { name: MORNING_BUTTON })).toBeNull();
   });
 
-  test('is filled in from Home', async () => {
-    const { services } = await startInEvening('/');
-    await press(/^Fill in: Insulin for Mochi/);
+  test.each([
+    ['Home', '/', /^Fill in: Insulin for Mochi/],
+    ['Health', PANEL_URL, /^Fill in: Insulin, /],
+  ])('is filled in from %s', async (_screenName, url, buttonName) => {
+    const { services } = await startInEvening(url);
+    await press(buttonName);
     await press('Skipped', 'radio');
     await press('Save');
     expect(await readLogs(services)).toEqual([['2026-06-14', '08:00', 'skipped']]);

@@ -15,6 +15,7 @@ export const medications = {
   markGiven: 'Given: {{name}}, {{time}}',
   markGivenForPet: 'Given: {{name}} for {{pet}}, {{time}}',
   fillIn: 'Fill in',
+  fillInDose: 'Fill in: {{name}}, {{time}}',
   fillInForPet: 'Fill in: {{name}} for {{pet}}, {{time}}',
   markSkipped: 'Skip: {{name}}, {{time}}',
   logged: { given: '{{name}} marked as given', skipped: '{{name}} marked as skipped' },

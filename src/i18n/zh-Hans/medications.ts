@@ -17,6 +17,7 @@ export const medications: Catalog['medications'] = {
   markGiven: '确认给药：{{name}}，{{time}}',
   markGivenForPet: '确认给药：{{pet}}的{{name}}，{{time}}',
   fillIn: '补记',
+  fillInDose: '补记：{{name}}，{{time}}',
   fillInForPet: '补记：{{pet}}的{{name}}，{{time}}',
   markSkipped: '跳过：{{name}}，{{time}}',
   logged: { given: '已记录给药：{{name}}', skipped: '已跳过：{{name}}' },
