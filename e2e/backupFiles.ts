@@ -6,8 +6,7 @@ export const EXAMPLE_BACKUP = JSON.parse(readFileSync('test/fixtures/backup-exam
 
 /** Taps the button `label` and gives `backup` to the file chooser that it opens. */
 export async function chooseBackup(preview: Preview, backup, label = preview.t('backup.import.chooseFile')) {
-  const [chooser] = await Promise.all([preview.page.waitForEvent('filechooser'), preview.tap(label)]);
-  await chooser.setFiles({
+  await preview.chooseFiles(label, {
     name: 'backup.json',
     mimeType: 'application/json',
     buffer: Buffer.from(JSON.stringify(backup)),

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { test as base, expect, type Page, type TestInfo } from '@playwright/test';
 
 import { createI18n } from '../src/i18n/createI18n';
@@ -58,6 +60,28 @@ export class Preview {
   async pickValue(label, value) {
     await this.tap(new RegExp(`^${label}, `));
     await this.page.getByLabel(label, { exact: true }).fill(value);
+  }
+
+  /** Taps the button `name` and gives `files` to the file chooser that it opens. */
+  async chooseFiles(name, files) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(name)]);
+    await chooser.setFiles(files);
+  }
+
+  /** Adds `photoCount` photos from the library. Each is a screenshot of the page. */
+  async addPhotos(photoCount) {
+    const image = { mimeType: 'image/png', buffer: await this.page.screenshot() };
+    const files = Array.from({ length: photoCount }, (_, index) => ({ ...image, name: `${index}.png` }));
+    await this.chooseFiles(this.t('common.photos.library'), files);
+  }
+
+  /** Taps the button `name` and returns the file that it shares, which the preview downloads. */
+  async shareFile(name) {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download', { timeout: 60_000 }),
+      this.tap(name),
+    ]);
+    return { fileName: download.suggestedFilename(), content: await readFile(await download.path(), 'utf8') };
   }
 
   async injectFault(fault) {

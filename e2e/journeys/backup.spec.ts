@@ -1,30 +1,29 @@
-import { readFileSync } from 'node:fs';
-
 import { chooseBackup, EXAMPLE_BACKUP } from '../backupFiles';
 import { expect, type Preview, test } from '../preview';
 
 async function exportFromSettings(preview: Preview) {
-  const [download] = await Promise.all([preview.page.waitForEvent('download'), preview.tap(/^Export JSON/)]);
-  expect(download.suggestedFilename()).toBe('pet-records-20260614.json');
-  const { exportedAt, ...contents } = JSON.parse(readFileSync(await download.path(), 'utf8'));
-  return { exportedAt, contents };
+  const { fileName, content } = await preview.shareFile(/^Export JSON/);
+  expect(fileName).toBe('pet-records-20260614.json');
+  const { exportedAt, ...records } = JSON.parse(content);
+  return { exportedAt, records };
 }
 
 test('a backup restores every record and photo on a new install', async ({ preview }) => {
   await preview.open('/settings', { dataset: 'sample' });
-  const { exportedAt, contents } = await exportFromSettings(preview);
-  expect(contents.photos.length).toBeGreaterThan(0);
+  const { exportedAt, records } = await exportFromSettings(preview);
+  expect(records.photos.length).toBeGreaterThan(0);
 
+  // The session would otherwise keep the `dataset` option and seed the new storage.
   await preview.page.evaluate(() => sessionStorage.clear());
   await preview.open('/', { storage: 'new-phone' });
   await preview.tap('Restore from a backup');
-  await chooseBackup(preview, { exportedAt, ...contents });
+  await chooseBackup(preview, { exportedAt, ...records });
   await preview.tap('Restore');
   await preview.tap('Go to Home');
   await expect(preview.getControl(/^Switch pet/)).toBeVisible();
 
   await preview.open('/settings');
-  expect((await exportFromSettings(preview)).contents).toEqual(contents);
+  expect((await exportFromSettings(preview)).records).toEqual(records);
 });
 
 test('a reload before the confirmation keeps the data and allows another import', async ({ preview }) => {

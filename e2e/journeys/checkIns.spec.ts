@@ -1,16 +1,6 @@
 import { expect, test } from '../preview';
 
-async function addPhotos(preview, count) {
-  const image = { mimeType: 'image/png', buffer: await preview.page.screenshot() };
-  const fileChooser = preview.page.waitForEvent('filechooser');
-  await preview.tap('Library');
-  await (
-    await fileChooser
-  ).setFiles(Array.from({ length: count }, (_, index) => ({ ...image, name: `${index}.png` })));
-  await expect(preview.getControl(`Open photo ${count} of ${count}`)).toBeVisible();
-}
-
-async function dragFinger(page, x, fromY, toY) {
+async function dragUp(page, x, fromY, toY) {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y: fromY }] });
   for (let y = fromY; y > toY; y -= 40) {
@@ -34,11 +24,13 @@ test('with outside requests blocked, a check-in with photos gets a photo pin tha
   await preview.enterText('Place name', 'Su Causeway');
   await preview.enterText('City', 'hangz');
   await preview.tap('Hangzhou · Zhejiang, China');
-  await addPhotos(preview, 2);
+  await preview.addPhotos(2);
+  await expect(preview.getControl('Open photo 2 of 2')).toBeVisible();
   await preview.tap('Save');
 
   const pin = preview.getControl('Su Causeway, Park');
   await expect(pin).toBeInViewport();
+  // The pin shows the thumbnail, whose long edge is 640 pixels.
   await expect(pin.locator('img')).toHaveJSProperty('naturalHeight', 640);
   await pin.click();
   await expect(preview.getControl('Open photo 2 of 2')).toBeVisible();
@@ -69,7 +61,7 @@ test('dragging the title up expands the list', async ({ preview, page }) => {
   await preview.open('/map', { dataset: 'sample' });
   await waitForMap(page);
   const title = preview.getControl('26 check-ins');
-  await dragFinger(page, 150, (await title.boundingBox()).y + 30, 200);
+  await dragUp(page, 150, (await title.boundingBox()).y + 30, 200);
 
   await expect(title).toHaveAttribute('aria-expanded', 'true');
   await expect(page.getByTestId('check-in-row').nth(4)).toBeInViewport();

@@ -1,6 +1,6 @@
 import { expect, test } from '../preview';
 
-/** Counts the clicks that reach the page from now on, and returns the function that reads the count. */
+/** Counts the taps that reach the page from now on, and returns the function that reads the count. */
 async function startCountingTaps(page) {
   const counter = await page.evaluateHandle(() => {
     const state = { tapCount: 0 };
@@ -13,10 +13,7 @@ async function startCountingTaps(page) {
 test('a pet, a vaccine, a weight and an expense are all there after a reload', async ({ preview, page }) => {
   await preview.open();
   await preview.tap('Add your first pet');
-  const fileChooser = page.waitForEvent('filechooser');
-  const avatar = await page.screenshot();
-  await preview.tap('Library');
-  await (await fileChooser).setFiles({ name: 'avatar.png', mimeType: 'image/png', buffer: avatar });
+  await preview.addPhotos(1);
   await preview.enterText('Name', 'Mochi');
   await preview.pickValue('Came home', '2026-06-05');
   await preview.getControl('Remove photo').waitFor();
@@ -42,6 +39,7 @@ test('a pet, a vaccine, a weight and an expense are all there after a reload', a
   await expect(preview.getControl(/^Vaccines/)).toContainText('External parasite');
   await expect(preview.getControl(/^Month spend/)).toContainText('£19.99');
   await expect(preview.getControl(/days together/)).toContainText(/^10days together/);
+  // The thumbnail of a 390 × 844 photo is 296 × 640.
   await expect(preview.getControl('Mochi’s profile').locator('img')).toHaveJSProperty('naturalWidth', 296);
   await preview.tap(/^Vaccines/);
   await preview.tap('Weight', 'tab');

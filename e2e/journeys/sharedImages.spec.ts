@@ -2,7 +2,23 @@ import { readFileSync } from 'node:fs';
 
 import { expect, type Preview, test } from '../preview';
 
-/** Taps `buttonName`, and returns the size and the number of distinct colours of each exported image. */
+/** Decodes the PNG at `path` in the browser, and returns its size and its number of distinct colours. */
+function measureImage(page, path) {
+  return page.evaluate(
+    async (dataUrl) => {
+      const response = await fetch(dataUrl);
+      const bitmap = await createImageBitmap(await response.blob());
+      const { width, height } = bitmap;
+      const context = new OffscreenCanvas(width, height).getContext('2d');
+      context.drawImage(bitmap, 0, 0);
+      const pixels = new Uint32Array(context.getImageData(0, 0, width, height).data.buffer);
+      return { width, height, colorCount: new Set(pixels).size };
+    },
+    `data:image/png;base64,${readFileSync(path, 'base64')}`,
+  );
+}
+
+/** Taps `buttonName`, saves each exported image in `dist/exports/<outputName>` and returns its measurements. */
 async function exportImages(preview: Preview, buttonName, outputName) {
   const { page } = preview;
   const downloads = [];
@@ -15,25 +31,14 @@ async function exportImages(preview: Preview, buttonName, outputName) {
   for (const download of downloads) {
     const path = `dist/exports/${outputName}/${download.suggestedFilename()}`;
     await download.saveAs(path);
-    images.push(
-      await page.evaluate(
-        async (base64) => {
-          const bitmap = await createImageBitmap(
-            await (await fetch(`data:image/png;base64,${base64}`)).blob(),
-          );
-          const context = new OffscreenCanvas(bitmap.width, bitmap.height).getContext('2d');
-          context.drawImage(bitmap, 0, 0);
-          const pixels = new Uint32Array(context.getImageData(0, 0, bitmap.width, bitmap.height).data.buffer);
-          return { width: bitmap.width, height: bitmap.height, colorCount: new Set(pixels).size };
-        },
-        readFileSync(path, 'base64'),
-      ),
-    );
+    images.push(await measureImage(page, path));
   }
   return images;
 }
 
-function expectFullPages(images) {
+/** A blank page has a handful of colours; antialiased text alone gives hundreds. */
+function expectRenderedPages(images, expectedCount) {
+  expect(images).toHaveLength(expectedCount);
   for (const image of images) {
     expect(image).toMatchObject({ width: 1080, height: 1440 });
     expect(image.colorCount).toBeGreaterThan(100);
@@ -43,8 +48,7 @@ function expectFullPages(images) {
 test('a full year exports seven pages', async ({ preview }) => {
   await preview.open('/memoir?year=2025', { dataset: 'sample' });
   const images = await exportImages(preview, 'Export and share', 'full');
-  expect(images).toHaveLength(7);
-  expectFullPages(images);
+  expectRenderedPages(images, 7);
 });
 
 test('a year with one weight exports seven pages', async ({ preview }) => {
@@ -55,8 +59,7 @@ test('a year with one weight exports seven pages', async ({ preview }) => {
   await preview.page.getByText('Saved').waitFor();
   await preview.open('/memoir', { dataset: 'emptyPet' });
   const images = await exportImages(preview, 'Export and share', 'sparse');
-  expect(images).toHaveLength(7);
-  expectFullPages(images);
+  expectRenderedPages(images, 7);
 });
 
 test('a year in one city exports seven pages', async ({ preview }) => {
@@ -65,8 +68,7 @@ test('a year in one city exports seven pages', async ({ preview }) => {
   await preview.getControl('Home', 'tab').waitFor();
   await preview.open('/memoir?year=2023', { dataset: 'sample' });
   const images = await exportImages(preview, 'Export and share', 'one-city');
-  expect(images).toHaveLength(7);
-  expectFullPages(images);
+  expectRenderedPages(images, 7);
 });
 
 test('a crowded year continues on more pages', async ({ preview }) => {
@@ -80,8 +82,7 @@ test('a crowded year continues on more pages', async ({ preview }) => {
   await preview.tap('Save');
   const images = await exportImages(preview, 'Export and share', 'crowded');
   // The cities and the badges take two pages each, and the note four.
-  expect(images).toHaveLength(12);
-  expectFullPages(images);
+  expectRenderedPages(images, 12);
 });
 
 test.describe('in Chinese', () => {
@@ -94,14 +95,12 @@ test.describe('in Chinese', () => {
     await preview.getControl('切换宠物，当前是汤圆').waitFor();
     await preview.tap(/^回忆录/);
     const images = await exportImages(preview, '导出并分享', 'chinese');
-    expect(images).toHaveLength(7);
-    expectFullPages(images);
+    expectRenderedPages(images, 7);
   });
 });
 
 test('the profile card exports one image at three times its size on screen', async ({ preview }) => {
   await preview.open('/profile-card', { dataset: 'sample' });
   const images = await exportImages(preview, 'Share', 'card');
-  expect(images).toHaveLength(1);
-  expectFullPages(images);
+  expectRenderedPages(images, 1);
 });

@@ -1,17 +1,18 @@
-import { expect, test } from '../preview';
+import { expect, type Preview, test } from '../preview';
 
-test('a first dose has reminders, and its reminder opens the vaccines after a restart', async ({
-  preview,
-  page,
-}) => {
+/** Saves a first dose and returns its reminders: the lead day, the due day and a week later. */
+async function addDoseWithReminders(preview: Preview) {
   await preview.open('/health', { dataset: 'emptyPet' });
   await preview.tap('Add dose');
   await preview.tap('External parasite', 'radio');
   await preview.tap('Save');
-  const listReminders = () => page.evaluate(() => window.previewControls.listPendingNotifications());
+  const listReminders = () => preview.page.evaluate(() => window.previewControls.listPendingNotifications());
   await expect.poll(listReminders).toHaveLength(3);
+  return listReminders();
+}
 
-  const [{ data }] = await listReminders();
+test('a reminder that launches the app opens the vaccines', async ({ preview, page }) => {
+  const [{ data }] = await addDoseWithReminders(preview);
   await page.evaluate((response) => window.previewControls.setLaunchResponse(response), { data });
   await preview.open('/');
   await expect(preview.getControl(/^External parasite Due 14 July/)).toBeVisible();

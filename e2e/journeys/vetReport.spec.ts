@@ -1,20 +1,16 @@
-import { readFile } from 'node:fs/promises';
-
 import { extractText } from 'unpdf';
 
 import { expect, test } from '../preview';
 
 /** The preview's stand-in PDF holds the report's HTML. This prints it to `dist/reports/<name>.pdf`. */
-async function printReport(preview, name, buttonLabel = 'Create PDF') {
-  const downloadEvent = preview.page.waitForEvent('download', { timeout: 60_000 });
-  await preview.tap(buttonLabel);
-  const download = await downloadEvent;
+async function printReport(preview, name) {
+  const { fileName, content } = await preview.shareFile(preview.t('vetReport.create'));
   const page = await preview.page.context().newPage();
-  await page.setContent(await readFile(await download.path(), 'utf8'));
+  await page.setContent(content);
   const pdf = await page.pdf({ path: `dist/reports/${name}.pdf`, preferCSSPageSize: true });
   const { text: pages } = await extractText(new Uint8Array(pdf));
   return {
-    fileName: download.suggestedFilename(),
+    fileName,
     pages,
     text: pages.join(' ').normalize('NFKC').replace(/\s+/g, ' '),
   };
@@ -23,9 +19,8 @@ async function printReport(preview, name, buttonLabel = 'Create PDF') {
 test('the full report has every section in order, as selectable text', async ({ preview }) => {
   await preview.open('/health', { dataset: 'sample' });
   await preview.tap('Vet report');
-  const { fileName, text, pages } = await printReport(preview, 'full');
+  const { text, pages } = await printReport(preview, 'full');
 
-  expect(fileName).toBe('Mochi-Vet-report-2026-06-14.pdf');
   const expectedInOrder = [
     '999 000 012 345 678',
     'Allergies Grass pollen',
@@ -58,16 +53,29 @@ test('the report of one case leaves out the entries of other cases', async ({ pr
   expect(text).not.toContain('Probiotic paste');
 });
 
-test('a pet without records, named like markup, gets one page', async ({ preview }) => {
+test('the file is named after the pet and the date', async ({ preview }) => {
+  await preview.open('/vet-report', { dataset: 'emptyPet' });
+  const { fileName } = await preview.shareFile('Create PDF');
+
+  expect(fileName).toBe('Mochi-Vet-report-2026-06-14.pdf');
+});
+
+test('a pet without records gets one page', async ({ preview }) => {
+  await preview.open('/vet-report', { dataset: 'emptyPet' });
+  const { pages } = await printReport(preview, 'sparse');
+
+  expect(pages).toHaveLength(1);
+});
+
+test('a name that looks like markup is printed as text', async ({ preview }) => {
   await preview.open();
   await preview.tap('Add your first pet');
   await preview.enterText('Name', '</style><b>&"');
   await preview.tap('Save');
   await preview.tap('Health', 'tab');
   await preview.tap('Vet report');
-  const { pages, text } = await printReport(preview, 'sparse');
+  const { text } = await printReport(preview, 'markup');
 
-  expect(pages).toHaveLength(1);
   expect(text).toContain('</style><b>&"');
 });
 
@@ -91,7 +99,7 @@ test.describe('in Chinese', () => {
 
   test("the report keeps the owner's text", async ({ preview }) => {
     await preview.open('/vet-report?petId=tangyuan', { dataset: 'sample' });
-    const { fileName, text } = await printReport(preview, 'chinese', '生成 PDF');
+    const { fileName, text } = await printReport(preview, 'chinese');
 
     expect(fileName).toBe('汤圆-就诊报告-2026-06-14.pdf');
     expect(text).toContain('对阿莫西林过敏');
