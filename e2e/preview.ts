@@ -17,8 +17,9 @@ export class Preview {
   constructor(
     readonly page: Page,
     private readonly testInfo: TestInfo,
+    locale: string,
   ) {
-    this.t = createI18n(testInfo.project.use.locale === 'zh-CN' ? 'zh-Hans' : 'en').t;
+    this.t = createI18n(locale === 'zh-CN' ? 'zh-Hans' : 'en').t;
   }
 
   /** Loads `path`. `options` are the URL options in `dev/previewOptions.ts`. */
@@ -121,7 +122,7 @@ async function emulateSafeAreas(page: Page) {
 
 /** Every test runs offline at a fixed date, and fails on an uncaught error or a console error. */
 export const test = base.extend<{ preview: Preview }>({
-  preview: async ({ page, context }, runTest, testInfo) => {
+  preview: async ({ page, context, locale }, runTest, testInfo) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(String(error.stack)));
     page.on('console', (message) => {
@@ -135,7 +136,7 @@ export const test = base.extend<{ preview: Preview }>({
     );
     await page.clock.setSystemTime(FIXED_TIME);
     await emulateSafeAreas(page);
-    await runTest(new Preview(page, testInfo));
+    await runTest(new Preview(page, testInfo, locale));
     expect(errors).toEqual([]);
   },
 });
