@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { createRequiredContext } from '../../platform/createRequiredContext';
 import {
@@ -35,12 +36,12 @@ export function TabHeader({ title, addAction, secondaryAction }: TabHeaderProps)
   const isPortraitAmbiguous = usePets().some(({ id, species }) => id !== pet.id && species === pet.species);
   return (
     <Row gap={8} style={[screenStyles.header, { pointerEvents: 'box-none' }]}>
-      <Column style={{ flexShrink: 1, marginRight: 'auto' }}>
+      <Column style={[styles.titles, isPortraitAmbiguous && styles.twoLineTitles]}>
         <Text role="heading" variant="largeTitle" numberOfLines={1} maxScale={1.1}>
           {title}
         </Text>
         {isPortraitAmbiguous && (
-          <Text variant="caption" strong color="textMuted" numberOfLines={1} maxScale={1.3}>
+          <Text variant="caption" strong color="textMuted" numberOfLines={1} maxScale={1.1}>
             {pet.name}
           </Text>
         )}
@@ -57,3 +58,9 @@ export function TabHeader({ title, addAction, secondaryAction }: TabHeaderProps)
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  titles: { flexShrink: 1, marginRight: 'auto' },
+  // Extends into the header's padding, because the map's panel relies on the header's height.
+  twoLineTitles: { marginTop: -8, marginBottom: -4 },
+});
