@@ -83,6 +83,8 @@ test('extreme content', async ({ preview }) => {
 test('fifteen years', async ({ preview }) => {
   await preview.open('/map', { dataset: 'fifteenYears' });
   await captureWithMap(preview, 'map-fifteen-years');
+  await preview.tap(preview.t('checkIns.checkInCount', { count: 1_050 }));
+  await preview.capture('map-list-fifteen-years');
 });
 
 async function openMapWithFault(preview, fault) {

@@ -9,7 +9,7 @@ import { useLiveQuery } from '../../data/hooks';
 import { checkInCountQuery, type CheckInPin, checkInPinsQuery } from '../../data/repositories/checkIns';
 import type { Viewport } from '../../domain/geography/camera';
 import { usePlatform } from '../../platform/PlatformContext';
-import { ScrollContent, useTheme } from '../../ui';
+import { screenStyles, ScrollContent, useTheme } from '../../ui';
 import { EmptyState, QueryFallback, TabHeader, useCurrentPet } from '../common';
 import { FilterChips } from './FilterChips';
 import { CheckInsPanel } from './list/CheckInsPanel';
@@ -20,14 +20,12 @@ import { HeaderScrim } from './map/HeaderScrim';
 import { type MapFilters, toPinFilter } from './mapFilters';
 import { openNewCheckIn } from './routes';
 
-/** The title row, the chips and the gap below them. */
-const HEADER_HEIGHT = { regular: 120, largeText: 128 };
+/** The chips and the gap below them. */
+const CHIPS_HEIGHT = { regular: 56, largeText: 64 };
 /** The panel's title and one row; with large text, only the title. */
 const COLLAPSED_PANEL_HEIGHT = { regular: 144, largeText: 60 };
 /** Fits an illustration, a message and a button. */
 const MESSAGE_PANEL_HEIGHT = 390;
-/** A message hides the chips, and may take their space. */
-const CHIPS_HEIGHT = 56;
 const NO_PINS: CheckInPin[] = [];
 
 function PetMap(): ReactElement {
@@ -37,6 +35,7 @@ function PetMap(): ReactElement {
   const insets = useSafeAreaInsets();
   const textSize = useTheme().isLargeText ? 'largeText' : 'regular';
   const [viewport, setViewport] = useState<Viewport>(useWindowDimensions());
+  const [titleHeight, setTitleHeight] = useState<number>(screenStyles.header.minHeight);
   const [filters, setFilters] = useState<MapFilters>({});
   const [panelView, setPanelView] = useState<'collapsed' | 'checkIns' | 'cities'>('collapsed');
   const totalCount = useLiveQuery(checkInCountQuery, { petId: pet.id });
@@ -44,10 +43,11 @@ function PetMap(): ReactElement {
 
   const hasFailed = totalCount.isError || pins.isError;
   const showsMessage = hasFailed || totalCount.data === 0;
-  const topInset = insets.top + HEADER_HEIGHT[textSize];
+  const topInset = insets.top + titleHeight + CHIPS_HEIGHT[textSize];
   const expandedHeight = viewport.height - topInset;
+  // A message hides the chips, and may take their space.
   const collapsedHeight = showsMessage
-    ? Math.min(MESSAGE_PANEL_HEIGHT, expandedHeight + CHIPS_HEIGHT)
+    ? Math.min(MESSAGE_PANEL_HEIGHT, expandedHeight + CHIPS_HEIGHT[textSize])
     : COLLAPSED_PANEL_HEIGHT[textSize];
   const layout = {
     collapsedHeight,
@@ -124,10 +124,15 @@ function PetMap(): ReactElement {
           pointerEvents: 'box-none',
         }}
       >
-        <TabHeader
-          title={t('common.tabs.map')}
-          addAction={{ label: t('checkIns.add'), onPress: () => openNewCheckIn() }}
-        />
+        <View
+          style={{ pointerEvents: 'box-none' }}
+          onLayout={({ nativeEvent: { layout: size } }) => size.height > 0 && setTitleHeight(size.height)}
+        >
+          <TabHeader
+            title={t('common.tabs.map')}
+            addAction={{ label: t('checkIns.add'), onPress: () => openNewCheckIn() }}
+          />
+        </View>
         {!showsMessage && (
           <FilterChips
             filters={filters}
