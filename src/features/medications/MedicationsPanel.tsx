@@ -21,6 +21,7 @@ import {
   ScrollContent,
   Section,
   SectionTitle,
+  useTheme,
 } from '../../ui';
 import { EmptyState, getRecordHref, QueryFallback, useCurrentDate, useCurrentPet } from '../common';
 import { CurrentDoses } from './CurrentDoses';
@@ -41,10 +42,11 @@ function ScheduleRow({
   note: string;
   isEnded?: boolean;
 }): ReactElement {
+  const { isLargeText } = useTheme();
   return (
     <ListRow
       showsChevron
-      leading={<IconTile icon={PillIcon} tone={isEnded ? 'neutral' : 'badges'} />}
+      leading={!isLargeText && <IconTile icon={PillIcon} tone={isEnded ? 'neutral' : 'badges'} />}
       title={schedule.name}
       subtitle={subtitle}
       note={note}
