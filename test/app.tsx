@@ -54,7 +54,7 @@ export async function restartApp(services, initialUrl = '/') {
   return startApp(services, initialUrl);
 }
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   await userEvent.press(await screen.findByRole(role, { name }));
   await waitUntilIdle();
 }
@@ -66,7 +66,7 @@ export async function enterText(label, text) {
 
 /** Sets a date (`YYYY-MM-DD`) or time (`HH:mm`) row through its picker. */
 export async function pickValue(label, value) {
-  await press(new RegExp(`^${label}, `));
+  await pressControl(new RegExp(`^${label}, `));
   await enterText(`${label} picker`, value);
 }
 

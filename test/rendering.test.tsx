@@ -2,7 +2,7 @@ import { diaryEntriesQuery } from '../src/data/repositories/diary';
 import { monthExpensesQuery } from '../src/data/repositories/expenses';
 import { timelineQuery } from '../src/data/repositories/timeline';
 import { saveRecord } from '../src/data/write';
-import { enterText, press, startAppWithPet } from './app';
+import { enterText, pressControl, startAppWithPet } from './app';
 import { addDiaryEntry } from './diaryEntries';
 
 /** Called for each commit in which a list, or a component inside it, rendered. */
@@ -34,9 +34,9 @@ async function addRecords(store, pet) {
 }
 
 async function saveExpense() {
-  await press('Add expense');
+  await pressControl('Add expense');
   await enterText('Amount', '12');
-  await press('Save');
+  await pressControl('Save');
 }
 
 test.each([
@@ -46,7 +46,7 @@ test.each([
 ])('typing in a form does not render the list of %s', async (url, addLabel, fieldLabel) => {
   mockOnListRender.mockClear();
   await startAppWithPet({ url, seed: addRecords });
-  await press(addLabel);
+  await pressControl(addLabel);
   const renderCount = mockOnListRender.mock.calls.length;
 
   await enterText(fieldLabel, '1');
@@ -68,9 +68,9 @@ test('a save refetches the mounted list once', async () => {
 test('a save does not refetch a screen that has been closed', async () => {
   const runSpy = jest.spyOn(timelineQuery, 'run');
   await startAppWithPet({ seed: addRecords });
-  await press(/^Timeline/);
-  await press('Back');
-  await press('Expenses', 'tab');
+  await pressControl(/^Timeline/);
+  await pressControl('Back');
+  await pressControl('Expenses', 'tab');
   expect(runSpy).toHaveBeenCalledTimes(1);
 
   await saveExpense();
@@ -81,7 +81,7 @@ test('a save does not refetch a screen that has been closed', async () => {
 test('a save does not refetch a mounted screen that reads other tables', async () => {
   const runSpy = jest.spyOn(diaryEntriesQuery, 'run');
   await startAppWithPet({ url: '/diary', seed: addRecords });
-  await press('Expenses', 'tab');
+  await pressControl('Expenses', 'tab');
   expect(runSpy).toHaveBeenCalledTimes(1);
 
   await saveExpense();

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { act, screen } from '@testing-library/react-native';
 
 import { checkAllBadges } from '../../src/data/write';
-import { press, startApp, withStore } from '../app';
+import { pressControl, startApp, withStore } from '../app';
 import { createTestServices } from '../testServices';
 import { EXAMPLE_PATH, importFile } from './backupFiles';
 
@@ -26,7 +26,7 @@ export async function startAppWithExample(url = '/settings', services = createTe
 
 export async function chooseFile(services, path) {
   services.documents.pickFile.mockResolvedValue(path);
-  await press('Choose a file');
+  await pressControl('Choose a file');
 }
 
 export function readSharedBackup(services) {

@@ -5,7 +5,7 @@ import { resolve } from 'node:path';
 
 import { act, screen } from '@testing-library/react-native';
 
-import { press, startApp, waitUntilIdle, withStore } from '../app';
+import { pressControl, startApp, waitUntilIdle, withStore } from '../app';
 import { createTestServices } from '../testServices';
 
 const DEFERRED_PATTERNS = [
@@ -62,6 +62,6 @@ test('start-up evaluates no deferred module and reads no asset until the map ope
   expect(evaluatedModules).toEqual([]);
   expect(services.assets.readText).not.toHaveBeenCalled();
 
-  await press('Map', 'tab');
+  await pressControl('Map', 'tab');
   expect(evaluatedModules).toContain('src/features/check-ins/MapScreen.tsx');
 });

@@ -2,7 +2,7 @@ import { existsSync, rmSync } from 'node:fs';
 
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { press, restartApp, startAppWithPet, withStore } from '../../../test/app';
+import { pressControl, restartApp, startAppWithPet, withStore } from '../../../test/app';
 import { listTemporaryFiles } from '../../../test/backup/backupFiles';
 import {
   EXPORT_ROW,
@@ -17,15 +17,15 @@ import { createTestServices } from '../../../test/testServices';
 test('photos are included by default, and the size is estimated', async () => {
   const services = await startAppWithExample();
   expect(await waitForText(/^About [\d.]+ KB with photos$/)).toBeOnTheScreen();
-  await press(EXPORT_ROW);
+  await pressControl(EXPORT_ROW);
   await waitForText('pet-records-20260614.json');
   expect(readSharedBackup(services).photos).toHaveLength(1);
 });
 
 test('photos are left out when the option is off', async () => {
   const services = await startAppWithExample();
-  await press(/^Include photos/, 'switch');
-  await press(EXPORT_ROW);
+  await pressControl(/^Include photos/, 'switch');
+  await pressControl(EXPORT_ROW);
   await waitForText('Backup exported');
   expect(readSharedBackup(services)).not.toHaveProperty('photos');
 });
@@ -36,9 +36,9 @@ test.each([
 ])('after a share that is %s, Settings shows the matching last export', async (result, title, expected) => {
   const { services } = await startAppWithPet({ url: '/settings' });
   services.sharing.shareFiles.mockResolvedValue(result);
-  await press(EXPORT_ROW);
+  await pressControl(EXPORT_ROW);
   await waitForText(title);
-  await press('Back');
+  await pressControl('Back');
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
@@ -50,10 +50,10 @@ test.each([
   async (answer, expected) => {
     const { services } = await startAppWithPet({ url: '/settings' });
     services.sharing.shareFiles.mockResolvedValue('unknown');
-    await press(EXPORT_ROW);
+    await pressControl(EXPORT_ROW);
     await waitForText('Did you send the backup?');
-    await press(answer);
-    await press('Back');
+    await pressControl(answer);
+    await pressControl('Back');
     expect(screen.getByText(expected)).toBeOnTheScreen();
   },
 );
@@ -61,9 +61,9 @@ test.each([
 test('a failed share is reported and can be repeated', async () => {
   const services = await startAppWithExample();
   services.sharing.shareFiles.mockRejectedValueOnce(new Error('No activity'));
-  await press(EXPORT_ROW);
+  await pressControl(EXPORT_ROW);
   await waitForText(/could not be saved there/);
-  await press('Share the backup');
+  await pressControl('Share the backup');
   expect(screen.getByText('Backup exported')).toBeOnTheScreen();
 });
 
@@ -71,7 +71,7 @@ test('the backup goes to a chosen directory where the platform offers one', asyn
   const services = createTestServices();
   services.documents.saveToDirectory = jest.fn(async () => 'saved');
   await startAppWithExample('/settings', services);
-  await press(/^Save to a folder/);
+  await pressControl(/^Save to a folder/);
   await waitForText('Backup exported');
   expect(services.documents.saveToDirectory).toHaveBeenCalledWith(
     expect.stringMatching(/20260614\.json$/),
@@ -83,7 +83,7 @@ test('the backup goes to a chosen directory where the platform offers one', asyn
 test('a running export shows progress and keeps the screen awake', async () => {
   const services = await startAppWithExample();
   const resumeFileReads = pauseFileReads(services);
-  await press(EXPORT_ROW);
+  await pressControl(EXPORT_ROW);
   expect(screen.getByRole('progressbar', { name: 'Packing up your records' })).toBeOnTheScreen();
   expect(services.device.keepAwakeDuring).toHaveBeenCalledTimes(1);
   await resumeFileReads();
@@ -93,8 +93,8 @@ test('a running export shows progress and keeps the screen awake', async () => {
 test('a cancelled export shares nothing', async () => {
   const services = await startAppWithExample();
   const resumeFileReads = pauseFileReads(services);
-  await press(EXPORT_ROW);
-  await press('Cancel');
+  await pressControl(EXPORT_ROW);
+  await pressControl('Cancel');
   await resumeFileReads();
   await withStore(services, (store) =>
     waitFor(() => expect(listTemporaryFiles(store)).toEqual([]), WAIT_OPTIONS),
@@ -105,23 +105,23 @@ test('a cancelled export shares nothing', async () => {
 test('a missing photo is reported', async () => {
   const services = await startAppWithExample();
   await withStore(services, (store) => rmSync(store.photos.getPhotoPath('photos/beach-1.jpg')));
-  await press(EXPORT_ROW);
+  await pressControl(EXPORT_ROW);
   expect(await waitForText(/^1 photo is no longer on this phone/)).toBeOnTheScreen();
 });
 
 test('a full phone is reported, and the export can be repeated without photos', async () => {
   const services = await startAppWithExample();
   jest.spyOn(services.fileSystem, 'getFreeSpace').mockResolvedValueOnce(0);
-  await press(EXPORT_ROW);
+  await pressControl(EXPORT_ROW);
   await waitForText(/out of storage/);
-  await press('Export without photos');
+  await pressControl('Export without photos');
   await waitForText('Backup exported');
   expect(readSharedBackup(services)).not.toHaveProperty('photos');
 });
 
 test('the exported file is deleted after the next start', async () => {
   const services = await startAppWithExample();
-  await press(EXPORT_ROW);
+  await pressControl(EXPORT_ROW);
   await waitForText('Backup exported');
   await restartApp(services);
   await act(() => jest.advanceTimersByTimeAsync(5_000));
@@ -145,15 +145,15 @@ describe("Home's export prompt", () => {
 
   test('disappears after an export', async () => {
     await startAppWithPet({ pet: oldPet });
-    await press('Export now');
+    await pressControl('Export now');
     await waitForText('Backup exported');
-    await press('Done');
+    await pressControl('Done');
     expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
   });
 
   test('stays dismissed after a restart', async () => {
     const { services } = await startAppWithPet({ pet: oldPet });
-    await press('Not now');
+    await pressControl('Not now');
     await restartApp(services);
     expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
   });

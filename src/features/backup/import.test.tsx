@@ -3,7 +3,14 @@ import { copyFileSync } from 'node:fs';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { failQueries, press, restartApp, startApp, startAppWithPet, withStore } from '../../../test/app';
+import {
+  failQueries,
+  pressControl,
+  restartApp,
+  startApp,
+  startAppWithPet,
+  withStore,
+} from '../../../test/app';
 import {
   editExample,
   EXAMPLE_PATH,
@@ -35,17 +42,17 @@ test('acceptance 10: an export imports on a new install with every field and pho
     return 'shared';
   });
   await startApp(oldPhone, '/settings');
-  await press(EXPORT_ROW);
+  await pressControl(EXPORT_ROW);
   await waitForText('Backup exported');
 
   const newPhone = createTestServices();
   await restartApp(newPhone);
-  await press('Restore from a backup');
+  await pressControl('Restore from a backup');
   await chooseFile(newPhone, savedPath);
   await waitForText('Restore this backup?');
-  await press('Restore');
+  await pressControl('Restore');
   await waitForText('Your records are back');
-  await press('Go to Home');
+  await pressControl('Go to Home');
 
   expect(screen.getByText('Mochi')).toBeOnTheScreen();
   const restoredData = await withStore(newPhone, readAllData);
@@ -56,7 +63,7 @@ test('acceptance 10: an export imports on a new install with every field and pho
 test('acceptance 11: a malformed file shows an error and changes nothing', async () => {
   const services = await startAppWithExample();
   const dataBefore = await withStore(services, readAllData);
-  await press(/^Import JSON/);
+  await pressControl(/^Import JSON/);
   await chooseFile(services, writeBackupFile(EXAMPLE_TEXT.slice(0, 900)));
 
   expect(await waitForText('File is not a valid backup')).toBeOnTheScreen();
@@ -72,13 +79,13 @@ test('the start-up clean-up keeps a file that the picker copies right after laun
     return copyPath;
   });
   await startApp(services, '/backup/import');
-  await press('Choose a file');
+  await pressControl('Choose a file');
   expect(await waitForText('Restore this backup?')).toBeOnTheScreen();
 });
 
 async function openConfirmation(text = EXAMPLE_TEXT, services = createTestServices()) {
   await startAppWithPet({ services, url: '/settings', pet: { name: 'Previous' } });
-  await press(/^Import JSON/);
+  await pressControl(/^Import JSON/);
   await chooseFile(services, writeBackupFile(text));
   await waitForText('Replace everything?');
   return services;
@@ -102,10 +109,10 @@ test('the confirmation says how many photos are missing', async () => {
 
 test('the current data can be exported before it is replaced', async () => {
   const services = await openConfirmation();
-  await press('Export this phone first');
+  await pressControl('Export this phone first');
   await waitForText('Backup exported');
-  await press('Done');
-  await press('Replace everything');
+  await pressControl('Done');
+  await pressControl('Replace everything');
   await waitForText('Your records are back');
   expect(readSharedBackup(services).pets).toMatchObject([{ name: 'Previous' }]);
   expect(await readPetNames(services)).toEqual(['Mochi']);
@@ -113,7 +120,7 @@ test('the current data can be exported before it is replaced', async () => {
 
 test('cancelling the confirmation keeps the data and deletes the staged files', async () => {
   const services = await openConfirmation();
-  await press('Cancel');
+  await pressControl('Cancel');
   await withStore(services, (store) =>
     waitFor(() => expect(listTemporaryFiles(store)).toEqual([]), WAIT_OPTIONS),
   );
@@ -124,7 +131,7 @@ test('a check can be cancelled', async () => {
   const services = await startAppWithExample('/backup/import');
   const resumeFileReads = pauseFileReads(services);
   await chooseFile(services, EXAMPLE_PATH);
-  await press('Cancel');
+  await pressControl('Cancel');
   await resumeFileReads();
   expect(await waitForText('Choose a file')).toBeOnTheScreen();
 });
@@ -139,7 +146,7 @@ test('closing the file picker after a refused file does not repeat the error', a
   await chooseFile(services, writeBackupFile(''));
   await waitForText('File is not a valid backup');
   services.documents.pickFile.mockResolvedValue(null);
-  await press('Choose another file');
+  await pressControl('Choose another file');
   expect(services.haptics.playFeedback.mock.calls.filter(([type]) => type === 'error')).toHaveLength(1);
 });
 
@@ -147,7 +154,7 @@ test('a full disk during the replacement is reported and keeps the data', async 
   const services = createTestServices();
   failQueries(services, /INSERT INTO main\.expenses/);
   await openConfirmation(EXAMPLE_TEXT, services);
-  await press('Replace everything');
+  await pressControl('Replace everything');
   expect(await waitForText(/out of storage/)).toBeOnTheScreen();
   expect(await readPetNames(services)).toEqual(['Previous']);
 });
@@ -155,14 +162,14 @@ test('a full disk during the replacement is reported and keeps the data', async 
 describe('once it is confirmed', () => {
   async function completeImport(text) {
     const services = await openConfirmation(text);
-    await press('Replace everything');
+    await pressControl('Replace everything');
     await waitForText('Your records are back');
     return services;
   }
 
   test('Home shows the new pet', async () => {
     await completeImport();
-    await press('Go to Home');
+    await pressControl('Go to Home');
     expect(screen.getByText('Mochi')).toBeOnTheScreen();
     expect(screen.queryByText('Previous')).not.toBeOnTheScreen();
   });
@@ -188,12 +195,12 @@ describe('once it is confirmed', () => {
 
 test('an import withdraws a pending Undo', async () => {
   const services = await startAppWithExample('/diary-entries/edit?id=diary-1');
-  await press('Delete');
+  await pressControl('Delete');
   await act(async () => router.push('/backup/import'));
   await chooseFile(services, EXAMPLE_PATH);
   await waitForText('Replace everything?');
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
-  await press('Replace everything');
+  await pressControl('Replace everything');
   expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
   await waitForText('Your records are back');
 });

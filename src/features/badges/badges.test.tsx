@@ -5,7 +5,7 @@ import {
   failQueries,
   moveToForeground,
   pickValue,
-  press,
+  pressControl,
   restartApp,
   startApp,
   startAppWithPet,
@@ -19,9 +19,9 @@ const CELEBRATION = / earned /;
 
 async function unlockStoryteller() {
   const app = await startAppWithPet({ url: '/diary' });
-  await press('Add diary entry');
+  await pressControl('Add diary entry');
   await enterText('Title', 'A very good stick');
-  await press('Save');
+  await pressControl('Save');
   return app;
 }
 
@@ -36,7 +36,7 @@ test('Home’s card counts the unlocked badges', async () => {
 
 test('Home’s card opens a grid of 17 badges', async () => {
   await startAppWithPet();
-  await press(/^Badges/);
+  await pressControl(/^Badges/);
   expect(await screen.findAllByRole('button', { name: /locked$/ })).toHaveLength(17);
 });
 
@@ -52,14 +52,14 @@ test('opening Home’s card reloads it after a failed query', async () => {
   const stopFailing = failQueries(services, /SELECT badgeKey, unlockedAt/);
   await startAppWithPet({ services });
   stopFailing();
-  await press(/^Badges.*could not be loaded/);
-  await press('Back');
+  await pressControl(/^Badges.*could not be loaded/);
+  await pressControl('Back');
   expect(await screen.findByRole('button', { name: /^Badges/ })).toHaveTextContent(/1 \/ 17/);
 });
 
 test('an unlocked badge shows its date', async () => {
   await startAppWithPet({ url: '/badges' });
-  await press('First steps 14 Jun 2026, unlocked');
+  await pressControl('First steps 14 Jun 2026, unlocked');
   expect(screen.getByText('Unlocked on 14 June 2026')).toBeOnTheScreen();
 });
 
@@ -68,7 +68,7 @@ test('a locked badge shows its condition and progress', async () => {
     url: '/badges',
     seed: (store, pet) => addCheckIn(store, pet.id, { favorite: true }),
   });
-  await press(/^Collector/);
+  await pressControl(/^Collector/);
   expect(screen.getByText('Mark 10 places as favourites')).toBeOnTheScreen();
   expect(screen.getByText('1 of 10 favourites')).toBeOnTheScreen();
 });
@@ -91,7 +91,7 @@ test('a celebration names the pet and the badge', async () => {
 
 test('the next action works during a celebration', async () => {
   await unlockStoryteller();
-  await press('Add diary entry');
+  await pressControl('Add diary entry');
   expect(screen.getByLabelText('Title')).toBeOnTheScreen();
   expect(screen.getByText(CELEBRATION)).toBeOnTheScreen();
 });
@@ -111,10 +111,10 @@ test('a celebration does not return after a restart', async () => {
 
 test('several unlocks share one celebration', async () => {
   await startApp();
-  await press('Add your first pet');
+  await pressControl('Add your first pet');
   await enterText('Name', 'Tofu');
   await pickValue('Came home', '2024-01-01');
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByText(CELEBRATION)).toHaveTextContent('Tofu earned 2 badges');
   expect(screen.getByText('First steps, Anniversary')).toBeOnTheScreen();
 });

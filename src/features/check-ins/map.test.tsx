@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import {
   enterText,
   failQueries,
-  press,
+  pressControl,
   startApp,
   startAppWithPet,
   waitUntilIdle,
@@ -56,13 +56,13 @@ test('acceptance 9: the first check-in unlocks Explorer with a date, and deletin
   await screen.findByText('Where has Mochi been?');
   await navigateTo('/check-ins/edit');
   await enterText('Place name', 'West Lake');
-  await press('Save');
+  await pressControl('Save');
   await navigateTo('/badges');
   expect(await findButton(/^Explorer.*14 Jun\w* 2026/)).toBeOnTheScreen();
 
-  await press('Back');
-  await press(/^West Lake/);
-  await press('Delete');
+  await pressControl('Back');
+  await pressControl(/^West Lake/);
+  await pressControl('Delete');
   await screen.findByText('Where has Mochi been?');
   await navigateTo('/badges');
   expect(await findButton(/^Explorer.*14 Jun\w* 2026/)).toBeOnTheScreen();
@@ -70,7 +70,7 @@ test('acceptance 9: the first check-in unlocks Explorer with a date, and deletin
 
 test('a pin opens its check-in', async () => {
   await openMap([LAKE, BEACH]);
-  await press('Songlan, Beach');
+  await pressControl('Songlan, Beach');
 
   expect(screen.getByRole('heading', { name: 'Songlan' })).toBeOnTheScreen();
 });
@@ -81,14 +81,14 @@ test.each([
 ])('with a pet archived on 2026-02-01, a check-in on %s reads "%s"', async (date, expectedText) => {
   const pet = { arrivalDate: '2026-01-01', archivedOn: '2026-02-01', archiveReason: 'passed_away' };
   await openMap([{ ...LAKE, date }], { pet });
-  await press('West Lake, Park');
+  await pressControl('West Lake, Park');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a check-in without coordinates opens from the list', async () => {
   await openMap([{ ...LAKE, lat: null, lng: null }]);
-  await press(/^West Lake.*Not on the map/);
+  await pressControl(/^West Lake.*Not on the map/);
 
   expect(screen.getByRole('button', { name: 'Add a position' })).toBeOnTheScreen();
 });
@@ -102,14 +102,14 @@ test('a long press starts a check-in at that position', async () => {
 
 test('a cluster splits into its pins', async () => {
   await openMap([LAKE, { placeName: 'Lingyin', lng: 120.1 }, BEACH]);
-  await press('2 check-ins here');
+  await pressControl('2 check-ins here');
 
   expect(await findButton('Lingyin, Park')).toBeOnTheScreen();
 });
 
 test('a cluster of repeat visits lists them', async () => {
   await openMap([LAKE, LAKE, BEACH]);
-  await press('2 check-ins here');
+  await pressControl('2 check-ins here');
 
   expect(await findButton('2 check-ins')).toBeExpanded();
   expect(screen.getAllByTestId('check-in-row')).toHaveLength(2);
@@ -121,7 +121,7 @@ test.each([
   ['city', [['2 cities', 'checkbox'], [/^Ningbo/]]],
 ])('the %s filter narrows the pins and the list', async (_name, presses) => {
   await openMap([LAKE, BEACH]);
-  for (const [name, role] of presses) await press(name, role);
+  for (const [name, role] of presses) await pressControl(name, role);
 
   expect(await findButton('1 check-in')).toBeOnTheScreen();
   expect(queryButton('Songlan, Beach')).toBeOnTheScreen();
@@ -130,16 +130,16 @@ test.each([
 
 test('the chip of a type filter clears it', async () => {
   await openMap([LAKE, BEACH]);
-  await press('Show one type of place');
-  await press('Beach', 'radio');
-  await press('Beach', 'checkbox');
+  await pressControl('Show one type of place');
+  await pressControl('Beach', 'radio');
+  await pressControl('Beach', 'checkbox');
 
   expect(await findButton('2 check-ins')).toBeOnTheScreen();
 });
 
 test('the back button collapses the list', async () => {
   const { services } = await openMap([LAKE]);
-  await press('1 check-in');
+  await pressControl('1 check-in');
   await act(() => services.device.pressBackButton());
 
   expect(await findButton('1 check-in')).toBeCollapsed();
@@ -147,27 +147,27 @@ test('the back button collapses the list', async () => {
 
 test('a filter without matches can be cleared', async () => {
   await openMap([LAKE]);
-  await press('0 favourites', 'checkbox');
+  await pressControl('0 favourites', 'checkbox');
   await screen.findByText('No check-ins match');
-  await press('Clear filters');
+  await pressControl('Clear filters');
 
   expect(await findButton('West Lake, Park')).toBeOnTheScreen();
 });
 
 test('a favourite set on the detail screen is counted on the map', async () => {
   await openMap([LAKE]);
-  await press('West Lake, Park');
-  await press('Add to favourites');
-  await press('Back');
+  await pressControl('West Lake, Park');
+  await pressControl('Add to favourites');
+  await pressControl('Back');
 
   expect(await screen.findByRole('checkbox', { name: '1 favourite' })).toBeOnTheScreen();
 });
 
 test('Undo brings back a deleted check-in and its pin', async () => {
   await openMap([LAKE]);
-  await press('West Lake, Park');
-  await press('Delete');
-  await press('Undo');
+  await pressControl('West Lake, Park');
+  await pressControl('Delete');
+  await pressControl('Undo');
 
   expect(await findButton('West Lake, Park')).toBeOnTheScreen();
 });
@@ -178,7 +178,7 @@ test('a failed load offers Try again', async () => {
   await openMap([LAKE], { services });
   await screen.findByText('This could not be loaded');
   stopFailing();
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await findButton(/^West Lake.*Hangzhou/)).toBeOnTheScreen();
   expect(await screen.findByRole('checkbox', { name: '1 city' })).toBeOnTheScreen();
@@ -208,7 +208,7 @@ test('5,000 check-ins mount at most 40 rows and 40 markers', async () => {
     loadDataset(store, generateDataset(DATASET_SHAPES.onePet, { today: '2026-06-14' })),
   );
   await startApp(services, '/map');
-  await press('5,000 check-ins');
+  await pressControl('5,000 check-ins');
 
   expect(screen.getAllByTestId('check-in-row').length).toBeLessThanOrEqual(40);
   expect(screen.getByTestId('map').children.length).toBeLessThanOrEqual(40);

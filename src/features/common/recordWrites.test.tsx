@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { failQueries, press, startAppWithPet, waitUntilIdle } from '../../../test/app';
+import { failQueries, pressControl, startAppWithPet, waitUntilIdle } from '../../../test/app';
 import { createTestServices } from '../../../test/testServices';
 import { saveRecord } from '../../data/write';
 
@@ -54,16 +54,16 @@ test('Undo restores a record whose row was deleted twice', async () => {
   await deleteExpenseRow();
   await deleteExpenseRow();
   await resumeTransactions();
-  await press('Undo');
+  await pressControl('Undo');
   expect(await screen.findByLabelText('Total $5.00')).toBeOnTheScreen();
 });
 
 test('a form ignores Save while its Delete is running', async () => {
   const pauseTransactions = await startWithPausedWrites();
-  await press(/^Food/);
+  await pressControl(/^Food/);
   const resumeTransactions = pauseTransactions();
-  await press('Delete');
-  await press('Save');
+  await pressControl('Delete');
+  await pressControl('Save');
   await resumeTransactions();
   expect(await screen.findByLabelText('Total $0.00')).toBeOnTheScreen();
 });
@@ -73,10 +73,10 @@ test('a failed Undo can be repeated', async () => {
   const stopFailing = failQueries(services, /^INSERT INTO expenses (?!.*ON CONFLICT)/s);
   await startWithExpense(services);
   await deleteExpenseRow();
-  await press('Undo');
+  await pressControl('Undo');
   await screen.findByText(/out of storage/);
   stopFailing();
-  await press('Undo');
+  await pressControl('Undo');
   expect(await screen.findByLabelText('Total $5.00')).toBeOnTheScreen();
 });
 
@@ -84,7 +84,7 @@ test('closing a form asks first while a photo is being stored', async () => {
   const services = createTestServices();
   jest.spyOn(services.imageResizer, 'resizeImage').mockReturnValue(new Promise(() => undefined));
   await startAppWithPet({ services, pet: { id: 'mochi' }, url: '/pets/edit?id=mochi' });
-  await press('Camera');
-  await press('Close');
+  await pressControl('Camera');
+  await pressControl('Close');
   expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });

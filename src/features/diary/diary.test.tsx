@@ -4,7 +4,7 @@ import {
   enterText,
   failQueries,
   pickValue,
-  press,
+  pressControl,
   restartApp,
   startApp,
   startAppWithPet,
@@ -23,26 +23,26 @@ function openDiary(entryFields = undefined, options = {}) {
 
 async function openNewEntry(options = {}) {
   const app = await openDiary(undefined, options);
-  await press('Add diary entry');
+  await pressControl('Add diary entry');
   return app;
 }
 
 async function chooseMilestone(title) {
-  await press(/^Choose a milestone/);
-  await press(title, 'radio');
+  await pressControl(/^Choose a milestone/);
+  await pressControl(title, 'radio');
 }
 
 test('a saved entry is listed with its day number', async () => {
   await openNewEntry();
   await enterText('Title', 'Rain again');
   await pickValue('Date', '2026-01-10');
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByRole('button', { name: /Rain again/ })).toHaveTextContent(/10 January · day 10/);
 });
 
 test('an entry needs a title', async () => {
   await openNewEntry();
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('This is needed');
 });
 
@@ -50,7 +50,7 @@ test('a future date is rejected', async () => {
   await openNewEntry();
   await enterText('Title', 'Rain again');
   await pickValue('Date', '2026-06-15');
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('Choose today or an earlier day');
 });
 
@@ -83,9 +83,9 @@ test('a milestone keeps a date that the owner chose', async () => {
 
 test('writing about a milestone still to come records it', async () => {
   await openDiary();
-  await press(/^0 of 11 milestones/);
-  await press(/^Came home/);
-  await press('Save');
+  await pressControl(/^0 of 11 milestones/);
+  await pressControl(/^Came home/);
+  await pressControl('Save');
   expect(await screen.findByRole('button', { name: /^1 of 11 milestones/ })).toHaveTextContent(
     /Still to come: First bath \+9$/,
   );
@@ -102,8 +102,8 @@ test('an archived pet has no milestones still to come', async () => {
 test('the date of a photo can become the entry’s', async () => {
   const { services } = await openNewEntry();
   services.photoPicker.pickPhotos.mockResolvedValue(createPickResult(1, { takenOn: '2026-03-08' }));
-  await press('Library');
-  await press('Use this date');
+  await pressControl('Library');
+  await pressControl('Use this date');
   expect(screen.getByRole('button', { name: /^Date, 8 March/ })).toBeOnTheScreen();
 });
 
@@ -111,11 +111,11 @@ test('a draft is restored after a restart', async () => {
   const { services } = await openNewEntry();
   await chooseMilestone('First snow');
   await enterText('In Mochi’s words', 'It was cold.');
-  await press('Library');
+  await pressControl('Library');
   await screen.findByRole('button', { name: 'Open photo 1 of 1' });
   await act(() => jest.advanceTimersByTimeAsync(1_000));
   await restartApp(services, '/diary');
-  await press('Add diary entry');
+  await pressControl('Add diary entry');
   expect(await screen.findByLabelText('In Mochi’s words')).toHaveDisplayValue('It was cold.');
   expect(screen.getByRole('button', { name: /^First snow/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open photo 1 of 1' })).toBeOnTheScreen();
@@ -125,8 +125,8 @@ test('a saved entry leaves no draft', async () => {
   await openNewEntry();
   await enterText('Title', 'Rain again');
   await act(() => jest.advanceTimersByTimeAsync(1_000));
-  await press('Save');
-  await press('Add diary entry');
+  await pressControl('Save');
+  await pressControl('Add diary entry');
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
 });
 
@@ -135,27 +135,27 @@ test('a full disk keeps the input', async () => {
   failQueries(services, /INSERT INTO diaryEntries/);
   await openNewEntry({ services });
   await enterText('Title', 'Rain again');
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Rain again');
 });
 
 test('an edit shows on the entry’s page', async () => {
   await openDiary({ title: 'Rain again' });
-  await press(/Rain again/);
-  await press('Edit');
+  await pressControl(/Rain again/);
+  await pressControl('Edit');
   await enterText('Title', 'Sun at last');
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByRole('heading', { name: 'Sun at last' })).toBeOnTheScreen();
 });
 
 test('Undo brings a deleted entry back to the list', async () => {
   await openDiary({ title: 'Rain again' });
-  await press(/Rain again/);
-  await press('Edit');
-  await press('Delete');
+  await pressControl(/Rain again/);
+  await pressControl('Edit');
+  await pressControl('Delete');
   expect(await screen.findByText('Mochi has a story to tell')).toBeOnTheScreen();
-  await press('Undo');
+  await pressControl('Undo');
   expect(await screen.findByRole('button', { name: /Rain again/ })).toBeOnTheScreen();
 });
 
@@ -187,6 +187,6 @@ test('a form defers a time zone reload until its changes are saved', async () =>
   await enterText('Title', 'Rain again');
   const [{ value: endDeferral }] = services.device.deferReload.mock.results;
   expect(endDeferral).not.toHaveBeenCalled();
-  await press('Save');
+  await pressControl('Save');
   expect(endDeferral).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, startAppWithPet } from '../../../test/app';
+import { pressControl, startAppWithPet } from '../../../test/app';
 import { addDiaryEntry } from '../../../test/diaryEntries';
 
 function openHome(date) {
@@ -11,7 +11,7 @@ function openHome(date) {
 
 test('a memory on Home opens its diary entry', async () => {
   await openHome('2024-06-14');
-  await press(/^2 years ago.*Rain again/);
+  await pressControl(/^2 years ago.*Rain again/);
   expect(await screen.findByRole('heading', { name: 'Rain again' })).toBeOnTheScreen();
 });
 

@@ -4,7 +4,7 @@ import {
   enterText,
   failQueries,
   pickValue,
-  press,
+  pressControl,
   restartApp,
   startAppWithPet,
   waitUntilIdle,
@@ -28,11 +28,11 @@ function startWithExpenses(rows = [], { url = '/expenses', services = undefined 
 }
 
 async function addExpense(amount, { category = undefined, date = undefined } = {}) {
-  await press('Add expense');
+  await pressControl('Add expense');
   await enterText('Amount', amount);
-  if (category) await press(category, 'radio');
+  if (category) await pressControl(category, 'radio');
   if (date) await pickValue('Date', date);
-  await press('Save');
+  await pressControl('Save');
 }
 
 function findMonthButton(monthName) {
@@ -95,10 +95,10 @@ test("the device's decimal separator decides an ambiguous amount", async () => {
 
 test('editing an expense replaces it', async () => {
   await startWithExpenses([['2026-06-01', 'food', 1990]]);
-  await press(/^Food/);
+  await pressControl(/^Food/);
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('19.90');
   await enterText('Amount', '25');
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByLabelText('Total $25.00')).toBeOnTheScreen();
 });
 
@@ -107,15 +107,15 @@ test('the screen-reader action deletes an expense, and Undo restores it', async 
   const row = await screen.findByRole('button', { name: /^Food/ });
   await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
   expect(await screen.findByLabelText('Total $0.00')).toBeOnTheScreen();
-  await press('Undo');
+  await pressControl('Undo');
   expect(await screen.findByLabelText('Total $5.00')).toBeOnTheScreen();
 });
 
 test('the month picker jumps back fifteen years', async () => {
   await startWithExpenses([['2011-03-05', 'medical', 4200]]);
-  await press('June 2026. Choose a month');
-  await press('2011', 'radio');
-  await press(/^March/, 'radio');
+  await pressControl('June 2026. Choose a month');
+  await pressControl('2011', 'radio');
+  await pressControl(/^March/, 'radio');
   expect(await screen.findByLabelText('Total $42.00')).toBeOnTheScreen();
 });
 
@@ -126,10 +126,10 @@ test('the arrows stop at the current month', async () => {
 
 test('another pet opens at the current month', async () => {
   await startWithExpenses([['2026-05-05', 'food', 500]]);
-  await press('Previous month');
+  await pressControl('Previous month');
   await findMonthButton('May 2026');
-  await press('Switch pet. Showing Mochi');
-  await press(/Tofu/, 'radio');
+  await pressControl('Switch pet. Showing Mochi');
+  await pressControl(/Tofu/, 'radio');
   expect(await findMonthButton('June 2026')).toBeOnTheScreen();
 });
 
@@ -138,7 +138,7 @@ test('the year table lists each month against last year', async () => {
     ['2026-03-01', 'food', 500],
     ['2025-03-31', 'food', 700],
   ]);
-  await press('Year on year');
+  await pressControl('Year on year');
   expect(screen.getByRole('heading', { name: '2026 and 2025' })).toBeOnTheScreen();
   expect(screen.getByText('March').parent.parent).toHaveTextContent('March2025: $7.00$5.00');
 });
@@ -150,7 +150,7 @@ test('an expense saved on 31 August at 23:30 in Chicago counts in August in Shan
   setTimeZone('Asia/Shanghai');
   await restartApp(services, '/expenses');
   await findMonthButton('September 2026');
-  await press('Previous month');
+  await pressControl('Previous month');
   expect(await screen.findByLabelText('Total $12.00')).toBeOnTheScreen();
 });
 
@@ -182,7 +182,7 @@ describe("the form's month total", () => {
 
   test('counts an edited expense once', async () => {
     await startWithExpenses(rows);
-    await press(/^Food/);
+    await pressControl(/^Food/);
     await enterText('Amount', '6');
     expect(screen.getByText('Brings June to $26.00')).toBeOnTheScreen();
   });
@@ -211,9 +211,9 @@ describe("Home's Month spend card", () => {
 
   test('opens the current month, whichever was viewed last', async () => {
     await startWithExpenses([['2026-05-05', 'food', 500]]);
-    await press('Previous month');
-    await press('Home', 'tab');
-    await press(/Month spend/);
+    await pressControl('Previous month');
+    await pressControl('Home', 'tab');
+    await pressControl(/Month spend/);
     expect(await findMonthButton('June 2026')).toBeOnTheScreen();
   });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { failQueries, press, startAppWithPet } from '../../../test/app';
+import { failQueries, pressControl, startAppWithPet } from '../../../test/app';
 import { addPet } from '../../../test/store';
 import { createTestServices } from '../../../test/testServices';
 import { saveRecord } from '../../data/write';
@@ -26,7 +26,7 @@ test('the list is hidden when nothing is due today', async () => {
 
 test('another pet’s due vaccine is completed in place', async () => {
   await startWithSecondPetDueOn('2026-06-14');
-  await press(/^Given today/);
+  await pressControl(/^Given today/);
   expect(screen.queryByText('To do today')).toBeNull();
 });
 
@@ -37,7 +37,7 @@ test('an archived pet has nothing due', async () => {
 
 test('the switcher marks only the pet that has something overdue', async () => {
   await startWithSecondPetDueOn('2026-06-13');
-  await press('Switch pet. Showing Mochi');
+  await pressControl('Switch pet. Showing Mochi');
   expect(screen.getByRole('radio', { name: /Overdue/ })).toHaveTextContent(/^Tofu/);
 });
 
@@ -57,6 +57,6 @@ test('one Try again reloads both the vaccines and the medications', async () => 
   );
   await startAppWithPet({ services });
   stopFailing();
-  await press('Try again');
+  await pressControl('Try again');
   expect(screen.queryByText(/What is due today could not be loaded/)).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { moveToForeground, press, startAppWithPet, waitUntilIdle } from '../../../test/app';
+import { moveToForeground, pressControl, startAppWithPet, waitUntilIdle } from '../../../test/app';
 import { addCheckIn } from '../../../test/checkIns';
 import { createTestServices } from '../../../test/testServices';
 import { saveRecord } from '../../data/write';
@@ -30,7 +30,7 @@ test('days together count from the birth date when there is no arrival date', as
 
 test('"Add arrival date" opens the form of a pet without dates', async () => {
   await startAppWithPet();
-  await press(/^Add arrival date/);
+  await pressControl(/^Add arrival date/);
   expect(screen.getByRole('heading', { name: 'Edit pet' })).toBeOnTheScreen();
 });
 
@@ -69,7 +69,7 @@ test.each([
   ['Profile card', '/profile-card'],
 ])('%s opens %s', async (title, expectedPath) => {
   const { app } = await startAppWithPet();
-  await press(new RegExp(`^${title}`));
+  await pressControl(new RegExp(`^${title}`));
   expect(app.getPathname()).toBe(expectedPath);
 });
 
@@ -79,7 +79,7 @@ test.each([
   ['2026-01-31T12:00', '2026-01-02T12:00:00.000Z', 2026],
 ])('on %s, the Memoir shortcut of a pet added on %s opens %i', async (now, createdAt, expectedYear) => {
   await startOn(now, { createdAt });
-  await press(new RegExp(`^Memoir.*${expectedYear}`));
+  await pressControl(new RegExp(`^Memoir.*${expectedYear}`));
   expect(screen.getByRole('button', { name: `${expectedYear}, change year` })).toBeOnTheScreen();
 });
 

@@ -1,6 +1,13 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { enterText, failQueries, pickValue, press, restartApp, startAppWithPet } from '../../../test/app';
+import {
+  enterText,
+  failQueries,
+  pickValue,
+  pressControl,
+  restartApp,
+  startAppWithPet,
+} from '../../../test/app';
 import { addCase, addCaseSchedule, addEntry } from '../../../test/illness';
 import { addPet, addPhoto } from '../../../test/store';
 import { createPickResult, createTestServices } from '../../../test/testServices';
@@ -26,13 +33,13 @@ describe('cases', () => {
     await screen.findByText('No illness on record');
     await userEvent.press(screen.getByText('Add case'));
     await enterText('Condition', ' Limping ');
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByRole('button', { name: /^Limping.*Since 14 Jun.*Active/ })).toBeOnTheScreen();
   });
 
   test('a case needs a title', async () => {
     await startAppWithPet({ url: '/illness/edit' });
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent('This is needed');
   });
 
@@ -40,9 +47,9 @@ describe('cases', () => {
     const services = createTestServices();
     services.photoPicker.pickPhotos.mockResolvedValue(createPickResult(9));
     await startAppWithPet({ services, url: '/illness/edit' });
-    await press('Library');
+    await pressControl('Library');
     await screen.findByRole('button', { name: 'Open photo 9 of 9' });
-    await press('Library');
+    await pressControl('Library');
     expect(screen.getByRole('alert')).toHaveTextContent('Up to 9 photos');
   });
 
@@ -62,12 +69,12 @@ describe('cases', () => {
         await addCaseSchedule(store, illnessCase);
       },
     });
-    await press(/^Ear infection/);
-    await press('Edit case');
-    await press('Delete');
+    await pressControl(/^Ear infection/);
+    await pressControl('Edit case');
+    await pressControl('Delete');
     await screen.findByText('No illness on record');
-    await press('Undo');
-    await press(/^Ear infection/);
+    await pressControl('Undo');
+    await pressControl(/^Ear infection/);
     expect(await screen.findByText('Swab taken')).toBeOnTheScreen();
     expect(screen.getByText('Ear drops')).toBeOnTheScreen();
   });
@@ -76,8 +83,8 @@ describe('cases', () => {
 describe('the end date of a case', () => {
   async function enterRecoveryDate(date) {
     await startWithCase();
-    await press('Edit case');
-    await press('Recovered', 'radio');
+    await pressControl('Edit case');
+    await pressControl('Recovered', 'radio');
     await pickValue('Recovered on', date);
   }
 
@@ -88,7 +95,7 @@ describe('the end date of a case', () => {
     ['2026-06-15', 'Choose today or an earlier day'],
   ])('saving %s shows "%s"', async (date, expected) => {
     await enterRecoveryDate(date);
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
@@ -100,8 +107,8 @@ describe('the end date of a case', () => {
 
   test('is ignored when another status is chosen', async () => {
     await enterRecoveryDate('2026-05-02');
-    await press('Chronic', 'radio');
-    await press('Save');
+    await pressControl('Chronic', 'radio');
+    await pressControl('Save');
     expect(await screen.findByText('Since 3 May')).toBeOnTheScreen();
   });
 });
@@ -109,25 +116,25 @@ describe('the end date of a case', () => {
 describe('entries', () => {
   test('a new entry appears on the timeline', async () => {
     await startWithCase();
-    await press('Add entry');
-    await press('Medication', 'radio');
+    await pressControl('Add entry');
+    await pressControl('Medication', 'radio');
     await enterText('What happened', 'Ear drops');
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByRole('button', { name: /^Medication.*14 Jun.*Ear drops/ })).toBeOnTheScreen();
   });
 
   test('editing an entry replaces its text', async () => {
     await startWithCase({ seed: (store, illnessCase) => addEntry(store, illnessCase, { text: 'Swab' }) });
-    await press(/^Check/);
+    await pressControl(/^Check/);
     await enterText('What happened', 'Swab was clear');
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByRole('button', { name: /^Check/ })).toHaveTextContent(/Swab was clear/);
   });
 
   test('a future date is rejected', async () => {
     await startWithCase({ url: '/illness/entry/edit?caseId=ear' });
     await pickValue('Date', '2026-06-15');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent('Choose today or an earlier day');
   });
 
@@ -136,32 +143,32 @@ describe('entries', () => {
     failQueries(services, /INSERT INTO illnessEntries/);
     await startWithCase({ services, url: '/illness/entry/edit?caseId=ear' });
     await enterText('What happened', 'Swab taken');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
     expect(screen.getByLabelText('What happened')).toHaveDisplayValue('Swab taken');
   });
 
   test('marking a case as recovered ends it on the chosen date', async () => {
     await startWithCase();
-    await press('Mark as recovered');
+    await pressControl('Mark as recovered');
     await pickValue('Date', '2026-05-17');
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByText('3 May to 17 May · 15 days')).toBeOnTheScreen();
   });
 
   test('marking a case as recovered before its start is rejected', async () => {
     await startWithCase();
-    await press('Mark as recovered');
+    await pressControl('Mark as recovered');
     await pickValue('Date', '2026-05-02');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent('The end cannot be before the start');
   });
 
   test('changing the type from recovery note leaves the case active', async () => {
     await startWithCase();
-    await press('Mark as recovered');
-    await press('Check', 'radio');
-    await press('Save');
+    await pressControl('Mark as recovered');
+    await pressControl('Check', 'radio');
+    await pressControl('Save');
     expect(await screen.findByText('Active')).toBeOnTheScreen();
   });
 
@@ -241,7 +248,7 @@ describe('Vet view', () => {
     });
     await screen.findByText('First noticed');
     expect(screen.queryByText('Cough')).toBeNull();
-    await press('All cases', 'radio');
+    await pressControl('All cases', 'radio');
     expect(await screen.findByText('Cough')).toBeOnTheScreen();
   });
 
@@ -259,7 +266,7 @@ describe('Vet view', () => {
       url: '/illness/vet-view',
       seed: (store, illnessCase) => addEntry(store, illnessCase, { text }),
     });
-    await press('Show all');
+    await pressControl('Show all');
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 });
@@ -269,6 +276,6 @@ test('a tapped photo opens in the viewer', async () => {
     seed: async (store, illnessCase) =>
       addEntry(store, illnessCase, { photoUris: [await addPhoto(store), await addPhoto(store)] }),
   });
-  await press('Open photo 2 of 2');
+  await pressControl('Open photo 2 of 2');
   expect(screen.getByRole('img', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
 });

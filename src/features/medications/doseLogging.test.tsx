@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { failQueries, press } from '../../../test/app';
+import { failQueries, pressControl } from '../../../test/app';
 import { giveDose } from '../../../test/medications';
 import { DETAIL_URL, PANEL_URL, readLogs, readRows, startWithInsulin } from '../../../test/medicationScreens';
 import { createTestServices } from '../../../test/testServices';
@@ -15,15 +15,15 @@ function readLogInstants(services) {
 describe('logging', () => {
   test('one tap logs a dose and shows when it was given', async () => {
     const { services } = await startWithInsulin();
-    await press(MORNING_BUTTON);
+    await pressControl(MORNING_BUTTON);
     expect(await screen.findByText(/Given today at 10:00/)).toBeOnTheScreen();
     expect(await readLogs(services)).toEqual([['2026-06-14', '08:00', 'given']]);
   });
 
   test('Undo removes a skip', async () => {
     const { services } = await startWithInsulin();
-    await press('Skip: Insulin, 20:00');
-    await press('Undo');
+    await pressControl('Skip: Insulin, 20:00');
+    await pressControl('Undo');
     expect(await readLogs(services)).toEqual([]);
   });
 
@@ -32,9 +32,9 @@ describe('logging', () => {
     ['Log it anyway', 2],
   ])('after a dose 2 hours ago, answering "%s" leaves %i logs', async (answer, logCount) => {
     const { services } = await startWithInsulin({ givenDoses: ['2026-06-14 08:00'] });
-    await press(EVENING_BUTTON);
+    await pressControl(EVENING_BUTTON);
     expect(await screen.findByText(/would be 2 hours apart/)).toBeOnTheScreen();
-    await press(answer);
+    await pressControl(answer);
     expect(await readLogs(services)).toHaveLength(logCount);
   });
 
@@ -43,9 +43,9 @@ describe('logging', () => {
     ['Log it anyway', 1],
   ])('for the evening dose in the morning, answering "%s" leaves %i logs', async (answer, logCount) => {
     const { services } = await startWithInsulin();
-    await press(EVENING_BUTTON);
+    await pressControl(EVENING_BUTTON);
     expect(await screen.findByText(/is due today at 20:00/)).toBeOnTheScreen();
-    await press(answer);
+    await pressControl(answer);
     expect(await readLogs(services)).toHaveLength(logCount);
   });
 
@@ -53,7 +53,7 @@ describe('logging', () => {
     const services = createTestServices();
     failQueries(services, /INSERT INTO medicationLogs/);
     await startWithInsulin({ services });
-    await press(MORNING_BUTTON);
+    await pressControl(MORNING_BUTTON);
     expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: MORNING_BUTTON })).toBeOnTheScreen();
   });
@@ -71,17 +71,17 @@ describe('the dose sheet', () => {
   test('changes a skipped dose to given at the present time, not the time of the skip', async () => {
     const seed = (store) => giveDose(store, '2026-06-14 08:00', { status: 'skipped' });
     const { services } = await startWithInsulin({ url: DETAIL_URL, seed });
-    await press(/8:00 Skipped, Today/);
-    await press('Given', 'radio');
-    await press('Save');
+    await pressControl(/8:00 Skipped, Today/);
+    await pressControl('Given', 'radio');
+    await pressControl('Save');
     expect(await readLogInstants(services)).toEqual([['2026-06-14T15:00:00.000Z']]);
   });
 
   test('logs a dose that is still due from yesterday at the present time', async () => {
     const services = createTestServices({ now: '2026-06-14T01:00' });
     await startWithInsulin({ services });
-    await press(/^Insulin.*Yesterday 20:00/);
-    await press('Save');
+    await pressControl(/^Insulin.*Yesterday 20:00/);
+    await pressControl('Save');
     expect(await readLogInstants(services)).toEqual([['2026-06-14T06:00:00.000Z']]);
   });
 });
@@ -101,9 +101,9 @@ describe('an unlogged morning dose in the evening', () => {
     ['Health', PANEL_URL, /^Fill in: Insulin, /],
   ])('is filled in from %s', async (_screenName, url, buttonName) => {
     const { services } = await startInEvening(url);
-    await press(buttonName);
-    await press('Skipped', 'radio');
-    await press('Save');
+    await pressControl(buttonName);
+    await pressControl('Skipped', 'radio');
+    await pressControl('Save');
     expect(await readLogs(services)).toEqual([['2026-06-14', '08:00', 'skipped']]);
   });
 });
@@ -111,24 +111,24 @@ describe('an unlogged morning dose in the evening', () => {
 describe('the detail screen', () => {
   test('backfills a missed dose at its scheduled time', async () => {
     const { services } = await startWithInsulin({ url: DETAIL_URL });
-    await press('20:00 Not logged, Yesterday');
-    await press('Save');
+    await pressControl('20:00 Not logged, Yesterday');
+    await pressControl('Save');
     expect(await screen.findByText('1 of 8 doses given · 7 not logged')).toBeOnTheScreen();
     expect(await readLogInstants(services)).toEqual([['2026-06-14T01:00:00.000Z']]);
   });
 
   test('corrects a given dose to skipped', async () => {
     const { services } = await startWithInsulin({ url: DETAIL_URL, givenDoses: ['2026-06-13 20:00'] });
-    await press('20:00 Given, Yesterday');
-    await press('Skipped', 'radio');
-    await press('Save');
+    await pressControl('20:00 Given, Yesterday');
+    await pressControl('Skipped', 'radio');
+    await pressControl('Save');
     expect(await readLogs(services)).toEqual([['2026-06-13', '20:00', 'skipped']]);
   });
 
   test('logs an extra dose', async () => {
     await startWithInsulin({ url: DETAIL_URL });
-    await press('Extra dose');
-    await press('Save');
+    await pressControl('Extra dose');
+    await pressControl('Save');
     expect(await screen.findByRole('button', { name: '10:00 Extra, Today' })).toBeOnTheScreen();
   });
 });

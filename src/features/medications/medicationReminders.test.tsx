@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import {
   enterText,
   moveToForeground,
-  press,
+  pressControl,
   restartApp,
   startAppWithPet,
   waitUntilIdle,
@@ -80,20 +80,20 @@ describe('without the exact alarm permission', () => {
     services.notifications.exactAlarmsAllowed = false;
     await startAppWithPet({ services, url: '/medications/edit' });
     await enterText('Medication', 'Drops');
-    await press('Save');
+    await pressControl('Save');
     return services;
   }
 
   test('the first schedule explains and requests it', async () => {
     const services = await saveFirstSchedule();
-    await press('Allow on-time reminders');
+    await pressControl('Allow on-time reminders');
     expect(services.notifications.exactAlarmsAllowed).toBe(true);
   });
 
   test('reminders are scheduled again once it is granted', async () => {
     const services = await saveFirstSchedule();
     const inexactId = findReminder(services, '08:00').id;
-    await press('Allow on-time reminders');
+    await pressControl('Allow on-time reminders');
     await moveToForeground(services);
     expect(findReminder(services, '08:00').id).not.toBe(inexactId);
   });
@@ -121,9 +121,9 @@ describe('from Hangzhou to Chicago', () => {
 
   test('the question returns until the times are confirmed', async () => {
     const services = await flyToChicago();
-    await press('Close');
+    await pressControl('Close');
     await moveToForeground(services);
-    await press('Keep these times');
+    await pressControl('Keep these times');
     await restartApp(services, PANEL_URL);
     expect(await screen.findByText('Schedules')).toBeOnTheScreen();
     expect(screen.queryByText('You’re in a new time zone')).toBeNull();
@@ -131,7 +131,7 @@ describe('from Hangzhou to Chicago', () => {
 
   test('the morning reminder’s action asks first', async () => {
     const services = await flyToChicago();
-    await press('Keep these times');
+    await pressControl('Keep these times');
     services.clock.setNow('2026-06-14T08:00');
     await respondToReminder(services, '08:00', 'given', '2026-06-14T08:00');
     expect(await screen.findByText(/would be 1 hour apart/)).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pickValue, press, startAppWithPet } from '../../../test/app';
+import { enterText, pickValue, pressControl, startAppWithPet } from '../../../test/app';
 import { addCase } from '../../../test/illness';
 import { addSchedule } from '../../../test/medications';
 import { DETAIL_URL, PANEL_URL, readRows, startWithInsulin } from '../../../test/medicationScreens';
@@ -15,8 +15,8 @@ describe('the form', () => {
       },
     });
     await enterText('Medication', ' Drops ');
-    await press('Add a time');
-    await press('Save');
+    await pressControl('Add a time');
+    await pressControl('Save');
     expect(await readRows(services, 'SELECT petId, caseId, name, times FROM medicationSchedules')).toEqual([
       ['momo', 'ear', 'Drops', '["08:00","20:00"]'],
     ]);
@@ -32,16 +32,16 @@ describe('the form', () => {
   ])('rejects %s', async (_, enterValue, message) => {
     await startWithInsulin({ url: '/medications/edit?id=insulin' });
     await enterValue();
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
   describe('after the time of a given dose is changed', () => {
     beforeEach(async () => {
       await startWithInsulin({ url: DETAIL_URL, givenDoses: ['2026-06-14 08:00'] });
-      await press('Edit');
+      await pressControl('Edit');
       await pickValue('Time 1', '11:00');
-      await press('Save');
+      await pressControl('Save');
     });
 
     test('the new times are shown', async () => {
@@ -61,8 +61,8 @@ describe('the form', () => {
 test('Stop ends a schedule and its reminders', async () => {
   const { services } = await startWithInsulin({ url: DETAIL_URL });
   expect(services.notifications.pending.size).toBe(2);
-  await press('Stop');
-  await press('Stop medication');
+  await pressControl('Stop');
+  await pressControl('Stop medication');
   expect(await screen.findByText('Ended')).toBeOnTheScreen();
   expect(services.notifications.pending.size).toBe(0);
 });

@@ -3,7 +3,7 @@ import { dirname, basename } from 'node:path';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { enterText, press, restartApp, startAppWithPet, withStore } from '../../../test/app';
+import { enterText, pressControl, restartApp, startAppWithPet, withStore } from '../../../test/app';
 import { addDiaryEntry } from '../../../test/diaryEntries';
 import { finishExport } from '../../../test/images';
 import { addPet } from '../../../test/store';
@@ -25,14 +25,14 @@ async function readMemoir(services) {
 }
 
 async function exportMemoir(buttonName = 'Export and share') {
-  await press(buttonName);
+  await pressControl(buttonName);
   await finishExport();
 }
 
 test('a year with no records says so and disables Export', async () => {
   await openMemoir();
-  await press('2026, change year');
-  await press('2025', 'radio');
+  await pressControl('2026, change year');
+  await pressControl('2025', 'radio');
   expect(screen.getByText('Nothing recorded in 2025')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Export and share' })).toBeDisabled();
 });
@@ -42,7 +42,7 @@ test.each([
   [2026, /^Date, Today/],
 ])('a diary entry written from an empty %i is dated in that year', async (year, expectedName) => {
   await startAppWithPet({ url: `/memoir?year=${year}` });
-  await press('Write a diary entry');
+  await pressControl('Write a diary entry');
   expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
 });
 
@@ -77,8 +77,8 @@ test('Export captures nothing until the page’s photos have loaded', async () =
 
 test('Cancel stops the export before the share sheet', async () => {
   const { services } = await openMemoir();
-  await press('Export and share');
-  await press('Cancel');
+  await pressControl('Export and share');
+  await pressControl('Cancel');
   await jest.advanceTimersByTimeAsync(2_000);
   expect(services.sharing.shareFiles).not.toHaveBeenCalled();
 });
@@ -88,9 +88,9 @@ test('Cancel leaves no captured page in the cache', async () => {
   const capturePath = await services.viewCapture.captureView();
   const { promise: capture, resolve: finishCapture } = Promise.withResolvers();
   services.viewCapture.captureView.mockClear().mockReturnValue(capture);
-  await press('Export and share');
+  await pressControl('Export and share');
   await waitFor(() => expect(services.viewCapture.captureView).toHaveBeenCalled());
-  await press('Cancel');
+  await pressControl('Cancel');
   finishCapture(capturePath);
   await waitFor(async () => expect(await services.fileSystem.getSize(capturePath)).toBeNull());
 });
@@ -99,7 +99,7 @@ test.each(['2026, change year', 'Choose photos', 'Edit note'])(
   '%s is disabled during an export',
   async (name) => {
     await openMemoir({ photoUris: ['photos/a.jpg'] });
-    await press('Export and share');
+    await pressControl('Export and share');
     expect(screen.getByRole('button', { name })).toBeDisabled();
   },
 );
@@ -109,8 +109,8 @@ test('changing the year clears a failed export', async () => {
   services.viewCapture.captureView.mockRejectedValueOnce(new Error('capture failed'));
   await exportMemoir();
   await screen.findByRole('button', { name: 'Try again' });
-  await press('2026, change year');
-  await press('2025', 'radio');
+  await pressControl('2026, change year');
+  await pressControl('2025', 'radio');
   expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });
 
@@ -118,7 +118,7 @@ test('a denied save permission leads to the system settings', async () => {
   const { services } = await openMemoir();
   services.sharing.saveImagesToLibrary.mockResolvedValue('denied');
   await exportMemoir('Save');
-  await press('Open settings');
+  await pressControl('Open settings');
   expect(services.device.openSystemSettings).toHaveBeenCalledTimes(1);
 });
 
@@ -132,9 +132,9 @@ test.each(['<b>&"', '../x'])('a pet named %s exports inside the cache directory'
 
 test('an edited note survives a restart', async () => {
   const { services } = await openMemoir();
-  await press('Edit note');
+  await pressControl('Edit note');
   await enterText('Your note for 2026', 'Good dog.');
-  await press('Save');
+  await pressControl('Save');
   await restartApp(services, '/memoir/note/edit');
   expect(screen.getByLabelText('Your note for 2026')).toHaveDisplayValue('Good dog.');
 });
@@ -148,25 +148,25 @@ test('a note is saved for its own pet after a reminder selects another', async (
   await enterText('Your note for 2026', 'Good dog.');
   const data = { source: 'vaccines', petId: 'tofu' };
   await act(() => services.notifications.emitResponse({ actionId: null, deliveredAt: new Date(), data }));
-  await press('Keep editing');
-  await press('Save');
+  await pressControl('Keep editing');
+  await pressControl('Save');
   expect(await readMemoir(services)).toMatchObject({ closingNote: 'Good dog.' });
 });
 
 test('a long note continues on more pages', async () => {
   await openMemoir();
-  await press('Edit note');
+  await pressControl('Edit note');
   await enterText('Your note for 2026', 'line\n'.repeat(30));
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByText('Cover · 1 of 9')).toBeOnTheScreen();
 });
 
 test('the chosen photos are stored in the owner’s order', async () => {
   const { services } = await openMemoir({ photoUris: ['photos/a.jpg', 'photos/b.jpg', 'photos/c.jpg'] });
-  await press('Choose photos');
-  await press('Move photo 3 earlier');
-  await press('Remove photo 1');
-  await press('Save');
+  await pressControl('Choose photos');
+  await pressControl('Move photo 3 earlier');
+  await pressControl('Remove photo 1');
+  await pressControl('Save');
   expect(await readMemoir(services)).toMatchObject({ featuredPhotoUris: ['photos/c.jpg', 'photos/b.jpg'] });
 });
 
@@ -179,6 +179,6 @@ test('a tenth photo is refused', async () => {
       await addDiaryEntry(store, pet.id, { date: '2026-01-02', photoUris: ['photos/old.jpg'] });
     },
   });
-  await press('Photo from 2 January', 'checkbox');
+  await pressControl('Photo from 2 January', 'checkbox');
   expect(screen.getByText('Up to 9 photos')).toBeOnTheScreen();
 });

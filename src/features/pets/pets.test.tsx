@@ -6,7 +6,7 @@ import {
   enterText,
   failQueries,
   pickValue,
-  press,
+  pressControl,
   restartApp,
   startApp,
   startAppWithPet,
@@ -23,7 +23,7 @@ function listPets(services) {
 
 async function openNewPetForm(services = createTestServices()) {
   await startApp(services);
-  await press('Add your first pet');
+  await pressControl('Add your first pet');
   return services;
 }
 
@@ -37,7 +37,7 @@ test('acceptance 1: a fresh install asks for the first pet and has no records', 
 test('a saved pet is on Home after a restart', async () => {
   const services = await openNewPetForm();
   await enterText('Name', ' Mochi ');
-  await press('Save');
+  await pressControl('Save');
   await restartApp(services);
   expect(await screen.findByRole('button', { name: 'Switch pet. Showing Mochi' })).toBeOnTheScreen();
 });
@@ -48,7 +48,7 @@ test('the first pet’s form stays open until Home can replace the first-run scr
   await openNewPetForm(services);
   await enterText('Name', 'Mochi');
   const resumeQueries = pauseQueries();
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByRole('heading', { name: 'Add a pet' })).toBeOnTheScreen();
   resumeQueries();
   expect(await screen.findByRole('button', { name: 'Switch pet. Showing Mochi' })).toBeOnTheScreen();
@@ -61,7 +61,7 @@ test('another pet starts with the species of the newest one', async () => {
 
 test('a pet needs a name', async () => {
   await openNewPetForm();
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('This is needed');
 });
 
@@ -70,7 +70,7 @@ test('an arrival before birth is rejected', async () => {
   await enterText('Name', 'Mochi');
   await pickValue('Born', '2024-02-01');
   await pickValue('Came home', '2024-01-01');
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('The arrival date cannot be before the birth date');
 });
 
@@ -78,14 +78,14 @@ test('a future date is rejected', async () => {
   await openNewPetForm();
   await enterText('Name', 'Mochi');
   await pickValue('Came home', '2026-06-15');
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('Choose today or an earlier day');
 });
 
 test('an empty date can be set to today without a change in the picker', async () => {
   await openNewPetForm();
-  await press('Came home, Not set');
-  await press('Today');
+  await pressControl('Came home, Not set');
+  await pressControl('Today');
   expect(screen.getByRole('button', { name: 'Came home, Today' })).toBeOnTheScreen();
 });
 
@@ -94,26 +94,26 @@ test('a failed save keeps the input and can be repeated', async () => {
   const stopFailing = failQueries(services, /INSERT INTO pets/);
   await openNewPetForm(services);
   await enterText('Name', 'Mochi');
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
   stopFailing();
-  await press('Save');
+  await pressControl('Save');
   expect(await listPets(services)).toMatchObject([{ name: 'Mochi' }]);
 });
 
 test('closing a changed form asks first', async () => {
   await openNewPetForm();
   await enterText('Name', 'Mochi');
-  await press('Close');
-  await press('Keep editing');
+  await pressControl('Close');
+  await pressControl('Keep editing');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mochi');
 });
 
 test('discarding a changed form closes it', async () => {
   await openNewPetForm();
   await enterText('Name', 'Mochi');
-  await press('Close');
-  await press('Discard');
+  await pressControl('Close');
+  await pressControl('Discard');
   expect(screen.getByRole('button', { name: 'Add your first pet' })).toBeOnTheScreen();
 });
 
@@ -133,8 +133,8 @@ test('the switcher remembers its choice across a restart', async () => {
   const { services } = await startAppWithPet({
     seed: (store) => addPet(store, { name: 'Tofu', species: 'cat' }),
   });
-  await press('Switch pet. Showing Mochi');
-  await press(/Tofu/, 'radio');
+  await pressControl('Switch pet. Showing Mochi');
+  await pressControl(/Tofu/, 'radio');
   await restartApp(services);
   expect(await screen.findByRole('button', { name: 'Switch pet. Showing Tofu' })).toBeOnTheScreen();
 });
@@ -145,23 +145,23 @@ test('the delete confirmation says how many records go with the pet', async () =
     url: '/pets/edit?id=mochi',
     seed: (store) => saveRecord(store, 'weightEntries', { petId: 'mochi', date: '2026-06-01', kg: 9 }),
   });
-  await press('Delete');
+  await pressControl('Delete');
   expect(screen.getByText(/^1 record goes with Mochi/)).toBeOnTheScreen();
 });
 
 test('deleting the last pet returns to the first run', async () => {
   await startAppWithPet({ pet: { id: 'mochi' }, url: '/pets/edit?id=mochi' });
-  await press('Delete');
-  await press('Delete for good');
+  await pressControl('Delete');
+  await pressControl('Delete for good');
   expect(await screen.findByRole('button', { name: 'Add your first pet' })).toBeOnTheScreen();
 });
 
 test('deleting the last pet from its profile leaves no screen to go back to', async () => {
   await startAppWithPet();
-  await press(/profile/);
-  await press('Edit');
-  await press('Delete');
-  await press('Delete for good');
+  await pressControl(/profile/);
+  await pressControl('Edit');
+  await pressControl('Delete');
+  await pressControl('Delete for good');
   await screen.findByRole('button', { name: 'Add your first pet' });
   expect(router.canGoBack()).toBe(false);
 });
@@ -169,16 +169,16 @@ test('deleting the last pet from its profile leaves no screen to go back to', as
 test('the form of the last pet renders between its deletion and the navigation', async () => {
   await startAppWithPet({ pet: { id: 'mochi' }, url: '/pets/edit?id=mochi' });
   jest.spyOn(router, 'back').mockImplementationOnce(() => undefined);
-  await press('Delete');
-  await press('Delete for good');
+  await pressControl('Delete');
+  await pressControl('Delete for good');
   expect(screen.getByRole('heading', { name: 'Edit pet' })).toBeOnTheScreen();
 });
 
 test('a cancelled delete leaves the form able to save', async () => {
   const { services } = await startAppWithPet({ pet: { id: 'mochi' }, url: '/pets/edit?id=mochi' });
-  await press('Delete');
-  await press('Cancel');
+  await pressControl('Delete');
+  await pressControl('Cancel');
   await enterText('Name', 'Tofu');
-  await press('Save');
+  await pressControl('Save');
   expect(await listPets(services)).toMatchObject([{ name: 'Tofu' }]);
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, startAppWithPet } from '../../../test/app';
+import { pressControl, startAppWithPet } from '../../../test/app';
 
 function openViewer(index = 0) {
   return startAppWithPet({ url: `/photos?uris=photos/a.jpg,photos/b.jpg&index=${index}` });
@@ -13,24 +13,24 @@ test('the last photo has no next one', async () => {
 
 test('Previous photo shows the one before', async () => {
   await openViewer(1);
-  await press('Previous photo');
+  await pressControl('Previous photo');
   expect(screen.getByRole('img', { name: 'Photo 1 of 2' })).toBeOnTheScreen();
 });
 
 test('the buttons zoom to the limit and back', async () => {
   await openViewer();
-  await press('Zoom in');
-  await press('Zoom in');
+  await pressControl('Zoom in');
+  await pressControl('Zoom in');
   expect(screen.getByRole('button', { name: 'Zoom in' })).toBeDisabled();
-  await press('Zoom out');
-  await press('Zoom out');
+  await pressControl('Zoom out');
+  await pressControl('Zoom out');
   expect(screen.getByRole('button', { name: 'Zoom out' })).toBeDisabled();
 });
 
 test('the next photo is shown without zoom', async () => {
   await openViewer();
-  await press('Zoom in');
-  await press('Next photo');
+  await pressControl('Zoom in');
+  await pressControl('Next photo');
   expect(screen.getByRole('button', { name: 'Zoom out' })).toBeDisabled();
 });
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { press, startAppWithPet } from '../../../test/app';
+import { pressControl, startAppWithPet } from '../../../test/app';
 import { finishExport, settleImages } from '../../../test/images';
 import { addPhoto } from '../../../test/store';
 import { saveRecord } from '../../data/write';
@@ -32,7 +32,7 @@ test('Share is enabled once the photo has loaded', async () => {
 test('a photo that fails to load can be tried again', async () => {
   await openCardWithPhoto();
   await settleImages('error');
-  await press('Try again');
+  await pressControl('Try again');
   await settleImages();
   expect(getButton('Share')).toBeEnabled();
 });
@@ -52,9 +52,9 @@ test('a photo that is not on this phone is replaced by the illustration', async 
 test('a failed capture can be tried again', async () => {
   const { services } = await startAppWithPet({ url: '/profile-card' });
   services.viewCapture.captureView.mockRejectedValueOnce(new Error('capture failed'));
-  await press('Share');
+  await pressControl('Share');
   await finishExport();
-  await press('Try again');
+  await pressControl('Try again');
   await finishExport();
   expect(services.sharing.shareFiles).toHaveBeenCalledTimes(1);
 });

@@ -4,7 +4,7 @@ import {
   enterText,
   moveToForeground,
   pickValue,
-  press,
+  pressControl,
   startAppWithPet,
   waitUntilIdle,
   withStore,
@@ -31,8 +31,8 @@ async function importBackupWithDose(services) {
     return exporting;
   });
   services.documents.pickFile.mockResolvedValue(path);
-  await press('Choose a file');
-  await press('Replace everything');
+  await pressControl('Choose a file');
+  await pressControl('Replace everything');
   await screen.findByText('Your records are back');
   await waitUntilIdle();
 }
@@ -43,8 +43,8 @@ describe('the notification permission', () => {
   test('acceptance 12: with the permission denied, a dose is saved and the banner shows', async () => {
     const { services } = await startAppWithPet({ url: '/health' });
     services.notifications.promptAnswer = 'denied';
-    await press('Add dose');
-    await press('Save');
+    await pressControl('Add dose');
+    await pressControl('Save');
     expect(screen.getByText('Reminders are off')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Rabies.*OK/ })).toBeOnTheScreen();
   });
@@ -58,7 +58,7 @@ describe('the notification permission', () => {
   test('is not requested by a save that produces no reminder', async () => {
     const { services } = await startAppWithPet({ url: '/vaccines/edit' });
     await pickValue('Given on', '2020-01-01');
-    await press('Save');
+    await pressControl('Save');
     expect(services.notifications.permission).toBe('undetermined');
   });
 
@@ -81,7 +81,7 @@ describe('the notification permission', () => {
       services.device.openSystemSettings.mockImplementation(
         async () => void (services.notifications.permission = 'granted'),
       );
-      await press('Open settings');
+      await pressControl('Open settings');
       await moveToForeground(services);
     });
 
@@ -119,8 +119,8 @@ describe('reminders', () => {
     jest
       .spyOn(services.notifications, 'listPendingIds')
       .mockRejectedValue(new Error('The scheduler is unavailable.'));
-    await press('Add dose');
-    await press('Save');
+    await pressControl('Add dose');
+    await pressControl('Save');
     expect(screen.getByRole('button', { name: /^Rabies.*OK/ })).toBeOnTheScreen();
   });
 
@@ -160,7 +160,7 @@ describe('reminders', () => {
       url: '/health',
       seed: (store, pet) => Promise.all([seedSecondPet(store), seedUpcomingDose(store, pet)]),
     });
-    await press(/^Rabies/);
+    await pressControl(/^Rabies/);
     await tapReminder(services, 'tofu');
     expectVaccinesOfSecondPet();
   });
@@ -181,11 +181,11 @@ describe('reminders', () => {
 
   test('a form that is kept open after a tap still saves for its own pet', async () => {
     const { services, pet } = await startAppWithPet({ url: '/health', seed: seedSecondPet });
-    await press('Add dose');
+    await pressControl('Add dose');
     await enterText('Note', 'Batch 7');
     await tapReminder(services, 'tofu');
-    await press('Keep editing');
-    await press('Save');
+    await pressControl('Keep editing');
+    await pressControl('Save');
     expect(await listCurrentDoses(services, pet)).toHaveLength(1);
   });
 });

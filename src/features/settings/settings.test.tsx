@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, restartApp, startAppWithPet } from '../../../test/app';
+import { pressControl, restartApp, startAppWithPet } from '../../../test/app';
 import { createTestServices } from '../../../test/testServices';
 import { dependencies } from '../../../package.json';
 import licenses from './licenses.generated.json';
@@ -12,7 +12,7 @@ test('the lead time is 3 days by default', async () => {
 
 test('a setting survives a restart', async () => {
   const { services } = await startAppWithPet({ url: '/settings' });
-  await press('lb', 'radio');
+  await pressControl('lb', 'radio');
   await restartApp(services, '/settings');
   expect(screen.getByRole('radio', { name: 'lb' })).toBeChecked();
 });
@@ -26,8 +26,8 @@ test('the stored currency does not follow the device to another region', async (
 
 test('changing the currency first says that amounts are not converted', async () => {
   await startAppWithPet({ url: '/settings' });
-  await press(/^Currency/);
-  await press('EUR · Euro', 'radio');
+  await pressControl(/^Currency/);
+  await pressControl('EUR · Euro', 'radio');
   expect(
     screen.getByText('Amounts are not converted. An expense of $100.00 will read €100.00.'),
   ).toBeOnTheScreen();
@@ -35,9 +35,9 @@ test('changing the currency first says that amounts are not converted', async ()
 
 test('a confirmed currency is stored', async () => {
   await startAppWithPet({ url: '/settings' });
-  await press(/^Currency/);
-  await press('EUR · Euro', 'radio');
-  await press('Change currency');
+  await pressControl(/^Currency/);
+  await pressControl('EUR · Euro', 'radio');
+  await pressControl('Change currency');
   expect(screen.getByRole('button', { name: /^Currency/ })).toHaveTextContent(/EUR/);
 });
 
@@ -51,13 +51,13 @@ test('the language follows a Chinese device', async () => {
 
 test('choosing a language applies it at once', async () => {
   await startAppWithPet({ url: '/settings' });
-  await press('简体中文', 'radio');
+  await pressControl('简体中文', 'radio');
   expect(screen.getByRole('heading', { name: '设置' })).toBeOnTheScreen();
 });
 
 test('choosing a theme also applies it to system interface', async () => {
   const { services } = await startAppWithPet({ url: '/settings' });
-  await press('Dark', 'radio');
+  await pressControl('Dark', 'radio');
   expect(services.device.setColorScheme).toHaveBeenLastCalledWith('dark');
 });
 
@@ -71,6 +71,6 @@ test('a denied notification permission shows as off and leads to the system sett
   const services = createTestServices();
   services.notifications.permission = 'denied';
   await startAppWithPet({ services, url: '/settings' });
-  await press(/^Notifications.*Off$/);
+  await pressControl(/^Notifications.*Off$/);
   expect(services.device.openSystemSettings).toHaveBeenCalledTimes(1);
 });

@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { press, startAppWithPet } from '../../../test/app';
+import { pressControl, startAppWithPet } from '../../../test/app';
 import { createImageFile } from '../../../test/store';
 import { createTestServices } from '../../../test/testServices';
 import { PICKED_FILE_NAME } from '../../platform/fileSystem';
@@ -19,7 +19,7 @@ async function pickPhotos(services, paths) {
   const photos = paths.map((path) => ({ path, takenOn: null, coordinates: null }));
   services.photoPicker.pickPhotos.mockResolvedValue({ status: 'picked', photos });
   await startAppWithPet({ services, url: '/diary-entries/edit' });
-  await press('Library');
+  await pressControl('Library');
 }
 
 test('the picker’s copy is deleted once the photo is stored', async () => {

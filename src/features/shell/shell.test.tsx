@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, startApp, startAppWithPet, withStore } from '../../../test/app';
+import { pressControl, startApp, startAppWithPet, withStore } from '../../../test/app';
 import { addPet } from '../../../test/store';
 import { createTestServices } from '../../../test/testServices';
 
@@ -20,7 +20,7 @@ test('a database that fails to open gets an error screen', async () => {
 
 test('Try again opens the same records after a failed open', async () => {
   await startWithFailingOpen();
-  await press('Try again');
+  await pressControl('Try again');
   expect(await screen.findByRole('button', { name: 'Switch pet. Showing Mochi' })).toBeOnTheScreen();
 });
 
@@ -40,7 +40,7 @@ test('a render error gets the error screen', async () => {
     throw new Error('render failure');
   };
   await startApp(services, '/pets/edit');
-  await press(/^Born/);
+  await pressControl(/^Born/);
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 });
 
@@ -48,7 +48,7 @@ test.each(['/unknown', '/pets/profile?id=deleted', '/pets/edit?id=deleted'])(
   '%s leads back to Home',
   async (url) => {
     const { app } = await startAppWithPet({ url });
-    await press('Go to Home');
+    await pressControl('Go to Home');
     expect(app.getPathname()).toBe('/');
   },
 );
@@ -60,7 +60,7 @@ test('a link that needs a pet lands on the first run when there is none', async 
 
 test('the Android back button closes a sheet', async () => {
   const { services } = await startAppWithPet();
-  await press('Switch pet. Showing Mochi');
+  await pressControl('Switch pet. Showing Mochi');
   services.device.pressBackButton();
   expect(await screen.findByRole('button', { name: 'Settings' })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { enterText, failQueries, press, startAppWithPet, waitUntilIdle } from '../../../test/app';
+import { enterText, failQueries, pressControl, startAppWithPet, waitUntilIdle } from '../../../test/app';
 import { addDiaryEntry } from '../../../test/diaryEntries';
 import { createTestServices } from '../../../test/testServices';
 import { timelineQuery } from '../../data/repositories/timeline';
@@ -49,39 +49,39 @@ test('a new pet’s timeline says what will fill it', async () => {
 
 test('a filter shows only its kind', async () => {
   await openTimeline();
-  await press('Weight', 'radio');
+  await pressControl('Weight', 'radio');
   expect(await screen.findByText('9.0 kg')).toBeOnTheScreen();
   expect(screen.queryByText('Rain again')).not.toBeOnTheScreen();
 });
 
 test('an empty filter offers to show everything', async () => {
   await openTimeline();
-  await press('Places', 'radio');
-  await press('Show everything');
+  await pressControl('Places', 'radio');
+  await pressControl('Show everything');
   expect(await screen.findByText('Rain again')).toBeOnTheScreen();
 });
 
 test('a jump to a year hides later records until Back to today', async () => {
   await openTimeline();
-  await press('Jump to a year');
-  await press('2025', 'radio');
+  await pressControl('Jump to a year');
+  await pressControl('2025', 'radio');
   expect(await screen.findByText('The café')).toBeOnTheScreen();
   expect(screen.queryByText('Rain again')).not.toBeOnTheScreen();
-  await press('Back to today');
+  await pressControl('Back to today');
   expect(await screen.findByText('Rain again')).toBeOnTheScreen();
 });
 
 test('a search from Home opens its result', async () => {
   await openTimeline({ url: '/' });
-  await press('Search');
+  await pressControl('Search');
   await searchFor('CAFE');
-  await press(/cheese/);
+  await pressControl(/cheese/);
   expect(await screen.findByRole('heading', { name: 'The café' })).toBeOnTheScreen();
 });
 
 test('a badge’s row opens that badge', async () => {
   await openTimeline();
-  await press(/^Storyteller/);
+  await pressControl(/^Storyteller/);
   expect(await screen.findByText('Unlocked on 14 June 2026')).toBeOnTheScreen();
 });
 
@@ -94,7 +94,7 @@ test('a search without a match says so', async () => {
 test('clearing the search restores the list', async () => {
   await openTimeline();
   await searchFor('xylophone');
-  await press('Clear search');
+  await pressControl('Clear search');
   expect(await screen.findByText('Rain again')).toBeOnTheScreen();
 });
 
@@ -124,6 +124,6 @@ test('a failed query can be retried', async () => {
   await openTimeline({ services });
   await screen.findByText('This could not be loaded');
   stopFailing();
-  await press('Try again');
+  await pressControl('Try again');
   expect(await screen.findByText('Rain again')).toBeOnTheScreen();
 });

@@ -1,6 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { enterText, failQueries, pickValue, press, restartApp, startAppWithPet } from '../../../test/app';
+import {
+  enterText,
+  failQueries,
+  pickValue,
+  pressControl,
+  restartApp,
+  startAppWithPet,
+} from '../../../test/app';
 import { createTestServices } from '../../../test/testServices';
 import { addDose, addDoseDueOn } from '../../../test/vaccines';
 import {
@@ -28,10 +35,10 @@ describe('the dose form', () => {
       services: createTestServices({ now: '2024-03-05T10:00' }),
       url: '/health',
     });
-    await press('Add dose');
-    await press('Rabies', 'radio');
+    await pressControl('Add dose');
+    await pressControl('Rabies', 'radio');
     await pickValue('Given on', '2024-03-01');
-    await press('Save');
+    await pressControl('Save');
     expect(await listCurrentDoses(services, pet)).toMatchObject([
       { presetKey: 'rabies', nextDueOn: '2025-03-01' },
     ]);
@@ -68,7 +75,7 @@ describe('the dose form', () => {
   describe('for a puppy born 2026-01-01 with a core combo on 2026-02-26', () => {
     beforeEach(async () => {
       await startAppWithPet({ url: FORM_URL, pet: { birthDate: '2026-01-01' } });
-      await press('Canine core combo', 'radio');
+      await pressControl('Canine core combo', 'radio');
       await pickValue('Given on', '2026-02-26');
     });
 
@@ -83,39 +90,39 @@ describe('the dose form', () => {
     });
 
     test('offers the standard interval', async () => {
-      await press('Standard: 1 year', 'radio');
+      await pressControl('Standard: 1 year', 'radio');
       expect(getDueDateRow()).toHaveAccessibleName('Next due, 26 February 2027');
     });
   });
 
   test('a custom vaccine needs a name and a due date', async () => {
     await startAppWithPet({ url: FORM_URL });
-    await press('Other…', 'radio');
-    await press('Save');
+    await pressControl('Other…', 'radio');
+    await pressControl('Save');
     expect(screen.getAllByText('This is needed')).toHaveLength(2);
   });
 
   test('a due date before the date given is rejected', async () => {
     await startAppWithPet({ url: FORM_URL });
     await pickValue('Next due', '2026-06-01');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent('The due date must be after the date given');
   });
 
   test('a typed preset name is stored as the preset', async () => {
     const { services, pet } = await startAppWithPet({ url: FORM_URL });
-    await press('Other…', 'radio');
+    await pressControl('Other…', 'radio');
     await enterText('Vaccine name', ' rabies ');
     await pickValue('Next due', '2029-06-14');
-    await press('Save');
+    await pressControl('Save');
     expect(await listCurrentDoses(services, pet)).toMatchObject([{ presetKey: 'rabies', customName: null }]);
   });
 
   test('an earlier custom vaccine is suggested with its interval', async () => {
     const fields = { presetKey: null, customName: 'Lyme', nextDueOn: '2026-03-11' };
     await startAppWithPet({ url: FORM_URL, seed: (store, pet) => addDose(store, pet, '2026-03-01', fields) });
-    await press('Other…', 'radio');
-    await press('Lyme');
+    await pressControl('Other…', 'radio');
+    await pressControl('Lyme');
     expect(getDueDateRow()).toHaveAccessibleName('Next due, 24 June 2026');
   });
 
@@ -124,15 +131,15 @@ describe('the dose form', () => {
       url: FORM_URL,
       seed: (store, pet) => addDose(store, pet, '2026-03-01', { clinic: 'Lakeside Vets' }),
     });
-    await press('Lakeside Vets');
+    await pressControl('Lakeside Vets');
     expect(screen.getByLabelText('Clinic')).toHaveDisplayValue('Lakeside Vets');
   });
 
   test('a certificate photo is shown in the history', async () => {
     const { services } = await startAppWithPet({ url: FORM_URL });
-    await press('Library');
+    await pressControl('Library');
     await screen.findByRole('button', { name: 'Remove photo 1' });
-    await press('Save');
+    await pressControl('Save');
     await restartApp(services, HISTORY_URL);
     expect(screen.getByRole('button', { name: 'Open photo 1 of 1' })).toBeOnTheScreen();
   });
@@ -141,7 +148,7 @@ describe('the dose form', () => {
 describe('Home', () => {
   test('acceptance 4: a dose due yesterday is overdue on the card, which opens the vaccines tab', async () => {
     await startAppWithPet({ seed: seedOverdueDose });
-    await press(/^Vaccines.*Overdue.*Rabies/);
+    await pressControl(/^Vaccines.*Overdue.*Rabies/);
     expect(screen.getByRole('tab', { name: 'Vaccines', selected: true })).toBeOnTheScreen();
   });
 
@@ -186,20 +193,20 @@ describe('Home', () => {
 describe('the panel and the history', () => {
   test('Given today shows the new due date', async () => {
     await startAppWithPet({ url: '/health', seed: seedOverdueDose });
-    await press('Given today: Rabies for Mochi');
+    await pressControl('Given today: Rabies for Mochi');
     expect(screen.getByText('Rabies logged. Next due 14 June 2027')).toBeOnTheScreen();
   });
 
   test('Undo reverts Given today', async () => {
     await startAppWithPet({ url: '/health', seed: seedOverdueDose });
-    await press('Given today: Rabies for Mochi');
-    await press('Undo');
+    await pressControl('Given today: Rabies for Mochi');
+    await pressControl('Undo');
     expect(screen.getByRole('button', { name: /^Rabies.*Was due 13 June.*Overdue/ })).toBeOnTheScreen();
   });
 
   test('Given today is not offered for a vaccine that was given today', async () => {
     await startAppWithPet({ url: HISTORY_URL, seed: seedOverdueDose });
-    await press('Given today: Rabies for Mochi');
+    await pressControl('Given today: Rabies for Mochi');
     expect(screen.queryByRole('button', { name: /^Given today/ })).toBeNull();
   });
 
@@ -219,13 +226,13 @@ describe('the panel and the history', () => {
       url: HISTORY_URL,
       seed: seedUpcomingDose,
     });
-    await press('Stop tracking');
+    await pressControl('Stop tracking');
     expect(listReminderInstants(services)).toEqual([]);
   });
 
   test('Stop tracking keeps the history', async () => {
     await startAppWithPet({ url: HISTORY_URL, seed: seedUpcomingDose });
-    await press('Stop tracking');
+    await pressControl('Stop tracking');
     expect(screen.getByText('20 June 2025')).toBeOnTheScreen();
   });
 
@@ -234,15 +241,15 @@ describe('the panel and the history', () => {
       url: HISTORY_URL,
       seed: (store, pet) => addDose(store, pet, '2026-03-01', { trackingStopped: true }),
     });
-    await press('Track again');
+    await pressControl('Track again');
     expect(listReminderInstants(services)).toHaveLength(3);
   });
 
   test('deleting the only dose returns to the panel', async () => {
     await startAppWithPet({ url: '/health', seed: seedUpcomingDose });
-    await press(/^Rabies/);
-    await press(/^20 June 2025/);
-    await press('Delete');
+    await pressControl(/^Rabies/);
+    await pressControl(/^20 June 2025/);
+    await pressControl('Delete');
     expect(await screen.findByText('No vaccines yet')).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import { basename, relative } from 'node:path';
 
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pickValue, press, restartApp, startAppWithPet, waitUntilIdle } from '../../../test/app';
+import { pickValue, pressControl, restartApp, startAppWithPet, waitUntilIdle } from '../../../test/app';
 import { addCase, addEntry } from '../../../test/illness';
 import { addSchedule } from '../../../test/medications';
 import { addPhoto } from '../../../test/store';
@@ -19,7 +19,7 @@ function listCacheFiles({ fileSystem }) {
 
 /** The test printer writes the HTML as the file's content. */
 async function createReport({ sharing }) {
-  await press('Create PDF');
+  await pressControl('Create PDF');
   await waitFor(() => expect(sharing.shareFiles).toHaveBeenCalled(), { timeout: 60_000 });
   await waitUntilIdle();
   const [path] = sharing.shareFiles.mock.lastCall[0];
@@ -45,7 +45,7 @@ function startWithPhotos(photoCount, content = undefined) {
 
 test.each(['vaccines', 'illness'])('the %s tab of Health opens the report', async (tab) => {
   await startAppWithPet({ url: `/health?tab=${tab}` });
-  await press('Vet report');
+  await pressControl('Vet report');
   expect(await screen.findByRole('button', { name: 'Create PDF' })).toBeEnabled();
 });
 
@@ -118,7 +118,7 @@ describe('the scope', () => {
 
   test('can be a range of dates', async () => {
     const services = await startWithTwoCases();
-    await press('Choose dates', 'radio');
+    await pressControl('Choose dates', 'radio');
     await pickValue('From', '2025-01-01');
     await pickValue('To', '2025-12-31');
     const { html } = await createReport(services);
@@ -128,8 +128,8 @@ describe('the scope', () => {
 
   test('can be one case', async () => {
     const services = await startWithTwoCases();
-    await press('One case', 'radio');
-    await press(/^Limping/, 'radio');
+    await pressControl('One case', 'radio');
+    await pressControl(/^Limping/, 'radio');
     const { html } = await createReport(services);
     expect(html).toContain('Case: Limping');
     expect(html).not.toContain('Cough');
@@ -142,15 +142,15 @@ describe('the scope', () => {
         for (let index = 0; index < 50; index += 1) await addCase(store, pet);
       },
     });
-    await press('One case', 'radio');
+    await pressControl('One case', 'radio');
     const rows = await screen.findAllByRole('radio', { name: /^Ear infection/ });
     expect(rows.length).toBeLessThanOrEqual(40);
   });
 
   test('of one case cannot be exported before a case is chosen', async () => {
     await startWithTwoCases();
-    await press('One case', 'radio');
-    await press('Close');
+    await pressControl('One case', 'radio');
+    await pressControl('Close');
     expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
   });
 });
@@ -204,8 +204,8 @@ describe('the export', () => {
     const printToFile = services.pdfPrinter.printToFile.getMockImplementation();
     const { promise: printing, resolve: finishPrinting } = Promise.withResolvers();
     services.pdfPrinter.printToFile.mockReturnValue(printing);
-    await press('Create PDF');
-    await press('Cancel');
+    await pressControl('Create PDF');
+    await pressControl('Cancel');
     await act(async () => finishPrinting(await printToFile('report')));
     await waitFor(() => expect(listCacheFiles(services)).toEqual([]));
     expect(services.sharing.shareFiles).not.toHaveBeenCalled();
@@ -215,7 +215,7 @@ describe('the export', () => {
     const { services } = await startAppWithPet({ url });
     services.sharing.shareFiles.mockResolvedValueOnce('cancelled');
     await createReport(services);
-    await press('Share PDF');
+    await pressControl('Share PDF');
     expect(await screen.findByText('Report shared')).toBeOnTheScreen();
     expect(services.pdfPrinter.printToFile).toHaveBeenCalledTimes(1);
   });
@@ -224,7 +224,7 @@ describe('the export', () => {
     const { services } = await startAppWithPet({ url });
     services.sharing.shareFiles.mockResolvedValueOnce('cancelled');
     await createReport(services);
-    await press('Back');
+    await pressControl('Back');
     await waitFor(() => expect(listCacheFiles(services)).toEqual([]));
   });
 
@@ -232,7 +232,7 @@ describe('the export', () => {
     const { services } = await startAppWithPet({ url });
     services.sharing.shareFiles.mockResolvedValueOnce('unknown');
     await createReport(services);
-    await press('Back');
+    await pressControl('Back');
     expect(listCacheFiles(services)).toHaveLength(1);
   });
 
@@ -249,9 +249,9 @@ describe('the export', () => {
   ])('explains the printer error "%s" and can be repeated', async (message, expected) => {
     const { services } = await startAppWithPet({ url });
     services.pdfPrinter.printToFile.mockRejectedValueOnce(new Error(message));
-    await press('Create PDF');
+    await pressControl('Create PDF');
     expect(await screen.findByRole('alert')).toHaveTextContent(expected);
-    await press('Try again');
+    await pressControl('Try again');
     expect(await screen.findByText('Report shared')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, failQueries, pickValue, press, startAppWithPet, withStore } from '../../../test/app';
+import {
+  enterText,
+  failQueries,
+  pickValue,
+  pressControl,
+  startAppWithPet,
+  withStore,
+} from '../../../test/app';
 import { createTestServices } from '../../../test/testServices';
 import { latestWeightQuery } from '../../data/repositories/weights';
 import { saveRecord, updateSettings } from '../../data/write';
@@ -18,26 +25,26 @@ function openWeightPanel(kgByDate = {}, { weightUnit = 'kg', services = undefine
 }
 
 async function addWeight(text) {
-  await press('Add weight');
+  await pressControl('Add weight');
   await enterText('Weight', text);
-  await press('Save');
+  await pressControl('Save');
 }
 
 test('acceptance 5: 5 kg shows as 10.0 jin after the unit is switched', async () => {
   await openWeightPanel();
   await addWeight('5');
-  await press('Home', 'tab');
-  await press('Settings');
-  await press('jin', 'radio');
-  await press('Back');
-  await press('Health', 'tab');
-  await press('Weight', 'tab');
+  await pressControl('Home', 'tab');
+  await pressControl('Settings');
+  await pressControl('jin', 'radio');
+  await pressControl('Back');
+  await pressControl('Health', 'tab');
+  await pressControl('Weight', 'tab');
   expect(await screen.findByRole('button', { name: /^Today.*10\.0 jin$/ })).toBeOnTheScreen();
 });
 
 test('the empty state opens the form', async () => {
   await openWeightPanel();
-  await press('Add the first weight');
+  await pressControl('Add the first weight');
   expect(screen.getByRole('heading', { name: 'Add weight' })).toBeOnTheScreen();
 });
 
@@ -60,14 +67,14 @@ test('the range message is in the current unit', async () => {
 
 test('the edit form shows the exact value', async () => {
   await openWeightPanel({ '2026-06-10': 4.25 });
-  await press(/^10 June/);
+  await pressControl(/^10 June/);
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('4.25');
 });
 
 test.each(['jin', 'lb'])('saving 4.25 kg unchanged in %s leaves 4.25 stored', async (weightUnit) => {
   const { services, pet } = await openWeightPanel({ '2026-06-10': 4.25 }, { weightUnit });
-  await press(/^10 June/);
-  await press('Save');
+  await pressControl(/^10 June/);
+  await pressControl('Save');
   expect(screen.getByText('Saved')).toBeOnTheScreen();
   const latest = await withStore(services, (store) =>
     store.database.read((session) => latestWeightQuery.run(session, pet.id)),
@@ -77,7 +84,7 @@ test.each(['jin', 'lb'])('saving 4.25 kg unchanged in %s leaves 4.25 stored', as
 
 test('a range limits the chart to the months before the latest entry', async () => {
   await openWeightPanel({ '2024-01-01': 3, '2025-10-01': 9.7, '2025-12-01': 9.5 });
-  await press('3 months', 'radio');
+  await pressControl('3 months', 'radio');
   expect(screen.getByRole('img', { name: /^Weight chart/ })).toHaveAccessibleName(
     'Weight chart from 1 October 2025 to 1 December 2025. Lowest 9.5 kg, highest 9.7 kg.',
   );
@@ -85,10 +92,10 @@ test('a range limits the chart to the months before the latest entry', async () 
 
 test('Undo restores a deleted weight', async () => {
   await openWeightPanel({ '2026-06-10': 9.6 });
-  await press(/^10 June/);
-  await press('Delete');
+  await pressControl(/^10 June/);
+  await pressControl('Delete');
   expect(await screen.findByText('No weights yet')).toBeOnTheScreen();
-  await press('Undo');
+  await pressControl('Undo');
   expect(await screen.findByText('Latest · 10 June')).toBeOnTheScreen();
 });
 
@@ -98,14 +105,14 @@ test('Try again reloads after a failed query', async () => {
   await openWeightPanel({ '2026-06-10': 9.6 }, { services });
   await screen.findByText('This could not be loaded');
   stopFailing();
-  await press('Try again');
+  await pressControl('Try again');
   expect(await screen.findByText('Latest · 10 June')).toBeOnTheScreen();
 });
 
 describe('the form', () => {
   async function openNewWeightForm() {
     await openWeightPanel({ '2026-03-08': 9.5, '2026-06-10': 9.6 });
-    await press('Add weight');
+    await pressControl('Add weight');
   }
 
   test('names the previous weight', async () => {
@@ -135,7 +142,7 @@ describe('the form', () => {
 
   test('does not compare an edited entry with itself', async () => {
     await openWeightPanel({ '2026-06-10': 9.6 });
-    await press(/^10 June/);
+    await pressControl(/^10 June/);
     expect(screen.getByText('Mochi’s first weigh-in')).toBeOnTheScreen();
   });
 });

@@ -4,7 +4,7 @@ import {
   enterText,
   failQueries,
   pickValue,
-  press,
+  pressControl,
   restartApp,
   startAppWithPet,
   waitUntilIdle,
@@ -34,7 +34,7 @@ async function openNamedForm(options = {}) {
 
 async function addPhotos(services, count, metadata = {}) {
   services.photoPicker.pickPhotos.mockResolvedValueOnce(createPickResult(count, metadata));
-  await press('Library');
+  await pressControl('Library');
   await screen.findByRole('button', { name: `Open photo ${count} of ${count}` });
   await waitUntilIdle();
 }
@@ -48,12 +48,12 @@ test('every field is saved', async () => {
   await enterText('Place name', ' Songlan beach ');
   await enterText('City', 'Little Snoring');
   await addPhotos(services, 1);
-  await press('Beach', 'radio');
+  await pressControl('Beach', 'radio');
   await enterText('Coordinates', `29°30'N 122°E`);
   await pickValue('Date', '2026-06-07');
-  await press('Favourite', 'switch');
+  await pressControl('Favourite', 'switch');
   await enterText('Description', 'Barked at every wave.');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await listCheckIns()).toMatchObject([
     {
@@ -73,7 +73,7 @@ test('every field is saved', async () => {
 test('acceptance 7: a tenth photo is blocked with "Up to 9 photos"', async () => {
   const { services } = await openForm();
   await addPhotos(services, 9);
-  await press('Library');
+  await pressControl('Library');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Up to 9 photos');
   expect(services.photoPicker.pickPhotos).toHaveBeenCalledTimes(1);
@@ -87,7 +87,7 @@ test.each([
 ])('an invalid %s is refused', async (label, text, message) => {
   const { listCheckIns } = await openNamedForm();
   await enterText(label, text);
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(message);
   expect(await listCheckIns()).toEqual([]);
@@ -99,7 +99,7 @@ test('an edit keeps the stored precision of unchanged coordinates', async () => 
     url: `${FORM_URL}?id=lake`,
     seed: (store, pet) => addCheckIn(store, pet.id, stored),
   });
-  await press('Save');
+  await pressControl('Save');
 
   expect(await listCheckIns()).toMatchObject([{ ...stored, placeName: 'Su Causeway' }]);
 });
@@ -128,7 +128,7 @@ describe('coordinates', () => {
   test('come from a picked city', async () => {
     await openForm();
     await enterText('City', 'hangz');
-    await press('Hangzhou · Zhejiang, China');
+    await pressControl('Hangzhou · Zhejiang, China');
 
     expectValue('City', 'Hangzhou');
     expectValue('Coordinates', '30.29, 120.16');
@@ -137,9 +137,9 @@ describe('coordinates', () => {
   test('follow a corrected city', async () => {
     await openForm();
     await enterText('City', 'hangz');
-    await press('Hangzhou · Zhejiang, China');
+    await pressControl('Hangzhou · Zhejiang, China');
     await enterText('City', 'ningb');
-    await press('Ningbo · Zhejiang, China');
+    await pressControl('Ningbo · Zhejiang, China');
 
     expectValue('Coordinates', '29.88, 121.55');
   });
@@ -147,7 +147,7 @@ describe('coordinates', () => {
   test('that the owner typed are not replaced by a picked city', async () => {
     await openForm();
     await enterText('Coordinates', '30.25, 120.14');
-    await press('Hangzhou · Zhejiang, China');
+    await pressControl('Hangzhou · Zhejiang, China');
 
     expectValue('Coordinates', '30.25, 120.14');
   });
@@ -160,19 +160,19 @@ describe('coordinates', () => {
 
   test('come from the current location', async () => {
     await openForm();
-    await press('Current location');
+    await pressControl('Current location');
 
     expectValue('Coordinates', '30.25, 120.16');
   });
 
   test('come from the centre of the picker map', async () => {
     await openForm();
-    await press('Choose on map');
+    await pressControl('Choose on map');
     await fireEvent(screen.getByTestId('map'), 'cameraChange', {
       center: { lat: -17.123456, lng: 181 },
       zoom: 9,
     });
-    await press('Use this position');
+    await pressControl('Use this position');
 
     expectValue('Coordinates', '-17.12346, -179');
   });
@@ -188,8 +188,8 @@ describe("a photo's date and position", () => {
   ])('are offered, and "%s" saves %j', async (choice, expected) => {
     const { services, listCheckIns } = await openNamedForm();
     await addPhotos(services, 1, metadata);
-    await press(choice);
-    await press('Save');
+    await pressControl(choice);
+    await pressControl('Save');
 
     expect(await listCheckIns()).toMatchObject([expected]);
   });
@@ -209,7 +209,7 @@ describe('a failure keeps the input', () => {
   ])('when the location is %s', async (status, message) => {
     const { services } = await openNamedForm();
     services.location.getCurrentLocation.mockResolvedValue({ status });
-    await press('Current location');
+    await pressControl('Current location');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expectValue('Place name', 'Su Causeway');
@@ -218,8 +218,8 @@ describe('a failure keeps the input', () => {
   test('when the camera is denied', async () => {
     const { services } = await openNamedForm();
     services.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
-    await press('Camera');
-    await press('Open settings');
+    await pressControl('Camera');
+    await pressControl('Open settings');
 
     expect(screen.getByText(/Camera access is off/)).toBeOnTheScreen();
     expect(services.device.openSystemSettings).toHaveBeenCalled();
@@ -230,7 +230,7 @@ describe('a failure keeps the input', () => {
     const { services } = await openNamedForm();
     await addPhotos(services, 1);
     jest.spyOn(services.imageResizer, 'resizeImage').mockRejectedValue(new Error('Unsupported image format'));
-    await press('Library');
+    await pressControl('Library');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/That image could not be read/);
     expect(screen.getByRole('button', { name: 'Open photo 1 of 1' })).toBeOnTheScreen();
@@ -241,10 +241,10 @@ describe('a failure keeps the input', () => {
     const services = createTestServices();
     const freeSpace = failQueries(services, /^INSERT INTO checkIns/);
     const { listCheckIns } = await openNamedForm({ services });
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
     freeSpace();
-    await press('Save');
+    await pressControl('Save');
 
     expect(await listCheckIns()).toMatchObject([{ placeName: 'Su Causeway' }]);
   });

@@ -1,6 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { enterText, press, restartApp, startApp, startAppWithPet, withStore } from '../../../../test/app';
+import {
+  enterText,
+  pressControl,
+  restartApp,
+  startApp,
+  startAppWithPet,
+  withStore,
+} from '../../../../test/app';
 import { addCase } from '../../../../test/illness';
 import { findRow } from '../../../data/repositories/records';
 import { commitWrite } from '../../../data/write';
@@ -49,7 +56,7 @@ test('a restored draft does not revert a later change to another field of its re
   );
 
   await startApp(services, STORED_CASE_URL);
-  await press('Save');
+  await pressControl('Save');
 
   const savedCase = await withStore(services, (store) =>
     store.database.read((session) => findRow(session, 'illnessCases', 'ear')),
