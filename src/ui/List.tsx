@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, useLayoutEffect, useRef } from 'react';
+import { type ReactElement, useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
 
 import { SCREEN_MARGIN } from './tokens';
@@ -30,10 +30,24 @@ function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }):
   return <View onLayout={handleLayout} {...props} />;
 }
 
+/**
+ * Returns a copy of a list that has just shrunk, and `items` itself in the following render. FlashList 2.3 can keep a
+ * removed row's cell as a duplicate of its neighbour until the next change of `data`. Remove this once it deletes that cell.
+ */
+function useRepeatedRemoval<Item>(items: readonly Item[]): readonly Item[] {
+  const previousCount = useDeferredValue(items.length);
+  return items.length < previousCount ? [...items] : items;
+}
+
 /** A virtualized list with the screen margins. */
-export function List<Item>(props: FlashListProps<Item>): ReactElement {
+export function List<Item>({
+  data,
+  ...props
+}: FlashListProps<Item> & { data: readonly Item[] }): ReactElement {
+  const items = useRepeatedRemoval(data);
   return (
     <FlashList
+      data={items}
       CellRendererComponent={ListCell}
       contentContainerStyle={CONTENT_STYLE}
       drawDistance={DRAW_DISTANCE}
