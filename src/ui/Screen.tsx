@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -80,9 +80,11 @@ interface HeaderProps {
 
 export function Header({ title, subtitle, navigation = 'back', trailing }: HeaderProps): ReactElement {
   const { t } = useTranslation();
+  const [trailingWidth, setTrailingWidth] = useState(TOUCH_TARGET);
+  // Sides of equal width keep the title centred.
   return (
     <Row gap={8} style={screenStyles.header}>
-      <View style={screenStyles.headerSide}>
+      <View style={[screenStyles.headerSide, { flexBasis: trailingWidth, flexShrink: 1 }]}>
         <IconButton
           icon={navigation === 'back' ? ChevronLeft : X}
           label={t(`common.${navigation}`)}
@@ -107,8 +109,15 @@ export function Header({ title, subtitle, navigation = 'back', trailing }: Heade
           </Text>
         )}
       </Column>
-      <Row gap={8} justify="flex-end" style={screenStyles.headerSide}>
-        {trailing ?? <View style={screenStyles.headerSpacer} />}
+      <Row justify="flex-end" style={screenStyles.headerSide}>
+        <Row
+          gap={8}
+          justify="flex-end"
+          style={{ minWidth: TOUCH_TARGET }}
+          onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+        >
+          {trailing}
+        </Row>
       </Row>
     </Row>
   );
@@ -118,8 +127,6 @@ export const screenStyles = StyleSheet.create({
   content: { flexGrow: 1, gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 24 },
   header: { minHeight: 64, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
   headerSide: { flexGrow: 1, flexBasis: 'auto', minWidth: TOUCH_TARGET },
-  // As wide as the navigation button, which keeps the title centred.
-  headerSpacer: { width: TOUCH_TARGET },
   headerTitle: { flexShrink: 1 },
   headerSubtitle: { maxWidth: '100%' },
   footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12 },
