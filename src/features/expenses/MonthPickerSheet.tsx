@@ -6,8 +6,8 @@ import { useLiveQuery } from '../../data/hooks';
 import { expenseYearsQuery, monthlyTotalsQuery } from '../../data/repositories/expenses';
 import { type CalendarMonth, getMonth, getYear, getYearRange } from '../../domain/dates';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Button, ChipGroup, LoadingState, RADII, Row, Sheet, Text, Touchable, useTheme } from '../../ui';
-import { LoadErrorState } from '../common';
+import { Button, LoadingState, RADII, Row, Sheet, Text, Touchable, useTheme } from '../../ui';
+import { LoadErrorState, YearGrid } from '../common';
 import { listMonthsOfYear } from './months';
 import { formatShortTotal } from './spendingText';
 
@@ -86,13 +86,11 @@ export function MonthPickerSheet({
         ))}
       {totals && (
         <>
-          <ChipGroup
+          <YearGrid
             label={t('expenses.months.year')}
-            options={[...years]
-              .sort((first, second) => second - first)
-              .map((value) => ({ value, label: String(value) }))}
-            value={year}
-            onChange={setYear}
+            years={[...years].sort((first, second) => second - first)}
+            selectedYear={year}
+            onSelect={setYear}
           />
           <Row wrap gap={8} align="stretch" role="radiogroup" aria-label={t('expenses.months.title')}>
             {listMonthsOfYear(year).map((month) => (
