@@ -1,12 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconComponent, IconTile } from './Icon';
+import { Icon, IconTile } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
-import type { Tone } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
@@ -15,7 +14,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   /** A line below the subtitle that is never truncated. */
   note?: string;
   /** A decorative icon before the title. Large text takes its space. */
-  tile?: { icon: IconComponent; tone: Tone };
+  tile?: ComponentProps<typeof IconTile>;
   leading?: ReactNode;
   /** A value or a pill, never a control. It moves below the title when the text is large. */
   trailing?: ReactNode;
@@ -35,7 +34,7 @@ export function ListRow({
   const { isLargeText } = useTheme();
   const content = (
     <>
-      {tile && !isLargeText && <IconTile icon={tile.icon} tone={tile.tone} />}
+      {tile && !isLargeText && <IconTile {...tile} />}
       {leading}
       <Column fill gap={1} align="flex-start">
         <Text strong numberOfLines={isLargeText ? 4 : 2}>

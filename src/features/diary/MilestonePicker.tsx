@@ -8,7 +8,7 @@ import { useLiveQuery } from '../../data/hooks';
 import { recordedMilestonesQuery } from '../../data/repositories/diary';
 import { MILESTONE_KEYS, type MilestoneKey } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Icon, IconTile, ListRow, RowGroup, Sheet, useTheme } from '../../ui';
+import { Icon, ListRow, RowGroup, Sheet, useTheme } from '../../ui';
 import { useCurrentPet } from '../common';
 import { MILESTONE_ICONS } from './milestoneIcons';
 
@@ -37,13 +37,8 @@ function MilestoneOptions({
               key={String(key)}
               role="radio"
               aria-checked={key === value}
-              leading={
-                isLargeText ? (
-                  checkMark
-                ) : (
-                  <IconTile icon={key ? MILESTONE_ICONS[key] : Feather} tone={key ? 'diary' : 'neutral'} />
-                )
-              }
+              tile={{ icon: key ? MILESTONE_ICONS[key] : Feather, tone: key ? 'diary' : 'neutral' }}
+              leading={isLargeText && checkMark}
               title={key ? t(`diary.milestones.${key}.title`) : t('diary.form.noMilestone')}
               subtitle={
                 recordedOn && t('diary.form.recordedOn', { date: formatter.formatDate(recordedOn, 'medium') })
@@ -64,13 +59,12 @@ function MilestoneOptions({
 /** Shows the chosen milestone with its writing prompt, and opens the list of milestones. */
 export function MilestonePicker({ value, onChange }: MilestonePickerProps): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <RowGroup>
         <ListRow
-          leading={!isLargeText && <IconTile icon={value ? MILESTONE_ICONS[value] : Flag} tone="diary" />}
+          tile={{ icon: value ? MILESTONE_ICONS[value] : Flag, tone: 'diary' }}
           title={value ? t(`diary.milestones.${value}.title`) : t('diary.form.chooseMilestone')}
           subtitle={value ? t(`diary.milestones.${value}.prompt`) : t('diary.form.milestoneHint')}
           showsChevron

@@ -8,19 +8,7 @@ import { StyleSheet } from 'react-native';
 import type { RecordedMilestone } from '../../data/repositories/diary';
 import { MILESTONE_KEYS, type MilestoneKey } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
-import {
-  Column,
-  Icon,
-  IconTile,
-  ListRow,
-  RADII,
-  RowGroup,
-  Section,
-  Sheet,
-  Text,
-  Touchable,
-  useTheme,
-} from '../../ui';
+import { Column, Icon, ListRow, RADII, RowGroup, Section, Sheet, Text, Touchable, useTheme } from '../../ui';
 import { getRecordHref, useCurrentPet } from '../common';
 import { MILESTONE_ICONS } from './milestoneIcons';
 
@@ -36,7 +24,6 @@ interface MilestonesSheetProps {
 function MilestonesSheet({ recordedMilestones, upcomingKeys, onClose }: MilestonesSheetProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { isLargeText } = useTheme();
 
   function openRoute(href: Href): void {
     onClose();
@@ -51,7 +38,7 @@ function MilestonesSheet({ recordedMilestones, upcomingKeys, onClose }: Mileston
             {upcomingKeys.map((key) => (
               <ListRow
                 key={key}
-                leading={!isLargeText && <IconTile icon={MILESTONE_ICONS[key]} tone="neutral" />}
+                tile={{ icon: MILESTONE_ICONS[key], tone: 'neutral' }}
                 title={t(`diary.milestones.${key}.title`)}
                 subtitle={t(`diary.milestones.${key}.prompt`)}
                 showsChevron
@@ -67,7 +54,7 @@ function MilestonesSheet({ recordedMilestones, upcomingKeys, onClose }: Mileston
             {recordedMilestones.map(({ milestoneKey, entryId, date }) => (
               <ListRow
                 key={milestoneKey}
-                leading={!isLargeText && <IconTile icon={MILESTONE_ICONS[milestoneKey]} tone="diary" />}
+                tile={{ icon: MILESTONE_ICONS[milestoneKey], tone: 'diary' }}
                 title={t(`diary.milestones.${milestoneKey}.title`)}
                 subtitle={formatter.formatDate(date)}
                 showsChevron

@@ -9,17 +9,7 @@ import { View } from 'react-native';
 import { useLiveQuery, usePagedQuery } from '../../data/hooks';
 import { type CaseSummary, ongoingCasesQuery, recoveredCasesQuery } from '../../data/repositories/illness';
 import { useFormatter } from '../../i18n/FormatterContext';
-import {
-  Button,
-  IconTile,
-  List,
-  ListRow,
-  Pair,
-  RowGroupItem,
-  ScrollContent,
-  SectionTitle,
-  useTheme,
-} from '../../ui';
+import { Button, List, ListRow, Pair, RowGroupItem, ScrollContent, SectionTitle } from '../../ui';
 import { EmptyState, getRecordHref, QueryFallback, useCurrentPet } from '../common';
 import { STATUS_APPEARANCES } from './appearance';
 import { describeCasePeriod } from './descriptions';
@@ -41,7 +31,6 @@ function createSectionItems(summaries: CaseSummary[]): CaseItem[] {
 
 function CaseRow({ summary, isFirst, isLast }: CaseItem): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   const formatter = useFormatter();
   const { archivedOn } = useCurrentPet();
   const { id, title, status } = summary;
@@ -59,7 +48,7 @@ function CaseRow({ summary, isFirst, isLast }: CaseItem): ReactElement {
         <ListRow
           title={title}
           subtitle={describeCasePeriod(summary, formatter)}
-          leading={!isLargeText && <IconTile {...STATUS_APPEARANCES[status]} />}
+          tile={STATUS_APPEARANCES[status]}
           trailing={!isRecovered && <StatusPill status={status} />}
           showsChevron={isRecovered}
           onPress={() => router.push(getRecordHref('illnessCases', id))}

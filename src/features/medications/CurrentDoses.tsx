@@ -15,18 +15,7 @@ import {
 } from '../../domain/medications/doses';
 import type { MedicationLog } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
-import {
-  Button,
-  Column,
-  IconTile,
-  LayoutShiftGuard,
-  ListRow,
-  Pair,
-  Pill,
-  RowGroup,
-  Section,
-  useTheme,
-} from '../../ui';
+import { Button, Column, LayoutShiftGuard, ListRow, Pair, Pill, RowGroup, Section } from '../../ui';
 import { joinDetails } from '../common';
 import { DOSE_APPEARANCES } from './doseAppearance';
 import { DoseSheet } from './DoseSheet';
@@ -43,7 +32,6 @@ interface DoseRowProps {
 function DoseRow({ dose, state, lastGiven, onOpen }: DoseRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { isLargeText } = useTheme();
   const { logDosesNow } = useDoseLogging();
   const { icon, tone } = DOSE_APPEARANCES[state];
   const { name, log } = dose;
@@ -56,7 +44,7 @@ function DoseRow({ dose, state, lastGiven, onOpen }: DoseRowProps): ReactElement
   return (
     <Column>
       <ListRow
-        leading={!isLargeText && <IconTile icon={icon} tone={tone} />}
+        tile={{ icon, tone }}
         title={name}
         subtitle={joinDetails(time, dose.dose)}
         note={history}

@@ -22,7 +22,6 @@ import {
   Header,
   Hint,
   IconButton,
-  IconTile,
   List,
   ListRow,
   Pill,
@@ -31,7 +30,6 @@ import {
   Screen,
   Section,
   Text,
-  useTheme,
 } from '../../ui';
 import {
   getRecordHref,
@@ -52,12 +50,11 @@ const STATE_TONES = { planned: 'map', running: 'badges', ended: 'neutral' } as c
 
 function CaseLink({ illnessCase }: { illnessCase: IllnessCase }): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   return (
     <RowGroup>
       <ListRow
         showsChevron
-        leading={!isLargeText && <IconTile icon={Stethoscope} tone="health" />}
+        tile={{ icon: Stethoscope, tone: 'health' }}
         title={illnessCase.title}
         subtitle={t('medications.form.case')}
         onPress={() => router.push(getRecordHref('illnessCases', illnessCase.id))}

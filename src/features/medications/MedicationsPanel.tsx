@@ -13,7 +13,6 @@ import { useFormatter } from '../../i18n/FormatterContext';
 import {
   Banner,
   Column,
-  IconTile,
   List,
   ListRow,
   RowGroup,
@@ -21,7 +20,6 @@ import {
   ScrollContent,
   Section,
   SectionTitle,
-  useTheme,
 } from '../../ui';
 import { EmptyState, getRecordHref, QueryFallback, useCurrentDate, useCurrentPet } from '../common';
 import { CurrentDoses } from './CurrentDoses';
@@ -42,11 +40,10 @@ function ScheduleRow({
   note: string;
   isEnded?: boolean;
 }): ReactElement {
-  const { isLargeText } = useTheme();
   return (
     <ListRow
       showsChevron
-      leading={!isLargeText && <IconTile icon={PillIcon} tone={isEnded ? 'neutral' : 'badges'} />}
+      tile={{ icon: PillIcon, tone: isEnded ? 'neutral' : 'badges' }}
       title={schedule.name}
       subtitle={subtitle}
       note={note}

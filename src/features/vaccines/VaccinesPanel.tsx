@@ -11,17 +11,7 @@ import type { CalendarDate } from '../../domain/dates';
 import type { Pet } from '../../domain/schemas';
 import { type CurrentDose, getVaccineState } from '../../domain/vaccines';
 import { useFormatter } from '../../i18n/FormatterContext';
-import {
-  Card,
-  IconTile,
-  LayoutShiftGuard,
-  ListRow,
-  Pill,
-  RowGroup,
-  ScrollContent,
-  Section,
-  useTheme,
-} from '../../ui';
+import { Card, LayoutShiftGuard, ListRow, Pill, RowGroup, ScrollContent, Section } from '../../ui';
 import { EmptyState, joinDetails, QueryFallback, useCurrentDate, useCurrentPet } from '../common';
 import {
   describeDueDate,
@@ -52,7 +42,6 @@ interface VaccineRowProps {
 
 function VaccineRow({ dose, doseCount, section }: VaccineRowProps): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   const formatter = useFormatter();
   const today = useCurrentDate();
   const isTracked = section !== 'stopped' && section !== 'archived';
@@ -73,7 +62,7 @@ function VaccineRow({ dose, doseCount, section }: VaccineRowProps): ReactElement
     <ListRow
       title={getVaccineName(dose, t)}
       subtitle={describeDates()}
-      leading={!isLargeText && <IconTile icon={icon} tone={tone} size={section === 'dueNow' ? 48 : 40} />}
+      tile={{ icon, tone, size: section === 'dueNow' ? 48 : undefined }}
       trailing={isTracked && <Pill tone={tone} label={describeState(dose.nextDueOn, formatter)} />}
       showsChevron={!isTracked}
       onPress={() => router.push({ pathname: '/vaccines/history', params: { vaccineKey: dose.vaccineKey } })}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useLiveQuery } from '../../../data/hooks';
 import { type VisitedCity, visitedCitiesQuery } from '../../../data/repositories/checkIns';
 import { useFormatter } from '../../../i18n/FormatterContext';
-import { IconTile, List, ListRow, ScrollContent, useTheme } from '../../../ui';
+import { List, ListRow, ScrollContent } from '../../../ui';
 import { EmptyState, joinDetails, QueryFallback, useCurrentPet } from '../../common';
 import { Panel, type PanelLayout } from './Panel';
 
@@ -20,7 +20,6 @@ interface CitiesPanelProps {
 export function CitiesPanel({ layout, onSelectCity }: CitiesPanelProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { isLargeText } = useTheme();
   const cities = useLiveQuery(visitedCitiesQuery, useCurrentPet().id);
 
   function renderCity({ item: city }: { item: VisitedCity }): ReactElement {
@@ -31,7 +30,7 @@ export function CitiesPanel({ layout, onSelectCity }: CitiesPanelProps): ReactEl
           t('checkIns.checkInCount', { count: city.checkInCount }),
           t('checkIns.list.lastVisit', { date: formatter.formatCompactDate(city.lastVisitedOn, 'medium') }),
         )}
-        leading={!isLargeText && <IconTile icon={Building2} tone="map" />}
+        tile={{ icon: Building2, tone: 'map' }}
         showsChevron
         onPress={() => onSelectCity(city)}
       />
