@@ -81,7 +81,11 @@ test('restore on a new phone, then the prompt and an export with a missing photo
   await chooseBackup(preview, backup);
   await waitForText(preview, 'backup.import.restoreTitle');
   await preview.capture('backup-import-restore');
+  await preview.injectFault('queryHang');
   await preview.tap(t('backup.import.restore'));
+  await waitForText(preview, 'backup.import.replacing');
+  await preview.capture('backup-import-restoring');
+  await clearFault(preview, 'queryHang');
   await waitForText(preview, 'backup.import.doneTitle');
   await preview.capture('backup-import-done');
   await preview.tap(t('common.errors.goHome'));

@@ -1,4 +1,5 @@
 import { test } from '../preview';
+import { QUERY_STATES } from './queryStates';
 
 test('grid and detail', async ({ preview }) => {
   const { t } = preview;
@@ -29,10 +30,7 @@ test('celebration', async ({ preview }) => {
   await preview.capture('badge-celebration-several');
 });
 
-for (const [fault, state] of [
-  ['queryHang', 'loading'],
-  ['queryError', 'error'],
-]) {
+for (const { state, fault } of QUERY_STATES) {
   test(state, async ({ preview }) => {
     await preview.open('/', { dataset: 'emptyPet' });
     await preview.injectFault(fault);

@@ -1,4 +1,5 @@
 import { test } from '../preview';
+import { QUERY_STATES } from './queryStates';
 
 test('list, milestones and entry', async ({ preview }) => {
   const { t } = preview;
@@ -40,10 +41,7 @@ test('extreme content', async ({ preview }) => {
   await preview.capture('diary-entry-extreme');
 });
 
-for (const [fault, state] of [
-  ['queryHang', 'loading'],
-  ['queryError', 'error'],
-]) {
+for (const { state, fault } of QUERY_STATES) {
   test(state, async ({ preview }) => {
     await preview.open('/', { dataset: 'emptyPet' });
     await preview.injectFault(fault);

@@ -1,4 +1,5 @@
 import { test } from '../preview';
+import { QUERY_STATES } from './queryStates';
 
 function openMonthPicker(preview) {
   return preview.tap(new RegExp(preview.t('expenses.months.choose', { month: '' })));
@@ -59,14 +60,18 @@ test('fifteen years', async ({ preview }) => {
   await preview.capture('expenses-month-picker');
 });
 
-for (const [fault, name] of [
-  ['queryHang', 'expenses-loading'],
-  ['queryError', 'expenses-error'],
-]) {
-  test(name, async ({ preview }) => {
+for (const { state, fault } of QUERY_STATES) {
+  test(state, async ({ preview }) => {
     await preview.open('/', { dataset: 'emptyPet' });
     await preview.injectFault(fault);
     await preview.tap(preview.t('common.tabs.expenses'), 'tab');
-    await preview.capture(name);
+    await preview.capture(`expenses-${state}`);
+  });
+
+  test(`the month picker's ${state} state`, async ({ preview }) => {
+    await preview.open('/expenses', { dataset: 'sample' });
+    await preview.injectFault(fault);
+    await openMonthPicker(preview);
+    await preview.capture(`expenses-month-picker-${state}`);
   });
 }

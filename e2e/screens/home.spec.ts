@@ -1,4 +1,5 @@
 import { expect, test } from '../preview';
+import { QUERY_STATES } from './queryStates';
 
 for (const [name, dataset] of [
   ['home', 'sample'],
@@ -14,15 +15,12 @@ for (const [name, dataset] of [
   });
 }
 
-for (const [name, fault] of [
-  ['home-loading', 'queryHang'],
-  ['home-error', 'queryError'],
-]) {
-  test(name, async ({ preview }) => {
+for (const { state, fault } of QUERY_STATES) {
+  test(state, async ({ preview }) => {
     // A tab is mounted when it is first opened, so Home's queries start after the fault.
     await preview.open('/expenses', { dataset: 'sample' });
     await preview.injectFault(fault);
     await preview.tap(preview.t('common.tabs.home'), 'tab');
-    await preview.capture(name);
+    await preview.capture(`home-${state}`);
   });
 }

@@ -1,4 +1,5 @@
 import { test } from '../preview';
+import { QUERY_STATES } from './queryStates';
 
 test('cases and a timeline', async ({ preview }) => {
   const { t } = preview;
@@ -64,10 +65,7 @@ test('extreme content', async ({ preview }) => {
   await preview.capture('vet-view-extreme');
 });
 
-for (const [fault, state] of [
-  ['queryHang', 'loading'],
-  ['queryError', 'error'],
-]) {
+for (const { state, fault } of QUERY_STATES) {
   test(`the list's ${state} state`, async ({ preview }) => {
     await preview.open('/health', { dataset: 'emptyPet' });
     await preview.injectFault(fault);
@@ -84,5 +82,12 @@ for (const [fault, state] of [
     await preview.tap(preview.t('common.close'));
     await preview.tap(/^Ear infection/);
     await preview.capture(`illness-case-${state}`);
+  });
+
+  test(`the ${state} state of an entry's form`, async ({ preview }) => {
+    await preview.open('/health?tab=illness', { dataset: 'sample' });
+    await preview.injectFault(fault);
+    await preview.tap(new RegExp(`^${preview.t('illness.detail.addEntry')}`));
+    await preview.capture(`illness-entry-add-${state}`);
   });
 }

@@ -1,4 +1,5 @@
 import { test } from '../preview';
+import { QUERY_STATES } from './queryStates';
 
 const PANEL_PATH = '/health?tab=medications';
 
@@ -47,10 +48,7 @@ test('an ended course', async ({ preview }) => {
   await preview.capture('medication-detail-ended');
 });
 
-for (const [state, fault] of [
-  ['loading', 'queryHang'],
-  ['error', 'queryError'],
-]) {
+for (const { state, fault } of QUERY_STATES) {
   test(`the panel's ${state} state`, async ({ preview }) => {
     await preview.open('/health?tab=weight', { dataset: 'emptyPet' });
     await preview.injectFault(fault);

@@ -60,6 +60,21 @@ test('memoir export', async ({ preview }) => {
   await preview.capture('memoir-export-failed');
 });
 
+test('a closing note that is too long', async ({ preview }) => {
+  const { t } = preview;
+  await preview.open('/memoir/note/edit', { dataset: 'sample' });
+  await preview.enterText(t('memoir.note.label', { year: 2026 }), 'Good dog. '.repeat(2_001));
+  await preview.tap(t('common.save'));
+  await preview.capture('memoir-note-invalid');
+});
+
+test('memoir without library access', async ({ preview }) => {
+  await preview.open('/memoir', { dataset: 'sample', deny: 'library' });
+  await preview.tap(preview.t('common.save'));
+  await preview.getControl(preview.t('common.openSettings')).waitFor({ timeout: 60_000 });
+  await preview.capture('memoir-denied');
+});
+
 test('memoir of an empty year', async ({ preview }) => {
   await preview.open('/memoir', { dataset: 'emptyPet' });
   await preview.capture('memoir-empty');

@@ -1,4 +1,5 @@
 import { test } from '../preview';
+import { QUERY_STATES } from './queryStates';
 
 test('panel, history and Given today', async ({ preview }) => {
   const { t } = preview;
@@ -60,10 +61,7 @@ test('extreme content', async ({ preview }) => {
   await preview.capture('vaccine-history-extreme');
 });
 
-for (const [state, fault] of [
-  ['loading', 'queryHang'],
-  ['error', 'queryError'],
-]) {
+for (const { state, fault } of QUERY_STATES) {
   test(`the panel's ${state} state`, async ({ preview }) => {
     await preview.open('/health?tab=weight', { dataset: 'sample' });
     await preview.injectFault(fault);

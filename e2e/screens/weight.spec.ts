@@ -1,4 +1,5 @@
 import { test } from '../preview';
+import { QUERY_STATES } from './queryStates';
 
 const WEIGHT_PATH = '/health?tab=weight';
 
@@ -47,14 +48,11 @@ for (const [dataset, name] of [
   });
 }
 
-for (const [fault, name] of [
-  ['queryHang', 'weight-loading'],
-  ['queryError', 'weight-error'],
-]) {
-  test(name, async ({ preview }) => {
+for (const { state, fault } of QUERY_STATES) {
+  test(state, async ({ preview }) => {
     await preview.open('/health', { dataset: 'emptyPet' });
     await preview.injectFault(fault);
     await preview.tap(preview.t('health.tabs.weight'), 'tab');
-    await preview.capture(name);
+    await preview.capture(`weight-${state}`);
   });
 }
