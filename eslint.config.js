@@ -74,6 +74,13 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'import/no-nodejs-modules': 'error',
       'no-restricted-properties': ['error', ...missingInHermes],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "Property[key.name='flexBasis'][value.type!='Literal']",
+          message: 'React Native keeps the first flexBasis of a mounted view. Vary width or height instead.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         'window',

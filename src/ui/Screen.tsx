@@ -84,7 +84,7 @@ export function Header({ title, subtitle, navigation = 'back', trailing }: Heade
   // Sides of equal width keep the title centred.
   return (
     <Row gap={8} style={screenStyles.header}>
-      <View style={[screenStyles.headerSide, { flexBasis: trailingWidth, flexShrink: 1 }]}>
+      <View style={[screenStyles.headerSide, { width: trailingWidth, flexShrink: 1 }]}>
         <IconButton
           icon={navigation === 'back' ? ChevronLeft : X}
           label={t(`common.${navigation}`)}

@@ -29,7 +29,7 @@ function MonthCell({ month, totalCents, isSelected, ...touchableProps }: MonthCe
       style={[
         styles.cell,
         {
-          flexBasis: isLargeText ? '100%' : '30%',
+          width: isLargeText ? '100%' : '30%',
           backgroundColor: isSelected ? colors.primary : colors.surface,
         },
       ]}

@@ -79,7 +79,7 @@ export function MonthSummaryCard({ summary }: { summary: ExpenseSummary }): Reac
             <Icon icon={Wallet} color="expenses" size={32} />
           )}
         </DonutChart>
-        <Column gap={7} style={{ flexGrow: 1, flexBasis: isLargeText ? '100%' : 120 }}>
+        <Column gap={7} style={{ flexGrow: 1, width: isLargeText ? '100%' : 120 }}>
           {categories.length === 0 && (
             <Text color="textMuted" align="center">
               {t('expenses.noSpending')}
