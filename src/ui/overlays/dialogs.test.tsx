@@ -11,6 +11,8 @@ import { OverlayHost } from './Overlay';
 import { ToastProvider, useToast } from './toasts';
 
 describe('a toast that is shown while a dialog is open', () => {
+  let controls;
+
   beforeEach(async () => {
     const services = createTestServices();
     const i18n = createI18n('en');
@@ -30,8 +32,9 @@ describe('a toast that is shown while a dialog is open', () => {
       </PlatformContext>
     );
     const { result } = await renderHook(() => ({ showDialog: useShowDialog(), ...useToast() }), { wrapper });
-    await act(() => void result.current.showDialog({ title: 'Title', message: 'Message', choices: [] }));
-    await act(() => result.current.showToast({ message: 'Saved' }));
+    controls = result.current;
+    await act(() => void controls.showDialog({ title: 'Title', message: 'Message', choices: [] }));
+    await act(() => controls.showToast({ message: 'Saved' }));
   });
 
   test('does not cover the dialog', () => {
@@ -40,6 +43,16 @@ describe('a toast that is shown while a dialog is open', () => {
 
   test('appears when the dialog closes', async () => {
     await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+  });
+
+  test('appears after the last of several queued dialogs', async () => {
+    await act(
+      () =>
+        void controls.showDialog({ title: 'Next', message: 'Message', choices: [], cancelLabel: 'Later' }),
+    );
+    await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Later' }));
     expect(screen.getByText('Saved')).toBeOnTheScreen();
   });
 });

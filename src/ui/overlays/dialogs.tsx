@@ -42,12 +42,13 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
   );
   const [dialog] = queue;
   const { dismissToast, setToastDeferred } = useToast();
+  const hasDialog = dialog !== undefined;
 
   // A toast is drawn above the dialog, where it would cover the first choice.
   useEffect(() => {
-    if (dialog) dismissToast();
-    setToastDeferred(dialog !== undefined);
-  }, [dialog, dismissToast, setToastDeferred]);
+    if (hasDialog) dismissToast();
+    setToastDeferred(hasDialog);
+  }, [hasDialog, dismissToast, setToastDeferred]);
 
   function closeDialog(choice: string | null): void {
     setQueue((dialogs) => dialogs.filter((candidate) => candidate !== dialog));
