@@ -1,3 +1,4 @@
+import { setTimeZone } from '../../test/time';
 import { addDays, addMonths, countDaysBetween, getMonthRange, shiftMonth } from './dates';
 
 test('addDays crosses a leap day', () => {
@@ -18,4 +19,9 @@ test('addMonths ends on the last day of a shorter month', () => {
 
 test('getMonthRange includes a leap day', () => {
   expect(getMonthRange('2024-02')).toEqual({ from: '2024-02-01', to: '2024-02-29' });
+});
+
+test('getMonthRange reaches the last four-digit date east of UTC', () => {
+  setTimeZone('Asia/Shanghai');
+  expect(getMonthRange('9999-12').to).toBe('9999-12-31');
 });

@@ -64,7 +64,11 @@ export function shiftMonth(month: CalendarMonth, monthCount: number): CalendarMo
 }
 
 export function getMonthRange(month: CalendarMonth): DateRange {
-  return { from: `${month}-01`, to: addDays(`${shiftMonth(month, 1)}-01`, -1) };
+  // Day 0 of the next month is the last day of `month`.
+  return {
+    from: `${month}-01`,
+    to: fromUtcTimestamp(Date.UTC(getYear(month), Number(month.slice(5, 7)), 0)),
+  };
 }
 
 export function getYearRange(year: number): DateRange {

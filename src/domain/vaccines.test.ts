@@ -145,4 +145,14 @@ describe('planRepeatDose', () => {
       createDose(previousDose.presetKey, givenOn, intervalDays, dueDateEdited),
     );
   });
+
+  test('keeps the due date within four-digit years', () => {
+    const previousDose = {
+      presetKey: null,
+      givenOn: '2026-01-01',
+      nextDueOn: '9999-12-31',
+      dueDateEdited: true,
+    };
+    expect(planRepeatDose(previousDose, null, '2026-06-14').nextDueOn).toBe('9999-12-31');
+  });
 });

@@ -1,5 +1,11 @@
 import { addDays, type CalendarDate, countDaysBetween, countFullMonthsBetween } from './dates';
-import { type Species, VACCINE_PRESET_KEYS, type VaccineDose, type VaccinePresetKey } from './schemas';
+import {
+  MAX_DATE,
+  type Species,
+  VACCINE_PRESET_KEYS,
+  type VaccineDose,
+  type VaccinePresetKey,
+} from './schemas';
 
 export const DUE_SOON_DAYS = 30;
 
@@ -115,7 +121,8 @@ export function planRepeatDose(
 ): DoseDates {
   const { presetKey } = previousDose;
   function createDates(intervalDays: number, dueDateEdited: boolean): DoseDates {
-    return { presetKey, givenOn, nextDueOn: addDays(givenOn, intervalDays), dueDateEdited };
+    const nextDueOn = addDays(givenOn, Math.min(intervalDays, countDaysBetween(givenOn, MAX_DATE)));
+    return { presetKey, givenOn, nextDueOn, dueDateEdited };
   }
 
   const youngInterval = findYoungAnimalInterval({ presetKey, givenOn, birthDate, isFirstDose: false });

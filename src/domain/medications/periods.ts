@@ -1,10 +1,10 @@
 /** Expands a schedule into dose dates. All of it is calendar arithmetic, which no clock change affects. */
 import { addDays, type CalendarDate, countDaysBetween, type DateRange, type TimeOfDay } from '../dates';
-import { type DosingPeriod, type MedicationSchedule, MIN_DATE } from '../schemas';
+import { type DosingPeriod, MAX_DATE, type MedicationSchedule, MIN_DATE } from '../schemas';
 
 /** The latest end of any period. It leaves room to add an interval within a four-digit year. */
 const OPEN_END: CalendarDate = '9000-01-01';
-export const ALL_DATES: DateRange = { from: MIN_DATE, to: '9999-12-31' };
+export const ALL_DATES: DateRange = { from: MIN_DATE, to: MAX_DATE };
 
 export interface ScheduledDose {
   date: CalendarDate;
@@ -31,7 +31,8 @@ export function listPeriods(schedule: MedicationSchedule): DosingPeriod[] {
   const from = schedule.effectiveFrom ?? schedule.startsOn;
   const current = { from, to: schedule.endsOn ?? OPEN_END, dose, times, intervalDays };
   const lastPeriod = earlierPeriods.at(-1);
-  if (lastPeriod) current.from = getFirstDoseDate(current, addDays(lastPeriod.to, 1));
+  if (lastPeriod)
+    current.from = getFirstDoseDate(current, addDays(getEarlierDate(lastPeriod.to, OPEN_END), 1));
   return [...earlierPeriods, current]
     .map((period) => ({
       ...period,

@@ -7,6 +7,7 @@ export const MAX_NAME_LENGTH = 100;
 export const MAX_LONG_TEXT_LENGTH = 20_000;
 export const MAX_PHOTO_COUNT = 9;
 export const MIN_DATE = '1900-01-01';
+export const MAX_DATE = '9999-12-31';
 
 /** iOS truncates bound text at U+0000, and SQLite replaces a lone surrogate with U+FFFD. */
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
