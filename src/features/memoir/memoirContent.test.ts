@@ -44,6 +44,11 @@ test('a badge belongs to the local year of its unlock', async () => {
   expect(content.badges).toEqual([{ badgeKey: 'check_in_beach', date: '2025-12-31' }]);
 });
 
+test('the time together does not end before an arrival that is after today', async () => {
+  const content = await loadContent(2026, undefined, { arrivalDate: '2026-06-15' });
+  expect(content).toMatchObject({ endDate: '2026-06-15', daysTogether: 1 });
+});
+
 test('badges alone do not give a year records', async () => {
   expect((await loadContent(2026)).hasRecords).toBe(false);
 });

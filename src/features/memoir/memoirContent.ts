@@ -73,8 +73,11 @@ export function createMemoirContent(
 ): MemoirContent {
   const { today } = formatter.options;
   const yearEnd = getYearRange(year).to;
-  const endDate = clampToArchiveDate(pet, yearEnd < today ? yearEnd : today);
   const startDate = getStartDate(pet);
+  const hasStarted = startDate !== null && startDate <= yearEnd;
+  // `startDate` can be after `today` once the owner has flown west.
+  const currentDate = hasStarted && startDate > today ? startDate : today;
+  const endDate = clampToArchiveDate(pet, yearEnd < currentDate ? yearEnd : currentDate);
   const visitedPlaces = listVisitedPlaces(records.checkIns);
   const cityNames = visitedPlaces.filter((place) => place.isCity).map((place) => place.name);
   const chosenPhotoUris = records.memoir?.featuredPhotoUris ?? [];
@@ -86,7 +89,7 @@ export function createMemoirContent(
     pet,
     year,
     endDate,
-    daysTogether: startDate !== null && startDate <= yearEnd ? countDaysTogether(pet, endDate) : null,
+    daysTogether: hasStarted ? countDaysTogether(pet, endDate) : null,
     featuredPhotoUris: chosenPhotoUris.length > 0 ? chosenPhotoUris : latestPhotoUris,
     visitedPlaces,
     cityNames,
