@@ -215,13 +215,16 @@ describe('a failure keeps the input', () => {
     expectValue('Place name', 'Su Causeway');
   });
 
-  test('when the camera is denied', async () => {
+  test.each([
+    ['Camera', /Camera access is off/],
+    ['Library', /Photo access is off/],
+  ])('when access to the %s is denied', async (source, message) => {
     const { services } = await openNamedForm();
     services.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
-    await pressControl('Camera');
+    await pressControl(source);
     await pressControl('Open settings');
 
-    expect(screen.getByText(/Camera access is off/)).toBeOnTheScreen();
+    expect(screen.getByText(message)).toBeOnTheScreen();
     expect(services.device.openSystemSettings).toHaveBeenCalled();
     expectValue('Place name', 'Su Causeway');
   });
