@@ -85,7 +85,7 @@ for (const { state, fault } of QUERY_STATES) {
   });
 
   test(`the ${state} state of an entry's form`, async ({ preview }) => {
-    await preview.open('/health?tab=illness', { dataset: 'sample' });
+    await preview.open('/health?tab=illness', { dataset: 'oneYear' });
     await preview.injectFault(fault);
     await preview.tap(new RegExp(`^${preview.t('illness.detail.addEntry')}`));
     await preview.capture(`illness-entry-add-${state}`);
