@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import {
 } from '../../domain/medications/doses';
 import type { MedicationLog } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Button, Column, LayoutShiftGuard, ListRow, Pair, Pill, RowGroup, Section } from '../../ui';
+import { Button, Column, Hint, LayoutShiftGuard, ListRow, Pair, Pill, RowGroup, Section } from '../../ui';
 import { joinDetails } from '../common';
 import { DOSE_APPEARANCES } from './doseAppearance';
 import { DoseSheet } from './DoseSheet';
@@ -47,12 +48,12 @@ function DoseRow({ dose, state, lastGiven, onOpen }: DoseRowProps): ReactElement
         tile={{ icon, tone }}
         title={name}
         subtitle={joinDetails(time, dose.dose)}
-        note={history}
         trailing={<Pill tone={tone} label={t(`medications.states.${dose.isExtra ? 'extra' : state}`)} />}
         onPress={onOpen}
       />
-      {state === 'missed' && (
-        <Column style={styles.actions}>
+      <Column gap={10} style={styles.footer}>
+        <Hint icon={History}>{history}</Hint>
+        {state === 'missed' && (
           <Button
             compact
             icon={Pencil}
@@ -61,10 +62,8 @@ function DoseRow({ dose, state, lastGiven, onOpen }: DoseRowProps): ReactElement
             accessibilityLabel={t('medications.fillInDose', { name, time })}
             onPress={onOpen}
           />
-        </Column>
-      )}
-      {!log && state !== 'missed' && (
-        <Column style={styles.actions}>
+        )}
+        {!log && state !== 'missed' && (
           <Pair
             gap={8}
             first={
@@ -87,8 +86,8 @@ function DoseRow({ dose, state, lastGiven, onOpen }: DoseRowProps): ReactElement
               />
             }
           />
-        </Column>
-      )}
+        )}
+      </Column>
     </Column>
   );
 }
@@ -128,4 +127,4 @@ export function CurrentDoses({
   );
 }
 
-const styles = StyleSheet.create({ actions: { paddingHorizontal: 16, paddingBottom: 14 } });
+const styles = StyleSheet.create({ footer: { paddingHorizontal: 16, paddingBottom: 14 } });
