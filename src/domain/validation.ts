@@ -16,6 +16,7 @@ const VALIDATION_CODES = [
   'afterArchiveDate',
   'dueBeforeGiven',
   'endBeforeStart',
+  'recoveryBeforeOnset',
   'duplicateTime',
   'intervalOutOfRange',
   'weightOutOfRange',

@@ -91,7 +91,7 @@ describe('the end date of a case', () => {
   test.each([
     ['2026-05-17', '3 May to 17 May · 15 days'],
     ['2026-05-03', '3 May · 1 day'],
-    ['2026-05-02', 'The end cannot be before the start'],
+    ['2026-05-02', 'Recovery cannot be before the illness started'],
     ['2026-06-15', 'Choose today or an earlier day'],
   ])('saving %s shows "%s"', async (date, expected) => {
     await enterRecoveryDate(date);
@@ -161,7 +161,7 @@ describe('entries', () => {
     await pressControl('Mark as recovered');
     await pickValue('Date', '2026-05-02');
     await pressControl('Save');
-    expect(screen.getByRole('alert')).toHaveTextContent('The end cannot be before the start');
+    expect(screen.getByRole('alert')).toHaveTextContent('Recovery cannot be before the illness started');
   });
 
   test('changing the type from recovery note leaves the case active', async () => {

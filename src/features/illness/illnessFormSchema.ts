@@ -32,7 +32,7 @@ export function createCaseFormSchema(today: CalendarDate, storedCase: IllnessCas
       })
       .refine(({ startedOn, recoveredOn }) => recoveredOn === null || recoveredOn >= startedOn, {
         path: ['recoveredOn'],
-        error: encodeIssue('endBeforeStart'),
+        error: encodeIssue('recoveryBeforeOnset'),
       })
   );
 }
@@ -57,7 +57,7 @@ export function createEntryFormSchema(
     }))
     .refine(({ date, marksRecovered }) => !marksRecovered || date >= illnessCase.startedOn, {
       path: ['date'],
-      error: encodeIssue('endBeforeStart'),
+      error: encodeIssue('recoveryBeforeOnset'),
     });
 }
 

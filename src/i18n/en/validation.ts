@@ -15,6 +15,7 @@ export const validation = {
   afterArchiveDate: 'This cannot be after your last day together',
   dueBeforeGiven: 'The due date must be after the date given',
   endBeforeStart: 'The end cannot be before the start',
+  recoveryBeforeOnset: 'Recovery cannot be before the illness started',
   duplicateTime: 'This time is already on the list',
   intervalOutOfRange: 'Enter a whole number from 1 to {{limit}}',
   weightOutOfRange: 'Enter a weight in the range {{limit}}',

@@ -17,6 +17,7 @@ export const validation: Catalog['validation'] = {
   afterArchiveDate: '不能晚于相伴的最后一天',
   dueBeforeGiven: '下次日期必须晚于本次日期',
   endBeforeStart: '结束日期不能早于开始日期',
+  recoveryBeforeOnset: '康复日期不能早于发病日期',
   duplicateTime: '这个时间已经添加过了',
   intervalOutOfRange: '请输入 1 到 {{limit}} 之间的整数',
   weightOutOfRange: '体重范围是 {{limit}}',
