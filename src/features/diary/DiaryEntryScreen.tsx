@@ -70,12 +70,14 @@ function Signature({ entry }: { entry: DiaryEntry }): ReactElement {
 
 function EntryPage({ entry }: { entry: DiaryEntry }): ReactElement {
   const { t } = useTranslation();
+  const pet = useCurrentPet();
   const { id, photoUris } = entry;
   return (
     <Screen
       header={
         <Header
           title={t('common.tabs.diary')}
+          subtitle={pet.name}
           trailing={
             <IconButton
               icon={Pencil}

@@ -18,7 +18,14 @@ import {
 import type { IllnessCase } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Button, Card, Chip, Column, Header, IconButton, List, Pair, Row, Screen, Text } from '../../ui';
-import { EmptyState, getRecordHref, PhotoStrip, QueryFallback, RecordDetailLoader } from '../common';
+import {
+  EmptyState,
+  getRecordHref,
+  PhotoStrip,
+  QueryFallback,
+  RecordDetailLoader,
+  useCurrentPet,
+} from '../common';
 import { ENTRY_APPEARANCES, SCHEDULE_APPEARANCE } from './appearance';
 import { CaseHeading } from './CaseHeading';
 import { createExcerpt, ExpandableText } from './ExpandableText';
@@ -113,6 +120,7 @@ function CaseOverview({ summary, photoUris }: { summary: CaseSummary; photoUris:
 
 function CaseDetail({ illnessCase }: { illnessCase: IllnessCase }): ReactElement {
   const { t } = useTranslation();
+  const pet = useCurrentPet();
   const { id, petId, photoUris } = illnessCase;
   const summary = useLiveQuery(caseSummaryQuery, id);
   const timeline = usePagedQuery(illnessTimelineQuery, { petId, caseId: id });
@@ -124,6 +132,8 @@ function CaseDetail({ illnessCase }: { illnessCase: IllnessCase }): ReactElement
       scrolls={false}
       header={
         <Header
+          title={t('illness.detail.title')}
+          subtitle={pet.name}
           trailing={
             <IconButton
               icon={Pencil}

@@ -41,7 +41,7 @@ export const checkIns = {
     thisSpot: 'This spot',
     clear: 'Clear filters',
     noMatchTitle: 'No check-ins match',
-    noMatchMessage: 'Try another filter, or clear them to see every place.',
+    noMatchMessage: 'Try other filters, or clear them.',
   },
   list: {
     title: 'Check-ins',
@@ -56,7 +56,7 @@ export const checkIns = {
     title: 'Check-in',
     addFavorite: 'Add to favourites',
     removeFavorite: 'Remove from favourites',
-    noPositionMessage: 'Add a position and this place gets its own pin.',
+    noPositionMessage: 'Add a position to give this place a pin.',
     openMap: 'Open the map full screen',
     addPosition: 'Add a position',
   },

@@ -40,7 +40,7 @@ export const medications = {
   empty: {
     title: 'No medication',
     noneRunningTitle: 'No medication right now',
-    message: 'When the vet prescribes something for {{name}}, add it here and get a reminder for every dose.',
+    message: 'Add what the vet prescribes for {{name}} and get a reminder for every dose.',
     archivedMessage: 'No medication was recorded for {{name}}.',
   },
   panel: { running: 'Schedules', ended: 'Ended' },

@@ -76,6 +76,6 @@ export const memoir = {
     chosenOption: 'Photo from {{date}}, number {{number}}',
     moveEarlier: 'Move photo {{number}} earlier',
     emptyTitle: 'No photos from {{year}}',
-    emptyMessage: 'Photos from the diary and the map appear here.',
+    emptyMessage: 'Diary and check-in photos appear here.',
   },
 };

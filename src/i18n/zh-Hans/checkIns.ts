@@ -50,7 +50,7 @@ export const checkIns: Catalog['checkIns'] = {
     noCitiesMessage: '打卡时填上城市，就会计入这里。',
   },
   detail: {
-    title: '打卡',
+    title: '打卡详情',
     addFavorite: '加入收藏',
     removeFavorite: '取消收藏',
     noPositionMessage: '补上位置，这个地方就会出现在地图上。',

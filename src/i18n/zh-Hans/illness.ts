@@ -11,11 +11,12 @@ export const illness: Catalog['illness'] = {
   since: '{{date}}起',
   started: '{{date}}发病',
   period: '{{from}}至{{to}}',
-  dayCount_other: '{{count, number}} 天',
+  dayCount_other: '{{count, number}}\u00a0天',
   earlierDose: '此前：{{details}}',
   showMore: '展开全部',
   showLess: '收起',
   detail: {
+    title: '病历详情',
     edit: '编辑病历',
     addEntry: '添加记录',
     addMedication: '添加用药',

@@ -32,7 +32,7 @@ export const medications: Catalog['medications'] = {
     tomorrow: '明天 {{time}}',
     other: '{{date}} {{time}}',
   },
-  duration: { underMinute: '不到 1 分钟', minute_other: '{{count}} 分钟', hour_other: '{{count}} 小时' },
+  duration: { underMinute: '1 分钟不到', minute_other: '{{count}} 分钟', hour_other: '{{count}} 小时' },
   empty: {
     title: '还没有用药计划',
     noneRunningTitle: '目前没有在用的药',
@@ -111,7 +111,7 @@ export const medications: Catalog['medications'] = {
   },
   timeZone: {
     title: '你到了新的时区',
-    message: '给药时间按当地钟点不变，所以下一次可能比平时早或晚。请核对间隔，不确定时先问医生。',
+    message: '给药时间会按当地时间计算，所以下一次可能比平时早或晚。请核对间隔，不确定时先问医生。',
     nextDose: '下一次是{{when}}，与上次相隔 {{gap}}。',
     unloggedDose: '{{when}} 这一次还没有记录。',
     change: '修改时间',

@@ -25,7 +25,7 @@ export const memoir: Catalog['memoir'] = {
   cover: { overline: '有你的这一年' },
   days: {
     unit_other: '天',
-    period: '从 {{from}}到 {{to}}',
+    period: '从{{from}}到{{to}}',
     withoutStart: '每一天都值得记住',
     together: '相伴的一天',
     memory: '出游或写了日记',

@@ -2,7 +2,7 @@ import type { Catalog } from '../catalog';
 
 export const timeline: Catalog['timeline'] = {
   title: '时间线',
-  age: '{{age}}',
+  age: '{{age}}大',
   jumpToYear: '跳到某一年',
   untilYear: '{{year}} 年及以前 · {{name}}',
   backToToday: '回到今天',
