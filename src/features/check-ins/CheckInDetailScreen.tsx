@@ -32,21 +32,29 @@ import {
   StoredPhoto,
   useCurrentPet,
   useDeleteWithUndo,
+  useDetailsLayout,
   useWrite,
 } from '../common';
 import { PLACE_TYPE_ICONS } from './placeTypes';
 import { PositionCard } from './PositionCard';
 import { openCheckInEdit } from './routes';
 
-const THUMBNAIL_COLUMN_COUNT = 4;
+const MAX_COLUMN_COUNT = 4;
 const PHOTO_GAP = 8;
 
+/** Returns the size at which `thumbnailCount` thumbnails fill their first row. */
+function getThumbnailSize(rowWidth: number, thumbnailCount: number): number {
+  return Math.floor((rowWidth + PHOTO_GAP) / Math.min(thumbnailCount, MAX_COLUMN_COUNT)) - PHOTO_GAP;
+}
+
+/** A cover above thumbnails. Two photos are shown side by side, since a single thumbnail cannot fill a row. */
 function Photos({ photoUris }: { photoUris: string[] }): ReactElement | null {
   const { t } = useTranslation();
   const rowWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
-  const thumbnailSize = Math.floor((rowWidth + PHOTO_GAP) / THUMBNAIL_COLUMN_COUNT) - PHOTO_GAP;
   const [coverUri] = photoUris;
   if (coverUri === undefined) return null;
+  if (photoUris.length === 2)
+    return <PhotoStrip photoUris={photoUris} size={getThumbnailSize(rowWidth, 2)} />;
   return (
     <Column gap={PHOTO_GAP}>
       <Touchable
@@ -55,7 +63,13 @@ function Photos({ photoUris }: { photoUris: string[] }): ReactElement | null {
       >
         <StoredPhoto photoUri={coverUri} size="full" style={styles.cover} />
       </Touchable>
-      <PhotoStrip photoUris={photoUris} startIndex={1} size={thumbnailSize} />
+      {photoUris.length > 1 && (
+        <PhotoStrip
+          photoUris={photoUris}
+          startIndex={1}
+          size={getThumbnailSize(rowWidth, photoUris.length - 1)}
+        />
+      )}
     </Column>
   );
 }
@@ -82,6 +96,7 @@ function FavoriteButton({ checkIn }: { checkIn: CheckIn }): ReactElement {
 function CheckInDetail({ checkIn }: { checkIn: CheckIn }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const layOutDetails = useDetailsLayout();
   const pet = useCurrentPet();
   const deleteWithUndo = useDeleteWithUndo();
   const { id, placeType, date, description } = checkIn;
@@ -113,10 +128,12 @@ function CheckInDetail({ checkIn }: { checkIn: CheckIn }): ReactElement {
           {checkIn.placeName}
         </Text>
         <Text variant="label" color="textMuted">
-          {joinDetails(
-            checkIn.city.trim(),
-            formatter.formatDate(date),
-            dayNumber !== null && t('diary.dayNumber', { dayNumber }),
+          {layOutDetails(
+            joinDetails(
+              checkIn.city.trim(),
+              formatter.formatDate(date),
+              dayNumber !== null && t('diary.dayNumber', { dayNumber }),
+            ),
           )}
         </Text>
       </Column>

@@ -86,6 +86,17 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('with large text, each part of a dateline has its own line', async () => {
+  const services = createTestServices();
+  services.device.useFontScale = () => 2;
+  await openMap([{ ...LAKE, date: '2026-01-10' }], { services, pet: { arrivalDate: '2026-01-01' } });
+  await pressControl('West Lake, Park');
+
+  expect(
+    screen.getByText(/^Hangzhou\n10 January 2026\nday\s10$/, { normalizer: (text) => text }),
+  ).toBeOnTheScreen();
+});
+
 test('a check-in without coordinates opens from the list', async () => {
   await openMap([{ ...LAKE, lat: null, lng: null }]);
   await pressControl(/^West Lake.*Not on the map/);

@@ -23,6 +23,7 @@ export * from './RecordTitle';
 export * from './routes';
 export * from './states';
 export * from './TabHeader';
+export * from './useDetailsLayout';
 export * from './useNotificationPermission';
 export * from './useOpenHealthTab';
 export * from './writeHooks';

@@ -5,7 +5,7 @@ import { getDayNumber } from '../../domain/diary';
 import type { DiaryEntry } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Pill, Row, Text } from '../../ui';
-import { joinDetails, useCurrentPet } from '../common';
+import { joinDetails, useCurrentPet, useDetailsLayout } from '../common';
 import { MILESTONE_ICONS } from './milestoneIcons';
 
 interface EntryDatelineProps {
@@ -17,6 +17,7 @@ interface EntryDatelineProps {
 export function EntryDateline({ entry, dateStyle }: EntryDatelineProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const layOutDetails = useDetailsLayout();
   const { date, milestoneKey, title } = entry;
   const dayNumber = getDayNumber(useCurrentPet(), date);
   const milestoneTitle = milestoneKey && t(`diary.milestones.${milestoneKey}.title`);
@@ -30,9 +31,11 @@ export function EntryDateline({ entry, dateStyle }: EntryDatelineProps): ReactEl
         />
       )}
       <Text variant="caption" color="textMuted">
-        {joinDetails(
-          formatter.formatDate(date, dateStyle),
-          dayNumber !== null && t('diary.dayNumber', { dayNumber }),
+        {layOutDetails(
+          joinDetails(
+            formatter.formatDate(date, dateStyle),
+            dayNumber !== null && t('diary.dayNumber', { dayNumber }),
+          ),
         )}
       </Text>
     </Row>

@@ -10,7 +10,7 @@ import { useLiveQuery, usePagedQuery } from '../../data/hooks';
 import { type CaseSummary, ongoingCasesQuery, recoveredCasesQuery } from '../../data/repositories/illness';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Button, List, ListRow, Pair, RowGroupItem, ScrollContent, SectionTitle } from '../../ui';
-import { EmptyState, getRecordHref, QueryFallback, useCurrentPet } from '../common';
+import { EmptyState, getRecordHref, QueryFallback, useCurrentPet, useDetailsLayout } from '../common';
 import { STATUS_APPEARANCES } from './appearance';
 import { describeCasePeriod } from './descriptions';
 import { StatusPill } from './StatusPill';
@@ -32,6 +32,7 @@ function createSectionItems(summaries: CaseSummary[]): CaseItem[] {
 function CaseRow({ summary, isFirst, isLast }: CaseItem): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const layOutDetails = useDetailsLayout();
   const { archivedOn } = useCurrentPet();
   const { id, title, status } = summary;
   const isRecovered = status === 'recovered';
@@ -47,7 +48,7 @@ function CaseRow({ summary, isFirst, isLast }: CaseItem): ReactElement {
       <RowGroupItem isFirst={isFirst} isLast={isLast}>
         <ListRow
           title={title}
-          subtitle={describeCasePeriod(summary, formatter)}
+          subtitle={layOutDetails(describeCasePeriod(summary, formatter))}
           tile={STATUS_APPEARANCES[status]}
           trailing={!isRecovered && <StatusPill status={status} />}
           showsChevron={isRecovered}

@@ -8,7 +8,7 @@ import type { MedicationSchedule } from '../../domain/schemas';
 import { describeSchedule } from '../../i18n/describeMedication';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Card, type ColorName, Column, Pair, Row, RowGroup, Text, useTheme } from '../../ui';
-import { joinDetails, PetAvatar, useCurrentDate, useCurrentPet } from '../common';
+import { joinDetails, PetAvatar, useCurrentDate, useCurrentPet, useDetailsLayout } from '../common';
 import { describeCasePeriod, describeKilograms, describeSex } from './descriptions';
 import { ExpandableText } from './ExpandableText';
 
@@ -88,6 +88,7 @@ export function PatientSummary({
   const { t } = useTranslation();
   const { colors, isLargeText } = useTheme();
   const formatter = useFormatter();
+  const layOutDetails = useDetailsLayout();
   const pet = useCurrentPet();
   const age = getAge(pet, useCurrentDate());
 
@@ -100,7 +101,9 @@ export function PatientSummary({
             {pet.name}
           </Text>
           <Text variant="label" color="textMuted">
-            {joinDetails(pet.breed || t(`common.species.${pet.species}`), describeSex(pet, formatter))}
+            {layOutDetails(
+              joinDetails(pet.breed || t(`common.species.${pet.species}`), describeSex(pet, formatter)),
+            )}
           </Text>
         </Column>
       </Row>
@@ -146,9 +149,11 @@ export function PatientSummary({
               <NamedDetail
                 key={summary.id}
                 name={summary.title}
-                detail={joinDetails(
-                  t(`illness.statuses.${summary.status}`),
-                  describeCasePeriod(summary, formatter),
+                detail={layOutDetails(
+                  joinDetails(
+                    t(`illness.statuses.${summary.status}`),
+                    describeCasePeriod(summary, formatter),
+                  ),
                 )}
               />
             ))}
@@ -160,7 +165,7 @@ export function PatientSummary({
               <NamedDetail
                 key={schedule.id}
                 name={schedule.name}
-                detail={describeSchedule(schedule, formatter)}
+                detail={layOutDetails(describeSchedule(schedule, formatter))}
               />
             ))}
           </Fact>

@@ -13,13 +13,14 @@ import {
 } from '../../i18n/describeMedication';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Column, Text } from '../../ui';
-import { useCurrentDate } from '../common';
+import { useCurrentDate, useDetailsLayout } from '../common';
 import { describeEarlierRegimen } from './descriptions';
 
 /** A schedule's dose, dates and adherence, and the doses that it had before each edit. */
 export function ScheduleDetails({ schedule }: { schedule: MedicationSchedule }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const layOutDetails = useDetailsLayout();
   const today = useCurrentDate();
   const query = useLiveQuery(scheduleAdherenceQuery, {
     petId: schedule.petId,
@@ -33,7 +34,7 @@ export function ScheduleDetails({ schedule }: { schedule: MedicationSchedule }):
 
   return (
     <Column gap={2}>
-      <Text>{describeSchedule(latestRegimen, formatter)}</Text>
+      <Text>{layOutDetails(describeSchedule(latestRegimen, formatter))}</Text>
       <Text variant="label" color="textMuted">
         {describeScheduleDates(latestRegimen, formatter)}
       </Text>
@@ -43,7 +44,7 @@ export function ScheduleDetails({ schedule }: { schedule: MedicationSchedule }):
         </Text>
       ))}
       <Text variant="label" strong color={adherence ? 'badges' : 'textMuted'}>
-        {adherence ? describeAdherence(adherence, formatter) : pendingText}
+        {adherence ? layOutDetails(describeAdherence(adherence, formatter)) : pendingText}
       </Text>
       {trackingStart !== null && (
         <Text variant="label" color="textMuted">

@@ -6,6 +6,7 @@ import type { MedicationLog } from '../../domain/schemas';
 import { describeAdherence } from '../../i18n/describeMedication';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Card, Column, ProgressBar, Text } from '../../ui';
+import { useDetailsLayout } from '../common';
 import { describeLastGiven } from './doseText';
 
 interface AdherenceCardProps {
@@ -17,6 +18,7 @@ interface AdherenceCardProps {
 export function AdherenceCard({ title, adherence, lastGiven }: AdherenceCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const layOutDetails = useDetailsLayout();
   const ratio = getAdherenceRatio(adherence);
   return (
     <Card>
@@ -33,7 +35,7 @@ export function AdherenceCard({ title, adherence, lastGiven }: AdherenceCardProp
       )}
       <Column gap={2}>
         <Text variant="label" strong>
-          {describeAdherence(adherence, formatter)}
+          {layOutDetails(describeAdherence(adherence, formatter))}
         </Text>
         {lastGiven && (
           <Text variant="label" color="textMuted">

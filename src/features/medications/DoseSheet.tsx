@@ -17,7 +17,7 @@ import {
   TimeRow,
   useToast,
 } from '../../ui';
-import { joinDetails, useDeleteWithUndo } from '../common';
+import { joinDetails, useDeleteWithUndo, useDetailsLayout } from '../common';
 import { describeDateTime } from './doseText';
 import { useCurrentMedications } from './useCurrentMedications';
 import { useDoseLogging } from './useDoseLogging';
@@ -35,6 +35,7 @@ function getInitialInstant(dose: Dose, medication: Medication | undefined, now: 
 export function DoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const layOutDetails = useDetailsLayout();
   const { clock } = usePlatform();
   const { showToast, dismissToast } = useToast();
   const { submitLog } = useDoseLogging();
@@ -79,12 +80,14 @@ export function DoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): R
   return (
     <Sheet title={dose.name} onClose={onClose}>
       <Text color="textMuted">
-        {joinDetails(
-          medication?.petName,
-          dose.dose,
-          isExtra
-            ? t('medications.sheet.extra')
-            : t('medications.sheet.scheduled', { when: describeDateTime(dose.date, dose.time, formatter) }),
+        {layOutDetails(
+          joinDetails(
+            medication?.petName,
+            dose.dose,
+            isExtra
+              ? t('medications.sheet.extra')
+              : t('medications.sheet.scheduled', { when: describeDateTime(dose.date, dose.time, formatter) }),
+          ),
         )}
       </Text>
       {!isExtra && (

@@ -38,6 +38,7 @@ import {
   RecordTitle,
   useCurrentDate,
   useCurrentPet,
+  useDetailsLayout,
 } from '../common';
 import { AdherenceCard } from './AdherenceCard';
 import { DoseSheet } from './DoseSheet';
@@ -72,6 +73,7 @@ function ScheduleHistory({
 }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const layOutDetails = useDetailsLayout();
   const { id: petId, archivedOn } = useCurrentPet();
   const now = useNow();
   const [openDose, setOpenDose] = useState<Dose | null>(null);
@@ -102,7 +104,7 @@ function ScheduleHistory({
       <Column gap={4} align="flex-start">
         <Pill tone={STATE_TONES[state]} label={t(`medications.scheduleStates.${state}`)} />
         <RecordTitle title={schedule.name} />
-        <Text>{describeSchedule(schedule, formatter)}</Text>
+        <Text>{layOutDetails(describeSchedule(schedule, formatter))}</Text>
         <Text color="textMuted">{describeScheduleDates(schedule, formatter)}</Text>
       </Column>
       {state === 'running' && <ScheduleActions schedule={schedule} onOpenDose={setOpenDose} />}

@@ -7,7 +7,7 @@ import { createSnippet, splitByMatches } from '../../domain/search';
 import type { TimelineRow } from '../../domain/timeline';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Column, IconTile, RADII, Row, Text, Touchable, useTheme } from '../../ui';
-import { joinDetails, Medal, StoredPhoto, useCurrentPet } from '../common';
+import { joinDetails, Medal, StoredPhoto, useCurrentPet, useDetailsLayout } from '../common';
 import { describeRow, getRowHref } from './describeRow';
 import { getRowStyle } from './kinds';
 import type { Labels } from './labels';
@@ -26,6 +26,7 @@ interface RecordRowProps {
 
 export function RecordRow({ row, labels, words }: RecordRowProps): ReactElement {
   const formatter = useFormatter();
+  const layOutDetails = useDetailsLayout();
   const pet = useCurrentPet();
   const { colors, isLargeText } = useTheme();
   const { title, details, figure } = describeRow(row, labels, formatter);
@@ -62,7 +63,7 @@ export function RecordRow({ row, labels, words }: RecordRowProps): ReactElement 
         </Row>
         <Text variant="caption" color="textMuted" numberOfLines={lineCount}>
           {highlightMatches(
-            joinDetails(formatter.formatDate(row.date, 'mediumWithoutYear'), ...details),
+            layOutDetails(joinDetails(formatter.formatDate(row.date, 'mediumWithoutYear'), ...details)),
             'caption',
           )}
         </Text>

@@ -8,7 +8,7 @@ import { getCoordinates } from '../../../domain/geography/coordinates';
 import type { CheckIn } from '../../../domain/schemas';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { Column, Icon, IconTile, RADII, Text, Touchable, useTheme } from '../../../ui';
-import { getRecordHref, joinDetails, StoredPhoto } from '../../common';
+import { getRecordHref, joinDetails, StoredPhoto, useDetailsLayout } from '../../common';
 import { PLACE_TYPE_ICONS } from '../placeTypes';
 
 const PICTURE_SIZE = 72;
@@ -30,13 +30,16 @@ function CheckInPicture({
 export function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const layOutDetails = useDetailsLayout();
   const { isLargeText } = useTheme();
   const { placeName, placeType, description, favorite } = checkIn;
-  const details = joinDetails(
-    t(`checkIns.placeTypes.${placeType}`),
-    checkIn.city.trim(),
-    formatter.formatCompactDate(checkIn.date, 'medium').replaceAll(' ', NO_BREAK_SPACE),
-    getCoordinates(checkIn) === null && t('checkIns.noPosition'),
+  const details = layOutDetails(
+    joinDetails(
+      t(`checkIns.placeTypes.${placeType}`),
+      checkIn.city.trim(),
+      formatter.formatCompactDate(checkIn.date, 'medium').replaceAll(' ', NO_BREAK_SPACE),
+      getCoordinates(checkIn) === null && t('checkIns.noPosition'),
+    ),
   );
 
   return (
@@ -50,7 +53,7 @@ export function CheckInRow({ checkIn }: { checkIn: CheckIn }): ReactElement {
         <Text strong numberOfLines={isLargeText ? 3 : 1}>
           {placeName}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={isLargeText ? 4 : 2}>
+        <Text variant="caption" color="textMuted" numberOfLines={isLargeText ? undefined : 2}>
           {details}
         </Text>
         {description !== '' && !isLargeText && (

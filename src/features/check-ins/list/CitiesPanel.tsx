@@ -6,7 +6,7 @@ import { useLiveQuery } from '../../../data/hooks';
 import { type VisitedCity, visitedCitiesQuery } from '../../../data/repositories/checkIns';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { List, ListRow, ScrollContent } from '../../../ui';
-import { EmptyState, joinDetails, QueryFallback, useCurrentPet } from '../../common';
+import { EmptyState, joinDetails, QueryFallback, useCurrentPet, useDetailsLayout } from '../../common';
 import { Panel, type PanelLayout } from './Panel';
 
 /** A `ListRow` brings 16 points of the screen margin itself. */
@@ -20,15 +20,18 @@ interface CitiesPanelProps {
 export function CitiesPanel({ layout, onSelectCity }: CitiesPanelProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const layOutDetails = useDetailsLayout();
   const cities = useLiveQuery(visitedCitiesQuery, useCurrentPet().id);
 
   function renderCity({ item: city }: { item: VisitedCity }): ReactElement {
     return (
       <ListRow
         title={city.name}
-        subtitle={joinDetails(
-          t('checkIns.checkInCount', { count: city.checkInCount }),
-          t('checkIns.list.lastVisit', { date: formatter.formatCompactDate(city.lastVisitedOn, 'medium') }),
+        subtitle={layOutDetails(
+          joinDetails(
+            t('checkIns.checkInCount', { count: city.checkInCount }),
+            t('checkIns.list.lastVisit', { date: formatter.formatCompactDate(city.lastVisitedOn, 'medium') }),
+          ),
         )}
         tile={{ icon: Building2, tone: 'map' }}
         showsChevron
