@@ -81,10 +81,12 @@ interface HeaderProps {
 export function Header({ title, subtitle, navigation = 'back', trailing }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const [trailingWidth, setTrailingWidth] = useState(TOUCH_TARGET);
-  // Sides of equal width keep the title centred.
+  const { isLargeText } = useTheme();
+  // Sides of equal width keep the title centred. With large text, the title needs that space.
+  const leadingWidth = isLargeText ? TOUCH_TARGET : trailingWidth;
   return (
     <Row gap={8} style={screenStyles.header}>
-      <View style={[screenStyles.headerSide, { width: trailingWidth, flexShrink: 1 }]}>
+      <View style={[screenStyles.headerSide, { width: leadingWidth, flexShrink: 1 }]}>
         <IconButton
           icon={navigation === 'back' ? ChevronLeft : X}
           label={t(`common.${navigation}`)}
