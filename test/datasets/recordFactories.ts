@@ -41,6 +41,11 @@ function createParagraph(random: Random, sentences: string[], maxSentenceCount: 
   ).join(' ');
 }
 
+/** A slow wave with 0.1 kg of noise, as a real weight series has. */
+function createWeightKg({ index, random }: RecordContext): number {
+  return (Math.round(95 + 8 * Math.sin(index / 60)) + random.getInteger(0, 1)) / 10;
+}
+
 function pickPhotos({ random, photoUris }: RecordContext): string[] {
   const start = random.getInteger(0, photoUris.length - 1);
   return photoUris.slice(start, start + random.getInteger(0, 3));
@@ -91,7 +96,12 @@ export const RECORD_FACTORIES: { [Kind in keyof RecordCounts]: (context: RecordC
       earlierPeriods: [],
       trackedFrom: null,
     }),
-    weightEntries: ({ id, petId, date, random }) => ({ id, petId, date, kg: random.getInteger(92, 99) / 10 }),
+    weightEntries: (context) => ({
+      id: context.id,
+      petId: context.petId,
+      date: context.date,
+      kg: createWeightKg(context),
+    }),
     expenses({ id, petId, date, random }) {
       const category = random.pickItem(EXPENSE_CATEGORIES);
       return {
