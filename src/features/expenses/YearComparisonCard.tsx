@@ -37,15 +37,23 @@ function formatAxisLabel(month: CalendarMonth, formatter: Formatter): string {
 function YearTableSheet({ summary, onClose }: { summary: ExpenseSummary; onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { isLargeText } = useTheme();
   const { monthlyTotals } = summary;
   const year = getYear(summary.month);
   const lastMonth = getLastMonth(summary, getMonth(formatter.options.today));
 
-  function describePreviousTotal(totalCents = 0): string {
-    return t('expenses.comparison.previousTotal', {
-      year: year - 1,
-      total: formatter.formatMoney(totalCents),
-    });
+  function describeTotal(totalYear: number, totalCents = 0): string {
+    return t('expenses.comparison.yearTotal', { year: totalYear, total: formatter.formatMoney(totalCents) });
+  }
+
+  /** Large text stacks this amount below the previous year's, where it needs its own year label. */
+  function renderCurrentTotal(totalCents = 0): ReactElement {
+    if (!isLargeText) return <Amount amountCents={totalCents} />;
+    return (
+      <Text variant="caption" strong>
+        {describeTotal(year, totalCents)}
+      </Text>
+    );
   }
 
   return (
@@ -53,8 +61,8 @@ function YearTableSheet({ summary, onClose }: { summary: ExpenseSummary; onClose
       <RowGroup>
         <ListRow
           title={t('expenses.total')}
-          subtitle={describePreviousTotal(sumYear(monthlyTotals, year - 1))}
-          trailing={<Amount amountCents={sumYear(monthlyTotals, year)} />}
+          subtitle={describeTotal(year - 1, sumYear(monthlyTotals, year - 1))}
+          trailing={renderCurrentTotal(sumYear(monthlyTotals, year))}
         />
       </RowGroup>
       <RowGroup>
@@ -62,8 +70,8 @@ function YearTableSheet({ summary, onClose }: { summary: ExpenseSummary; onClose
           <ListRow
             key={month}
             title={formatter.formatMonth(month, 'month')}
-            subtitle={describePreviousTotal(monthlyTotals[shiftMonth(month, -12)])}
-            trailing={month <= lastMonth && <Amount amountCents={monthlyTotals[month] ?? 0} />}
+            subtitle={describeTotal(year - 1, monthlyTotals[shiftMonth(month, -12)])}
+            trailing={month <= lastMonth && renderCurrentTotal(monthlyTotals[month])}
           />
         ))}
       </RowGroup>

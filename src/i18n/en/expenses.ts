@@ -38,7 +38,7 @@ export const expenses = {
     title: 'Year on year',
     tableTitle: '{{year}} and {{previousYear}}',
     chart: 'Spending by month. {{year}}: {{total}}. {{previousYear}}: {{previousTotal}}.',
-    previousTotal: '{{year}}: {{total}}',
+    yearTotal: '{{year}}: {{total}}',
   },
   card: { title: 'Month spend', nothingYet: 'Nothing spent yet' },
   form: {

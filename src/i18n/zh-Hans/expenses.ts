@@ -17,7 +17,7 @@ export const expenses: Catalog['expenses'] = {
   empty: {
     title: '还没有记过账',
     action: '记下第一笔',
-    message: '记下口粮、看病和零食的花费，看看养{{name}}的钱都花在了哪里。',
+    message: '记下口粮、看病和零食的花费，\n看看养{{name}}的钱都花在了哪里。',
   },
   months: {
     previous: '上个月',
@@ -33,14 +33,14 @@ export const expenses: Catalog['expenses'] = {
     same: '与去年持平',
     multiple: '是去年的 {{factor}} 倍',
     overMultiple: '超过去年的 {{factor}} 倍',
-    sameDays: '去年同月截至{{date}}支出 {{amount}}',
+    sameDays: '去年同期（截至{{date}}）支出 {{amount}}',
     wholeMonth: '{{month}}支出 {{amount}}',
   },
   comparison: {
     title: '年度对比',
     tableTitle: '{{year}} 年与 {{previousYear}} 年',
     chart: '每月花销。{{year}} 年：{{total}}。{{previousYear}} 年：{{previousTotal}}。',
-    previousTotal: '{{year}} 年：{{total}}',
+    yearTotal: '{{year}} 年：{{total}}',
   },
   card: { title: '本月花销', nothingYet: '还没有花销' },
   form: {
