@@ -31,7 +31,7 @@ test('days together count from the birth date when there is no arrival date', as
 test('"Add arrival date" opens the form of a pet without dates', async () => {
   await startAppWithPet();
   await pressControl(/^Add arrival date/);
-  expect(screen.getByRole('heading', { name: 'Edit pet' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Edit profile' })).toBeOnTheScreen();
 });
 
 test('days together update at midnight while the app is open', async () => {

@@ -171,7 +171,7 @@ test('the form of the last pet renders between its deletion and the navigation',
   jest.spyOn(router, 'back').mockImplementationOnce(() => undefined);
   await pressControl('Delete');
   await pressControl('Delete for good');
-  expect(screen.getByRole('heading', { name: 'Edit pet' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Edit profile' })).toBeOnTheScreen();
 });
 
 test('a cancelled delete leaves the form able to save', async () => {

@@ -1,13 +1,13 @@
 export const pets = {
   firstRun: {
     title: 'One book for a whole life together',
-    message: 'Vaccines, vet visits, trips and first times, all kept on this phone.',
+    message: 'Vaccines, vet visits, trips and first times, all\u00A0kept on this phone.',
     addFirstPet: 'Add your first pet',
   },
   switcher: { title: 'Your pets', addPet: 'Add another pet', overdue: 'Overdue' },
   form: {
     addTitle: 'Add a pet',
-    editTitle: 'Edit pet',
+    editTitle: 'Edit profile',
     name: 'Name',
     namePlaceholder: 'Your pet’s name',
     breed: 'Breed',

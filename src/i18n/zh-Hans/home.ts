@@ -7,7 +7,7 @@ export const home: Catalog['home'] = {
   daysTogether_other: '天的陪伴',
   since: '从{{date}}开始',
   period: '{{from}}至\n{{to}}',
-  addArrivalDate: '添加到家日',
+  addArrivalDate: '记下到家日',
   addArrivalDateHint: '数一数相伴的日子',
   due: '今日待办',
   dueFailed: '今日待办没能加载，你的记录不受影响。',

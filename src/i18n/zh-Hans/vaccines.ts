@@ -17,12 +17,12 @@ export const vaccines: Catalog['vaccines'] = {
   inDays: '{{count, number}} 天后',
   dueToday: '今天到期',
   dueOn: '{{date}}到期',
-  wasDueOn: '已于{{date}}到期',
+  wasDueOn: '{{date}}已到期',
   doseCount_other: '共 {{count, number}} 次',
   row: { due: '{{date}}到期', lastGiven: '上次 {{date}}' },
   empty: {
     title: '还没有疫苗记录',
-    message: '记下{{name}}的疫苗或驱虫，下次到期前我们会提醒你。',
+    message: '记下{{name}}的疫苗或驱虫，\n下次到期前我们会提醒你。',
     archivedMessage: '你仍然可以补记{{name}}接种过的疫苗。',
     action: '记录第一次接种',
   },
@@ -37,7 +37,7 @@ export const vaccines: Catalog['vaccines'] = {
     button: '今天记为完成',
     compactButton: '记为完成',
     accessibilityLabel: '今天记为完成：{{pet}}的{{vaccine}}',
-    logged: '已记录{{vaccine}}，{{date}}到期',
+    logged: '已记录{{vaccine}}\n下次到期：{{date}}',
     undone: '已撤销这次记录',
   },
   history: {

@@ -10,7 +10,7 @@ export const weight: Catalog['weight'] = {
   ranges: { title: '图表范围', threeMonths: '3 个月', year: '1 年', all: '全部' },
   empty: {
     title: '还没有体重记录',
-    message: '隔段时间给{{name}}称一称，就能看到这些年的体重变化。',
+    message: '隔段时间给{{name}}称一称，\n就能看到体重的变化。',
     action: '记下第一次体重',
   },
   form: {
