@@ -36,16 +36,16 @@ function CelebrationBanner({ unlocks, pets }: { unlocks: BadgeUnlock[]; pets: Pe
       entering={FadeIn.duration(200)}
       exiting={FadeOut.duration(200)}
       layout={LinearTransition.duration(180)}
-      style={[styles.banner, { bottom, backgroundColor: colors.brand }]}
+      style={[styles.banner, { bottom, backgroundColor: colors.brand, borderColor: colors.brandAccent }]}
     >
       <Row style={styles.medals}>
         {badgeKeys.slice(0, isLargeText ? 1 : MAX_MEDAL_COUNT).map((key, index) => (
           <Animated.View
             key={key}
             entering={ZoomInRotate.duration(300).delay(index * MEDAL_DELAY_MS)}
-            style={styles.medal}
+            style={[styles.medal, { backgroundColor: colors.onBrand }]}
           >
-            <Medal badgeKey={key} size={56} />
+            <Medal badgeKey={key} size={52} />
           </Animated.View>
         ))}
       </Row>
@@ -106,9 +106,10 @@ const styles = StyleSheet.create({
     padding: 12,
     paddingRight: 16,
     borderRadius: RADII.card,
+    borderWidth: 1,
     boxShadow: '0 10px 28px rgba(12, 43, 37, 0.35)',
     pointerEvents: 'none',
   },
   medals: { paddingLeft: 26 },
-  medal: { marginLeft: -26 },
+  medal: { marginLeft: -26, padding: 2, borderRadius: RADII.round },
 });

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLiveQuery } from '../../data/hooks';
 import { type BadgeStatus, badgeStatusesQuery } from '../../data/repositories/badges';
@@ -9,18 +9,22 @@ import { useFormatter } from '../../i18n/FormatterContext';
 import {
   Column,
   Header,
+  LoadingState,
   ProgressBar,
   RADII,
   Row,
   Screen,
-  ScrollContent,
   Text,
   Touchable,
   useTheme,
 } from '../../ui';
-import { Medal, QueryFallback, useCurrentDate, useCurrentPet } from '../common';
+import { LoadErrorState, Medal, useCurrentDate, useCurrentPet } from '../common';
 import { BadgeSheet } from './BadgeSheet';
 import { describeProgress } from './describeProgress';
+
+const GRID_MEDAL_SIZE = 78;
+const ROW_MEDAL_SIZE = 64;
+const PLACEHOLDER_CELL_COUNT = 12;
 
 function BadgeSummary({ badges }: { badges: BadgeStatus[] }): ReactElement {
   const { t } = useTranslation();
@@ -62,7 +66,7 @@ function BadgeCell({ badge, onPress }: { badge: BadgeStatus; onPress(): void }):
     >
       <Medal
         badgeKey={key}
-        size={isLargeText ? 64 : 78}
+        size={isLargeText ? ROW_MEDAL_SIZE : GRID_MEDAL_SIZE}
         isLocked={!unlockedOn}
         progressFraction={badge.progress / badge.threshold}
       />
@@ -83,6 +87,25 @@ function BadgeCell({ badge, onPress }: { badge: BadgeStatus; onPress(): void }):
   );
 }
 
+function BadgesPlaceholder(): ReactElement {
+  const { colors, isLargeText } = useTheme();
+  const size = isLargeText ? ROW_MEDAL_SIZE : GRID_MEDAL_SIZE;
+  const shape = { borderRadius: RADII.round, backgroundColor: colors.neutralTint };
+  return (
+    <>
+      <LoadingState heights={[82]} />
+      <Row wrap style={styles.grid}>
+        {Array.from({ length: PLACEHOLDER_CELL_COUNT }, (_, index) => (
+          <View key={index} style={isLargeText ? styles.rowCell : styles.gridCell}>
+            <View style={[shape, { width: size, height: size }]} />
+            <View style={[shape, styles.placeholderLabel]} />
+          </View>
+        ))}
+      </Row>
+    </>
+  );
+}
+
 /** With `?badge=<key>`, that badge's sheet is open at first. */
 export function BadgesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -91,20 +114,21 @@ export function BadgesScreen(): ReactElement {
   const parameters = useLocalSearchParams<{ badge?: string }>();
   const [selectedKey, setSelectedKey] = useState(parameters.badge ?? null);
   const selectedBadge = query.data?.find((badge) => badge.key === selectedKey);
+  const fallback = query.isError ? <LoadErrorState onRetry={query.retry} /> : <BadgesPlaceholder />;
 
   return (
-    <Screen scrolls={false} header={<Header title={t('badges.title')} subtitle={pet.name} />}>
+    <Screen header={<Header title={t('badges.title')} subtitle={pet.name} />}>
       {query.data ? (
-        <ScrollContent>
+        <>
           <BadgeSummary badges={query.data} />
           <Row wrap align="flex-start" justify="center" style={styles.grid}>
             {query.data.map((badge) => (
               <BadgeCell key={badge.key} badge={badge} onPress={() => setSelectedKey(badge.key)} />
             ))}
           </Row>
-        </ScrollContent>
+        </>
       ) : (
-        <QueryFallback queries={[query]} heights={[84, 120, 120, 120, 120]} />
+        fallback
       )}
       {selectedBadge && <BadgeSheet badge={selectedBadge} onClose={() => setSelectedKey(null)} />}
     </Screen>
@@ -116,5 +140,6 @@ const styles = StyleSheet.create({
   grid: { rowGap: 18, marginHorizontal: -8, paddingTop: 4 },
   gridCell: { width: '33.3%', alignItems: 'center', gap: 6, paddingHorizontal: 4 },
   gridCaption: { paddingHorizontal: 4 },
+  placeholderLabel: { width: '60%', height: 14, marginVertical: 12 },
   rowCell: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 8 },
 });

@@ -6,7 +6,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../data/hooks';
 import { unlockedBadgesQuery } from '../../data/repositories/badges';
 import { placeSummaryQuery } from '../../data/repositories/checkIns';
-import { Column, ErrorState, Header, Hint, Screen, ScrollContent, useTheme } from '../../ui';
+import { Column, ErrorState, Header, Hint, LIGHT_COLORS, Screen, ScrollContent } from '../../ui';
 import {
   Artboard,
   ArtboardFrame,
@@ -28,7 +28,6 @@ interface CardPreviewProps {
 
 function CardPreview({ card, status, onStatusChange }: CardPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { species } = useCurrentPet();
   const width = usePreviewWidth();
   if (status === 'failed') {
@@ -52,8 +51,8 @@ function CardPreview({ card, status, onStatusChange }: CardPreviewProps): ReactE
           <ActivityIndicator
             aria-label={t('profileCard.loading')}
             size="large"
-            color={colors.primary}
-            style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]}
+            color={LIGHT_COLORS.primary}
+            style={StyleSheet.absoluteFill}
           />
         )}
       </ArtboardFrame>
