@@ -36,7 +36,7 @@ export function Banner({ tone, icon, title, message, actions = [] }: BannerProps
         <Text variant="label" role={tone === 'danger' ? 'alert' : undefined}>
           {message}
         </Text>
-        <Row wrap style={{ columnGap: 24 }}>
+        <Row wrap style={{ columnGap: 24, marginTop: actions.length > 0 && isLargeText ? 8 : 0 }}>
           {actions.map((action) => (
             <Touchable
               key={action.label}

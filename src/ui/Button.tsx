@@ -11,6 +11,7 @@ const BUTTON_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'primaryTint', foreground: 'primary' },
   plain: { background: null, foreground: 'primary' },
+  warning: { background: 'warningTint', foreground: 'warning' },
   danger: { background: 'dangerTint', foreground: 'danger' },
   plainDanger: { background: null, foreground: 'danger' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
@@ -22,6 +23,7 @@ export interface Action {
 
 interface ButtonProps extends Action {
   variant?: keyof typeof BUTTON_COLORS;
+  /** Decorative. Large text takes its space. */
   icon?: IconComponent;
   compact?: boolean;
   disabled?: boolean;
@@ -41,7 +43,7 @@ export function Button({
   busy,
   accessibilityLabel,
 }: ButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { background, foreground } = BUTTON_COLORS[variant];
   return (
     <Touchable
@@ -56,7 +58,7 @@ export function Button({
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !busy && <Icon icon={icon} color={foreground} size={18} />}
+      {icon && !busy && !isLargeText && <Icon icon={icon} color={foreground} size={18} />}
       <Text strong color={foreground} align="center" variant={compact ? 'label' : 'body'}>
         {label}
       </Text>

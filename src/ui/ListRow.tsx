@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,9 @@ import { Column } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
+
+const GAP = 12;
+const CHECK_MARK_SIZE = 20;
 
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
@@ -19,6 +23,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   /** A value or a pill, never a control. It moves below the title when the text is large. */
   trailing?: ReactNode;
   showsChevron?: boolean;
+  /** When defined, the row is a radio button, with a check mark while it is true. */
+  isChecked?: boolean;
 }
 
 export function ListRow({
@@ -29,6 +35,7 @@ export function ListRow({
   leading,
   trailing,
   showsChevron,
+  isChecked,
   ...touchableProps
 }: ListRowProps): ReactElement {
   const { isLargeText } = useTheme();
@@ -50,15 +57,22 @@ export function ListRow({
             {note}
           </Text>
         )}
-        {isLargeText && trailing}
+        {isLargeText && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </Column>
-      {!isLargeText && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {!isLargeText && trailing ? (
+        <View style={[styles.trailing, isChecked === false && styles.checkMarkInset]}>{trailing}</View>
+      ) : null}
+      {isChecked && <Icon icon={Check} color="primary" size={CHECK_MARK_SIZE} />}
       {showsChevron && <Icon icon={ChevronRight} color="textMuted" size={18} />}
     </>
   );
   if (!touchableProps.onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable style={styles.row} {...touchableProps}>
+    <Touchable
+      style={styles.row}
+      {...(isChecked !== undefined && { role: 'radio', 'aria-checked': isChecked })}
+      {...touchableProps}
+    >
       {content}
     </Touchable>
   );
@@ -69,9 +83,11 @@ const styles = StyleSheet.create({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: GAP,
     paddingHorizontal: 16,
     paddingVertical: 13,
   },
   trailing: { maxWidth: '55%' },
+  stackedTrailing: { alignSelf: 'stretch', alignItems: 'flex-start', marginTop: 6 },
+  checkMarkInset: { marginRight: GAP + CHECK_MARK_SIZE },
 });

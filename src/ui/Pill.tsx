@@ -16,7 +16,7 @@ export function Pill({
   tone: Tone;
   icon?: IconComponent;
 }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   return (
     <Row
       gap={4}
@@ -28,7 +28,7 @@ export function Pill({
         backgroundColor: colors[`${tone}Tint`],
       }}
     >
-      {icon && <Icon icon={icon} color={tone} size={13} />}
+      {icon && !isLargeText && <Icon icon={icon} color={tone} size={13} />}
       <Text variant="caption" strong color={tone}>
         {label}
       </Text>

@@ -72,6 +72,7 @@ export function StatCard({
             maxScale={contentWidth > 0 ? getFittingScale(content.figure, 'title', contentWidth) : undefined}
             numberOfLines={1}
             adjustsFontSizeToFit
+            style={{ marginBottom: 4 }}
           >
             {content.figure}
             {content.figureSuffix !== undefined && (

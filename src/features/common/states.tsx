@@ -6,6 +6,7 @@ import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QueryState } from '../../data/hooks';
+import type { Species } from '../../domain/schemas';
 import {
   type Action,
   ErrorState,
@@ -40,11 +41,18 @@ export function EmptyState({ tone, icon, action, ...props }: EmptyStateProps): R
   );
 }
 
-export function LoadErrorState({ onRetry }: { onRetry(): void }): ReactElement {
+interface LoadErrorStateProps {
+  /** Defaults to the current pet's. Pass it inside a `Sheet`, which renders outside `CurrentPetContext`. */
+  species?: Species;
+  onRetry(): void;
+}
+
+export function LoadErrorState({ species, onRetry }: LoadErrorStateProps): ReactElement {
   const { t } = useTranslation();
+  const currentPet = use(CurrentPetContext);
   return (
     <ErrorState
-      species={use(CurrentPetContext)?.species}
+      species={species ?? currentPet?.species}
       icon={RefreshCw}
       title={t('common.errors.loadTitle')}
       message={t('common.errors.dataIsSafe')}
@@ -53,19 +61,19 @@ export function LoadErrorState({ onRetry }: { onRetry(): void }): ReactElement {
   );
 }
 
-interface QueryFallbackProps {
+interface QueryFallbackProps extends Pick<LoadErrorStateProps, 'species'> {
   queries: QueryState<unknown>[];
   /** Heights of the loading placeholder's blocks. */
   heights: number[];
 }
 
 /** The scrolling error or loading state of a screen whose `queries` do not all have data. */
-export function QueryFallback({ queries, heights }: QueryFallbackProps): ReactElement {
+export function QueryFallback({ queries, heights, species }: QueryFallbackProps): ReactElement {
   const failedQueries = queries.filter((query) => query.isError);
   return (
     <ScrollContent>
       {failedQueries.length > 0 ? (
-        <LoadErrorState onRetry={() => failedQueries.forEach((query) => query.retry())} />
+        <LoadErrorState species={species} onRetry={() => failedQueries.forEach((query) => query.retry())} />
       ) : (
         <LoadingState heights={heights} />
       )}

@@ -7,7 +7,7 @@ import { expenseYearsQuery, monthlyTotalsQuery } from '../../data/repositories/e
 import { type CalendarMonth, getMonth, getYear, getYearRange } from '../../domain/dates';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Button, LoadingState, RADII, Row, Sheet, Text, Touchable, useTheme } from '../../ui';
-import { LoadErrorState, YearGrid } from '../common';
+import { LoadErrorState, useCurrentPet, YearGrid } from '../common';
 import { listMonthsOfYear } from './months';
 import { formatShortTotal } from './spendingText';
 
@@ -64,6 +64,7 @@ export function MonthPickerSheet({
   onClose,
 }: MonthPickerSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { species } = useCurrentPet();
   const currentMonth = getMonth(useFormatter().options.today);
   const [year, setYear] = useState(getYear(selectedMonth));
   const yearsQuery = useLiveQuery(expenseYearsQuery, petId);
@@ -80,7 +81,7 @@ export function MonthPickerSheet({
     <Sheet title={t('expenses.months.title')} onClose={onClose}>
       {!totals &&
         (failedQueries.length > 0 ? (
-          <LoadErrorState onRetry={() => failedQueries.forEach((query) => query.retry())} />
+          <LoadErrorState species={species} onRetry={() => failedQueries.forEach((query) => query.retry())} />
         ) : (
           <LoadingState heights={[44, 248]} />
         ))}

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Button, Icon, ListRow, Pill, Row, RowGroup, Sheet } from '../../ui';
+import { Button, ListRow, Pill, RowGroup, Sheet } from '../../ui';
 import { describePet, PetAvatar, useCurrentPet, usePets, useSelectPet } from '../common';
 
 interface PetSwitcherSheetProps {
@@ -25,16 +24,12 @@ export function PetSwitcherSheet({ overduePetIds, onClose }: PetSwitcherSheetPro
         {pets.map((pet) => (
           <ListRow
             key={pet.id}
-            role="radio"
-            aria-checked={pet.id === currentPet.id}
+            isChecked={pet.id === currentPet.id}
             leading={<PetAvatar pet={pet} size={48} />}
             title={pet.name}
             subtitle={describePet(pet, formatter)}
             trailing={
-              <Row gap={8}>
-                {overduePetIds.includes(pet.id) && <Pill tone="danger" label={t('pets.switcher.overdue')} />}
-                {pet.id === currentPet.id && <Icon icon={Check} color="primary" />}
-              </Row>
+              overduePetIds.includes(pet.id) && <Pill tone="danger" label={t('pets.switcher.overdue')} />
             }
             onPress={() => {
               onClose();

@@ -21,8 +21,7 @@ export function NotificationPermissionBanner(): ReactElement | null {
     return (
       <Button
         compact
-        variant="danger"
-        icon={BellOff}
+        variant="warning"
         label={t('reminders.denied.title')}
         accessibilityLabel={`${t('reminders.denied.title')}. ${t('common.openSettings')}`}
         onPress={openSettings}

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Coins from 'lucide-react-native/icons/coins';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { usePlatform } from '../../platform/PlatformContext';
-import { Icon, ListRow, RowGroup, Sheet, useShowDialog } from '../../ui';
+import { ListRow, RowGroup, Sheet, useShowDialog } from '../../ui';
 import { joinDetails, useSettings } from '../common';
 import { useUpdateSettings } from './useUpdateSettings';
 
@@ -52,10 +51,8 @@ export function CurrencyRow(): ReactElement {
             {codes.map((code) => (
               <ListRow
                 key={code}
-                role="radio"
-                aria-checked={code === currency}
+                isChecked={code === currency}
                 title={joinDetails(code, names[code])}
-                trailing={code === currency && <Icon icon={Check} color="primary" />}
                 onPress={() => changeCurrency(code)}
               />
             ))}

@@ -16,9 +16,14 @@ interface YearSheetProps {
 
 export function YearSheet({ year, onChange, onClose }: YearSheetProps): ReactElement {
   const { t } = useTranslation();
+  const pet = useCurrentPet();
   const today = useCurrentDate();
-  const { data: years, isError, retry } = useLiveQuery(timelineYearsQuery, { pet: useCurrentPet(), today });
-  const fallback = isError ? <LoadErrorState onRetry={retry} /> : <LoadingState heights={[44]} />;
+  const { data: years, isError, retry } = useLiveQuery(timelineYearsQuery, { pet, today });
+  const fallback = isError ? (
+    <LoadErrorState species={pet.species} onRetry={retry} />
+  ) : (
+    <LoadingState heights={[44]} />
+  );
   const currentYear = getYear(today);
 
   function selectYear(selectedYear: number): void {

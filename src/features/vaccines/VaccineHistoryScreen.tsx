@@ -97,7 +97,7 @@ export function VaccineHistoryScreen(): ReactElement | null {
   );
   const summary = (
     <Column gap={16} style={{ paddingBottom: 8 }}>
-      <Row gap={12}>
+      <Row gap={12} align="flex-start">
         {!isLargeText && <IconTile icon={getVaccineIcon(currentDose)} tone="health" size={56} />}
         <Column fill>
           <Text role="heading" variant="title" maxScale={1.25} numberOfLines={4}>

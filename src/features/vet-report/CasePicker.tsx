@@ -1,13 +1,13 @@
-import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useLiveQuery, usePagedQuery } from '../../data/hooks';
 import { caseSummaryQuery, ongoingCasesQuery, recoveredCasesQuery } from '../../data/repositories/illness';
+import type { Species } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Hint, Icon, List, ListRow, RowGroup, RowGroupItem, Sheet, useTheme } from '../../ui';
-import { joinDetails, QueryFallback } from '../common';
+import { Hint, List, ListRow, RowGroup, RowGroupItem, Sheet, useTheme } from '../../ui';
+import { joinDetails, QueryFallback, useCurrentPet } from '../common';
 import { describeCasePeriod } from '../illness';
 
 const ROW_HEIGHT = 68;
@@ -19,7 +19,12 @@ interface CasePickerProps {
   onChange(caseId: string): void;
 }
 
-function CaseOptions({ petId, caseId, onChange }: CasePickerProps): ReactElement {
+function CaseOptions({
+  petId,
+  species,
+  caseId,
+  onChange,
+}: CasePickerProps & { species: Species }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const ongoing = useLiveQuery(ongoingCasesQuery, petId);
@@ -31,7 +36,7 @@ function CaseOptions({ petId, caseId, onChange }: CasePickerProps): ReactElement
   if (!summaries) {
     return (
       <View style={{ height: windowHeight * MAX_WINDOW_SHARE }}>
-        <QueryFallback queries={[ongoing, recovered]} heights={[132]} />
+        <QueryFallback queries={[ongoing, recovered]} heights={[132]} species={species} />
       </View>
     );
   }
@@ -47,14 +52,12 @@ function CaseOptions({ petId, caseId, onChange }: CasePickerProps): ReactElement
         renderItem={({ item: summary, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === summaries.length - 1}>
             <ListRow
-              role="radio"
-              aria-checked={summary.id === caseId}
+              isChecked={summary.id === caseId}
               title={summary.title}
               subtitle={joinDetails(
                 t(`illness.statuses.${summary.status}`),
                 describeCasePeriod(summary, formatter),
               )}
-              trailing={summary.id === caseId && <Icon icon={Check} color="primary" />}
               onPress={() => onChange(summary.id)}
             />
           </RowGroupItem>
@@ -68,6 +71,7 @@ function CaseOptions({ petId, caseId, onChange }: CasePickerProps): ReactElement
 export function CasePicker({ petId, caseId, onChange }: CasePickerProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { species } = useCurrentPet();
   const [isOpen, setIsOpen] = useState(caseId === null);
   const { data: summary } = useLiveQuery(caseSummaryQuery, caseId ?? '');
 
@@ -88,7 +92,7 @@ export function CasePicker({ petId, caseId, onChange }: CasePickerProps): ReactE
       </RowGroup>
       {isOpen && (
         <Sheet scrolls={false} title={t('vetReport.scope.chooseCase')} onClose={() => setIsOpen(false)}>
-          <CaseOptions petId={petId} caseId={caseId} onChange={selectCase} />
+          <CaseOptions petId={petId} species={species} caseId={caseId} onChange={selectCase} />
         </Sheet>
       )}
     </>

@@ -7,6 +7,8 @@ import { useTheme } from '../theme';
 import { TOUCH_TARGET } from '../tokens';
 import { FieldFrame, useField } from './FieldFrame';
 
+const MULTILINE_MIN_HEIGHT = 104;
+
 type InputProps = TextInputProps & { label: string; variant?: 'body' | 'figure'; maxScale?: number };
 
 /** An unframed text input in the app's type. */
@@ -39,7 +41,7 @@ export function TextField({
   returnKeyType = 'done',
   ...props
 }: TextFieldProps): ReactElement {
-  const { isLargeText } = useTheme();
+  const { fontScale, isLargeText } = useTheme();
   const field = useField<string>(name);
   const nextInputProps: TextInputProps =
     returnKeyType === 'next'
@@ -58,7 +60,7 @@ export function TextField({
           onBlur={field.onBlur}
           multiline={multiline}
           {...(multiline
-            ? { style: styles.multiline }
+            ? { style: [styles.multiline, { minHeight: MULTILINE_MIN_HEIGHT * fontScale }] }
             : { returnKeyType, style: styles.singleLine, ...nextInputProps })}
           {...props}
         />
@@ -72,5 +74,5 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: 16, paddingTop: 11 },
   largeTextRow: { gap: 4, paddingBottom: 8 },
   singleLine: { marginTop: -8 },
-  multiline: { minHeight: 104, paddingTop: 4, paddingBottom: 12, textAlignVertical: 'top' },
+  multiline: { paddingTop: 4, paddingBottom: 12, textAlignVertical: 'top' },
 });

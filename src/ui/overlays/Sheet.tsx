@@ -37,8 +37,8 @@ export function Sheet({ title, onClose, scrolls = true, children }: SheetProps):
         entering={SlideInDown.duration(220)}
         style={[styles.panel, { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.border}` }]}
       >
-        <Row gap={12} justify="space-between" style={styles.header}>
-          <Text role="heading" variant="heading" maxScale={1.4}>
+        <Row gap={12} align="flex-start" justify="space-between" style={styles.header}>
+          <Text role="heading" variant="heading" maxScale={1.4} style={styles.title}>
             {title}
           </Text>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
@@ -71,5 +71,6 @@ export const BOTTOM_PANEL_STYLE = {
 const styles = StyleSheet.create({
   panel: { ...BOTTOM_PANEL_STYLE, maxHeight: '88%' },
   header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 16, paddingBottom: 8 },
+  title: { alignSelf: 'center' },
   content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
 });
