@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Species } from '../../domain/schemas';
 import { Button, Column, IconButton, Row, useField } from '../../ui';
@@ -16,9 +17,14 @@ export function AvatarField(): ReactElement {
   const { pickPhotos, isImporting, problem } = usePhotoImport(1, (photoUri) => onChange(photoUri));
   return (
     <Column gap={12}>
-      <Column align="center">
+      <View style={styles.avatar}>
         <PetAvatar pet={{ species, avatarUri }} size={120} />
-      </Column>
+        {avatarUri !== null && (
+          <View style={styles.removeButton}>
+            <IconButton icon={X} label={t('pets.form.removePhoto')} onPress={() => onChange(null)} />
+          </View>
+        )}
+      </View>
       <Row wrap gap={8} justify="center">
         <Button
           compact
@@ -36,11 +42,13 @@ export function AvatarField(): ReactElement {
           disabled={isImporting}
           onPress={() => pickPhotos('camera')}
         />
-        {avatarUri !== null && (
-          <IconButton icon={X} label={t('pets.form.removePhoto')} onPress={() => onChange(null)} />
-        )}
       </Row>
       {problem && <PhotoProblemMessage problem={problem} />}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  avatar: { alignSelf: 'center', paddingHorizontal: 24 },
+  removeButton: { position: 'absolute', top: 0, right: 0 },
+});

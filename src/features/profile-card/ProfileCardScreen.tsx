@@ -52,7 +52,7 @@ function CardPreview({ card, status, onStatusChange }: CardPreviewProps): ReactE
             aria-label={t('profileCard.loading')}
             size="large"
             color={LIGHT_COLORS.primary}
-            style={StyleSheet.absoluteFill}
+            style={styles.photoSpinner}
           />
         )}
       </ArtboardFrame>
@@ -104,3 +104,7 @@ export function ProfileCardScreen(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  photoSpinner: { position: 'absolute', top: 0, right: 0, bottom: '25%', left: 0 },
+});
