@@ -32,7 +32,11 @@ export const medications: Catalog['medications'] = {
     tomorrow: '明天 {{time}}',
     other: '{{date}} {{time}}',
   },
-  duration: { underMinute: '1 分钟不到', minute_other: '{{count}} 分钟', hour_other: '{{count}} 小时' },
+  duration: {
+    underMinute: '1\u00a0分钟不到',
+    minute_other: '{{count}}\u00a0分钟',
+    hour_other: '{{count}}\u00a0小时',
+  },
   empty: {
     title: '还没有用药计划',
     noneRunningTitle: '目前没有在用的药',
