@@ -4,7 +4,7 @@ import { createDatabase, type Database } from './database';
 import type { TableName } from './entities';
 import { migrateDatabase } from './migrate';
 import { PhotoStore } from './photoStore';
-import { initializeSettings, readDeviceState } from './repositories/settings';
+import { initializePreferences } from './repositories/settings';
 
 export const DATABASE_NAME = 'records.db';
 
@@ -31,8 +31,9 @@ export async function openStore(services: StorageServices, defaultCurrency: stri
   try {
     await migrateDatabase(connection);
     const database = createDatabase(connection);
-    await database.read((session) => initializeSettings(session, defaultCurrency));
-    const { photoDirectoryName } = await database.read(readDeviceState);
+    const { photoDirectoryName } = await database.read((session) =>
+      initializePreferences(session, defaultCurrency),
+    );
     const listeners = new Set<(change: DataChange) => void>();
 
     return {

@@ -15,9 +15,15 @@ export interface Preferences {
   deviceState: DeviceState;
 }
 
-async function readValues(session: Session, table: KeyValueTable): Promise<Record<string, unknown>> {
-  const rows = await session.connection.query(`SELECT key, value FROM ${table}`);
-  return Object.fromEntries(rows.map(([key, value]) => [key, JSON.parse(String(value))]));
+const STORED_VALUES_SQL = `SELECT
+  (SELECT json_group_object(key, json(value)) FROM settings),
+  (SELECT json_group_object(key, json(value)) FROM deviceState)`;
+
+/** Returns the values of both tables, not yet validated. */
+async function readStoredValues(session: Session): Promise<Record<KeyValueTable, object>> {
+  const [row] = await session.connection.query(STORED_VALUES_SQL);
+  const [settingsJson, deviceStateJson] = row as [string, string];
+  return { settings: JSON.parse(settingsJson), deviceState: JSON.parse(deviceStateJson) };
 }
 
 /** Upserts all of `values` in one statement. */
@@ -30,28 +36,32 @@ export async function writeValues(session: Session, table: KeyValueTable, values
   );
 }
 
-/** Stores the default of each setting that has no value yet, so that travel does not change the currency. */
-export async function initializeSettings(session: Session, currency: string): Promise<void> {
-  const storedValues = await readValues(session, 'settings');
+/**
+ * Stores the default of each setting that has no value yet, so that travel does not change the currency. Returns the
+ * device state, which the same statement reads.
+ */
+export async function initializePreferences(session: Session, currency: string): Promise<DeviceState> {
+  const { settings, deviceState } = await readStoredValues(session);
   const missingEntries = Object.entries(createDefaultSettings(currency)).filter(
-    ([key]) => !(key in storedValues),
+    ([key]) => !(key in settings),
   );
   await writeValues(session, 'settings', Object.fromEntries(missingEntries));
+  return deviceStateSchema.parse(deviceState);
 }
 
 export async function readSettings(session: Session): Promise<Settings> {
-  return settingsSchema.parse(await readValues(session, 'settings'));
+  return settingsSchema.parse((await readStoredValues(session)).settings);
 }
 
 export async function readDeviceState(session: Session): Promise<DeviceState> {
-  return deviceStateSchema.parse(await readValues(session, 'deviceState'));
+  return deviceStateSchema.parse((await readStoredValues(session)).deviceState);
 }
 
 export const preferencesQuery: Query<null, Preferences> = {
   name: 'preferences',
   tables: ['settings', 'deviceState'],
-  run: async (session) => ({
-    settings: await readSettings(session),
-    deviceState: await readDeviceState(session),
-  }),
+  async run(session) {
+    const { settings, deviceState } = await readStoredValues(session);
+    return { settings: settingsSchema.parse(settings), deviceState: deviceStateSchema.parse(deviceState) };
+  },
 };
