@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Feather from 'lucide-react-native/icons/feather';
 import Flag from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
@@ -8,7 +7,7 @@ import { useLiveQuery } from '../../data/hooks';
 import { recordedMilestonesQuery } from '../../data/repositories/diary';
 import { MILESTONE_KEYS, type MilestoneKey } from '../../domain/schemas';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Icon, ListRow, RowGroup, Sheet, useTheme } from '../../ui';
+import { ListRow, RowGroup, Sheet } from '../../ui';
 import { useCurrentPet } from '../common';
 import { MILESTONE_ICONS } from './milestoneIcons';
 
@@ -24,26 +23,21 @@ function MilestoneOptions({
 }: MilestonePickerProps & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { isLargeText } = useTheme();
   const { data: recordedMilestones } = useLiveQuery(recordedMilestonesQuery, useCurrentPet().id);
   return (
     <Sheet title={t('diary.form.chooseMilestone')} onClose={onClose}>
       <RowGroup>
         {[null, ...MILESTONE_KEYS].map((key) => {
           const recordedOn = recordedMilestones?.find((milestone) => milestone.milestoneKey === key)?.date;
-          const checkMark = key === value && <Icon icon={Check} color="primary" />;
           return (
             <ListRow
               key={String(key)}
-              role="radio"
-              aria-checked={key === value}
+              isChecked={key === value}
               tile={{ icon: key ? MILESTONE_ICONS[key] : Feather, tone: key ? 'diary' : 'neutral' }}
-              leading={isLargeText && checkMark}
               title={key ? t(`diary.milestones.${key}.title`) : t('diary.form.noMilestone')}
               subtitle={
                 recordedOn && t('diary.form.recordedOn', { date: formatter.formatDate(recordedOn, 'medium') })
               }
-              trailing={!isLargeText && checkMark}
               onPress={() => {
                 onChange(key);
                 onClose();
