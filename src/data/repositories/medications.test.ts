@@ -4,6 +4,7 @@ import { addPet, openTestStore } from '../../../test/store';
 import {
   currentMedicationsQuery,
   medicationHistoryQuery,
+  medicationWeekQuery,
   runningSchedulesQuery,
   scheduleAdherenceQuery,
 } from './medications';
@@ -81,6 +82,29 @@ describe('current medications', () => {
     expect(await runQuery(currentMedicationsQuery, '2026-06-22')).toMatchObject([
       { recentLogs: [{ date: '2026-06-10' }] },
     ]);
+  });
+
+  test('include the logs of a daily schedule from yesterday onwards', async () => {
+    const { runQuery } = await createHistory();
+    const [{ recentLogs }] = await runQuery(currentMedicationsQuery, today);
+    expect(recentLogs.map(({ date }) => date)).toEqual(['2026-06-13', '2026-06-13', today]);
+  });
+
+  test("include the previous dose's log when a later day has one too", async () => {
+    const store = await openTestStore();
+    await addSchedule(store, await addPet(store), { intervalDays: 5 });
+    await giveDose(store, '2026-06-10 08:00');
+    await giveDose(store, '2026-06-12 14:00', { isExtra: true });
+    const [{ recentLogs }] = await store.database.read((session) =>
+      currentMedicationsQuery.run(session, today),
+    );
+    expect(recentLogs.map(({ date }) => date)).toEqual(['2026-06-10', '2026-06-12']);
+  });
+
+  test('of the week include older logs', async () => {
+    const { runQuery } = await createHistory();
+    const [{ recentLogs }] = await runQuery(medicationWeekQuery, today);
+    expect(recentLogs.map(({ date }) => date)).toEqual(['2026-06-10', '2026-06-13', '2026-06-13', today]);
   });
 
   test('exclude an archived pet', async () => {

@@ -18,18 +18,24 @@ const LOG_JSON = `json_object(
   'id', log.id, 'scheduleId', log.scheduleId, 'date', log.date, 'time', log.time, 'status', log.status,
   'isExtra', json(iif(log.isExtra, 'true', 'false')), 'loggedAt', log.loggedAt, 'name', log.name, 'dose', log.dose)`;
 
-/** `?1` is today. The recent logs reach back a week, or to the last logged date if that is earlier. */
-const MEDICATION_JSON = `json_object(
-  'schedule', ${SCHEDULE_JSON},
-  'petName', pet.name,
-  'lastGiven', json((
-    SELECT ${LOG_JSON} FROM medicationLogs AS log
-    WHERE log.scheduleId = schedule.id AND log.status = 'given' ORDER BY log.loggedAt DESC LIMIT 1)),
-  'recentLogs', json((
-    SELECT json_group_array(${LOG_JSON}) FROM medicationLogs AS log
-    WHERE log.scheduleId = schedule.id AND log.date >= min(date(?1, '-6 days'), coalesce((
-      SELECT date FROM medicationLogs WHERE scheduleId = schedule.id AND date < ?1 AND NOT isExtra
-      ORDER BY date DESC LIMIT 1), ?1)))))`;
+/** SQL expressions for the number of days before today whose logs are read. */
+const PAST_WEEK = '6';
+const PAST_INTERVAL = `min(schedule.intervalDays, ${PAST_WEEK})`;
+
+/** `?1` is today. The recent logs reach back `pastDayCountSql` days, or to the last logged date if that is earlier. */
+function createMedicationJson(pastDayCountSql: string): string {
+  return `json_object(
+    'schedule', ${SCHEDULE_JSON},
+    'petName', pet.name,
+    'lastGiven', json((
+      SELECT ${LOG_JSON} FROM medicationLogs AS log
+      WHERE log.scheduleId = schedule.id AND log.status = 'given' ORDER BY log.loggedAt DESC LIMIT 1)),
+    'recentLogs', json((
+      SELECT json_group_array(${LOG_JSON}) FROM medicationLogs AS log
+      WHERE log.scheduleId = schedule.id AND log.date >= min(date(?1, '-' || ${pastDayCountSql} || ' days'), coalesce((
+        SELECT date FROM medicationLogs WHERE scheduleId = schedule.id AND date < ?1 AND NOT isExtra
+        ORDER BY date DESC LIMIT 1), ?1)))))`;
+}
 
 const MEDICATION_TABLES: TableName[] = ['pets', 'medicationSchedules', 'medicationLogs'];
 
@@ -43,8 +49,8 @@ async function queryJson<Value>(
 }
 
 /** A last dose stays due for half its interval after the end date. The bound of 183 days lets an index apply. */
-const CURRENT_MEDICATIONS_SQL = `
-  SELECT ${MEDICATION_JSON} FROM pets AS pet CROSS JOIN medicationSchedules AS schedule
+const FROM_CURRENT_SCHEDULES = `
+  FROM pets AS pet CROSS JOIN medicationSchedules AS schedule
   WHERE pet.archivedOn IS NULL AND schedule.id IN (
     SELECT id FROM medicationSchedules WHERE petId = pet.id AND endsOn IS NULL
     UNION ALL
@@ -56,7 +62,16 @@ const CURRENT_MEDICATIONS_SQL = `
 export const currentMedicationsQuery: Query<CalendarDate, Medication[]> = {
   name: 'currentMedications',
   tables: MEDICATION_TABLES,
-  run: (session, today) => queryJson(session, CURRENT_MEDICATIONS_SQL, [today]),
+  run: (session, today) =>
+    queryJson(session, `SELECT ${createMedicationJson(PAST_INTERVAL)} ${FROM_CURRENT_SCHEDULES}`, [today]),
+};
+
+/** Like `currentMedicationsQuery`, with every log of the last seven days, which a launch does not need. */
+export const medicationWeekQuery: Query<CalendarDate, Medication[]> = {
+  name: 'medicationWeek',
+  tables: MEDICATION_TABLES,
+  run: (session, today) =>
+    queryJson(session, `SELECT ${createMedicationJson(PAST_WEEK)} ${FROM_CURRENT_SCHEDULES}`, [today]),
 };
 
 export const medicationQuery: Query<{ scheduleId: string; today: CalendarDate }, Medication | null> = {
@@ -65,7 +80,7 @@ export const medicationQuery: Query<{ scheduleId: string; today: CalendarDate },
   async run(session, { scheduleId, today }) {
     const [medication] = await queryJson<Medication>(
       session,
-      `SELECT ${MEDICATION_JSON} FROM medicationSchedules AS schedule
+      `SELECT ${createMedicationJson(PAST_WEEK)} FROM medicationSchedules AS schedule
        JOIN pets AS pet ON pet.id = schedule.petId WHERE schedule.id = ?2`,
       [today, scheduleId],
     );

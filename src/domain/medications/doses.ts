@@ -13,7 +13,7 @@ export interface Medication {
   schedule: MedicationSchedule;
   petName: string;
   lastGiven: MedicationLog | null;
-  /** Every log of the last week and of the last logged date before today, and any with a later date. */
+  /** At least every log from the last logged date before today onwards. */
   recentLogs: MedicationLog[];
 }
 

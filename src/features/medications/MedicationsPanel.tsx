@@ -4,8 +4,8 @@ import PillIcon from 'lucide-react-native/icons/pill';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePagedQuery } from '../../data/hooks';
-import { endedSchedulesQuery } from '../../data/repositories/medications';
+import { useLiveQuery, usePagedQuery } from '../../data/hooks';
+import { endedSchedulesQuery, medicationWeekQuery } from '../../data/repositories/medications';
 import { hasEnded, iterateUpcomingDoses, type Medication } from '../../domain/medications/doses';
 import type { MedicationSchedule } from '../../domain/schemas';
 import { describeSchedule, describeScheduleDates } from '../../i18n/describeMedication';
@@ -24,7 +24,6 @@ import {
 import { EmptyState, getRecordHref, QueryFallback, useCurrentDate, useCurrentPet } from '../common';
 import { CurrentDoses } from './CurrentDoses';
 import { describeDateTime, describeLastGiven } from './doseText';
-import { useCurrentMedications } from './useCurrentMedications';
 import { useExactAlarms } from './useExactAlarms';
 import { useNow } from './useNow';
 import { WeekCard } from './WeekCard';
@@ -120,7 +119,7 @@ export function MedicationsPanel(): ReactElement {
   const formatter = useFormatter();
   const pet = useCurrentPet();
   const today = useCurrentDate();
-  const currentQuery = useCurrentMedications();
+  const currentQuery = useLiveQuery(medicationWeekQuery, today, { keepsPreviousResult: true });
   const endedQuery = usePagedQuery(
     endedSchedulesQuery,
     { petId: pet.id, today },

@@ -74,7 +74,7 @@ function DayRing({ doses }: { doses: Dose[] }): ReactElement {
   );
 }
 
-/** Today's count of given doses, above a ring for each of the last seven days. */
+/** Today's count of given doses, above a ring for each of the last seven days. `medications` needs their logs. */
 export function WeekCard({ medications, now }: { medications: Medication[]; now: Date }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
