@@ -9,6 +9,8 @@ const CONTENT_STYLE = { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, padding
 const NO_ANCHORING = { disabled: true };
 /** Points beyond each end of the viewport in which rows are mounted. FlashList's default varies by platform. */
 const DRAW_DISTANCE = 250;
+// FlashList fills the first screen two rows at a time by default, with a render and a layout pass for each batch.
+const FIRST_SCREEN_BATCH = { initialDrawBatchSize: 6 };
 
 /**
  * Drops a layout event that arrives after its cell was removed or recycled. FlashList 2.3 throws "not enough layouts"
@@ -54,6 +56,7 @@ export function List<Item>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_ANCHORING}
       onEndReachedThreshold={1}
+      overrideProps={FIRST_SCREEN_BATCH}
       {...props}
     />
   );
