@@ -97,3 +97,18 @@ test('the clean-up waits for a running export or import', async () => {
   await cleanup;
   expect(await store.photos.listStoredUris()).toEqual([]);
 });
+
+test('a photo is kept when it moves between tables during the clean-up', async () => {
+  await saveDiaryEntry();
+  await restartStore();
+  const { read } = store.database;
+  jest.spyOn(store.database, 'read').mockImplementationOnce(async (task) => {
+    const avatarUris = await read(task);
+    // Plain SQL, because a delete through the write path would retain the photo for Undo.
+    await read(({ connection }) =>
+      connection.execute(`UPDATE pets SET avatarUri = '${photoUri}'; DELETE FROM diaryEntries`),
+    );
+    return avatarUris;
+  });
+  expect(await listUrisAfterCleanup()).toEqual([photoUri]);
+});
