@@ -1,3 +1,4 @@
+import type { CalendarDate } from './dates';
 import type { WeightUnit } from './schemas';
 
 const KILOGRAMS_PER_UNIT: Record<WeightUnit, number> = { kg: 1, jin: 0.5, lb: 0.45359237 };
@@ -8,6 +9,14 @@ export function toKilograms(value: number, unit: WeightUnit): number {
 
 export function fromKilograms(kg: number, unit: WeightUnit): number {
   return kg / KILOGRAMS_PER_UNIT[unit];
+}
+
+/** Returns the points of a chart of `weights`, with values in `unit`. */
+export function toWeightPoints(
+  weights: { date: CalendarDate; kg: number }[],
+  unit: WeightUnit,
+): { date: CalendarDate; value: number }[] {
+  return weights.map(({ date, kg }) => ({ date, value: fromKilograms(kg, unit) }));
 }
 
 export interface RoundedWeight {

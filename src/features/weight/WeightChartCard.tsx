@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Weight } from '../../data/repositories/weights';
 import { addMonths } from '../../domain/dates';
-import { fromKilograms } from '../../domain/weightUnits';
+import { toWeightPoints } from '../../domain/weightUnits';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Card, Column, Hint, LineChart, Pill, Row, SegmentedControl, Text } from '../../ui';
@@ -63,7 +63,7 @@ export function WeightChartCard({ series, latest }: { series: Weight[]; latest: 
     const { weightUnit } = formatter.options;
     return {
       weights: rangeWeights,
-      points: rangeWeights.map(({ date, kg }) => ({ date, value: fromKilograms(kg, weightUnit) })),
+      points: toWeightPoints(rangeWeights, weightUnit),
       label: describeChart(rangeWeights, latest, formatter),
     };
   }, [series, latest, range, formatter]);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Weight } from '../../data/repositories/weights';
-import { fromKilograms } from '../../domain/weightUnits';
+import { toWeightPoints } from '../../domain/weightUnits';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { Card, LineChart, Section } from '../../ui';
 import { describeChart } from './weightText';
@@ -20,7 +20,7 @@ export function WeightTrend({ weights }: { weights: Weight[] }): ReactElement | 
     <Section title={t('weight.form.trend')}>
       <Card>
         <LineChart
-          points={weights.map(({ date, kg }) => ({ date, value: fromKilograms(kg, weightUnit) }))}
+          points={toWeightPoints(weights, weightUnit)}
           label={describeChart(weights, latest, formatter)}
           height={CHART_HEIGHT}
         />

@@ -4,7 +4,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { fromKilograms } from '../../../domain/weightUnits';
+import { toWeightPoints } from '../../../domain/weightUnits';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { LineChart, SceneIllustration } from '../../../ui';
 import { ArtFigures, ArtText, joinDetails, useArtScale } from '../../common';
@@ -50,10 +50,7 @@ function WeightSummary({
     lowest === highest
       ? t('memoir.health.steadyWeight', { weight: lowest })
       : t('memoir.health.weightRange', { lowest, highest });
-  const points = weights.map(({ date, kg }) => ({
-    date,
-    value: fromKilograms(kg, formatter.options.weightUnit),
-  }));
+  const points = toWeightPoints(weights, formatter.options.weightUnit);
   return (
     <Panel fill padding={CURVE_PADDING}>
       <ArtText font="display" size={17} color="health">

@@ -1,4 +1,4 @@
-import { fromKilograms } from '../../../domain/weightUnits';
+import { toWeightPoints } from '../../../domain/weightUnits';
 import { computeLineChartGeometry, formatDateTick } from '../../../ui/charts/lineChartGeometry';
 import { LIGHT_COLORS as COLORS } from '../../../ui/tokens';
 import { type Html, html } from './html';
@@ -12,10 +12,7 @@ const RECENT_WEIGHT_COUNT = 6;
 const MAX_DOT_COUNT = 30;
 
 function renderChart({ weights, formatter }: Report): Html {
-  const points = weights.map(({ date, kg }) => ({
-    date,
-    value: fromKilograms(kg, formatter.options.weightUnit),
-  }));
+  const points = toWeightPoints(weights, formatter.options.weightUnit);
   const { linePath, areaPath, positions, valueTicks, dateTicks } = computeLineChartGeometry(points, PLOT);
   const dots = positions.length <= MAX_DOT_COUNT ? positions : positions.slice(-1);
   return html`<svg width="${CHART_SIZE.width}" height="${CHART_SIZE.height}">
