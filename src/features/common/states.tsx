@@ -67,16 +67,18 @@ interface QueryFallbackProps extends Pick<LoadErrorStateProps, 'species'> {
   heights: number[];
 }
 
-/** The scrolling error or loading state of a screen whose `queries` do not all have data. */
-export function QueryFallback({ queries, heights, species }: QueryFallbackProps): ReactElement {
+/** The error or loading state of `queries`, for content that already scrolls, such as a `Sheet`'s. */
+export function InlineQueryFallback({ queries, heights, species }: QueryFallbackProps): ReactElement {
   const failedQueries = queries.filter((query) => query.isError);
+  if (failedQueries.length === 0) return <LoadingState heights={heights} />;
+  return <LoadErrorState species={species} onRetry={() => failedQueries.forEach((query) => query.retry())} />;
+}
+
+/** The scrolling error or loading state of a screen whose `queries` do not all have data. */
+export function QueryFallback(props: QueryFallbackProps): ReactElement {
   return (
     <ScrollContent>
-      {failedQueries.length > 0 ? (
-        <LoadErrorState species={species} onRetry={() => failedQueries.forEach((query) => query.retry())} />
-      ) : (
-        <LoadingState heights={heights} />
-      )}
+      <InlineQueryFallback {...props} />
     </ScrollContent>
   );
 }

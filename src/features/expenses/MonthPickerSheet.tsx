@@ -6,8 +6,8 @@ import { useLiveQuery } from '../../data/hooks';
 import { expenseYearsQuery, monthlyTotalsQuery } from '../../data/repositories/expenses';
 import { type CalendarMonth, getMonth, getYear, getYearRange } from '../../domain/dates';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { Button, LoadingState, RADII, Row, Sheet, Text, Touchable, useTheme } from '../../ui';
-import { LoadErrorState, useCurrentPet, YearGrid } from '../common';
+import { Button, RADII, Row, Sheet, Text, Touchable, useTheme } from '../../ui';
+import { InlineQueryFallback, useCurrentPet, YearGrid } from '../common';
 import { listMonthsOfYear } from './months';
 import { formatShortTotal } from './spendingText';
 
@@ -75,16 +75,12 @@ export function MonthPickerSheet({
   );
   const years = new Set([getYear(currentMonth), getYear(selectedMonth), ...(yearsQuery.data ?? [])]);
   const totals = yearsQuery.data && totalsQuery.data;
-  const failedQueries = [yearsQuery, totalsQuery].filter((query) => query.isError);
 
   return (
     <Sheet title={t('expenses.months.title')} onClose={onClose}>
-      {!totals &&
-        (failedQueries.length > 0 ? (
-          <LoadErrorState species={species} onRetry={() => failedQueries.forEach((query) => query.retry())} />
-        ) : (
-          <LoadingState heights={[44, 248]} />
-        ))}
+      {!totals && (
+        <InlineQueryFallback queries={[yearsQuery, totalsQuery]} heights={[44, 248]} species={species} />
+      )}
       {totals && (
         <>
           <YearGrid

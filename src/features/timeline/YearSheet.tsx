@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useLiveQuery } from '../../data/hooks';
 import { timelineYearsQuery } from '../../data/repositories/timeline';
 import { getYear } from '../../domain/dates';
-import { LoadingState, Sheet } from '../../ui';
-import { LoadErrorState, useCurrentDate, useCurrentPet, YearGrid } from '../common';
+import { Sheet } from '../../ui';
+import { InlineQueryFallback, useCurrentDate, useCurrentPet, YearGrid } from '../common';
 
 interface YearSheetProps {
   /** Null stands for the current year, which has no upper limit. */
@@ -18,12 +18,8 @@ export function YearSheet({ year, onChange, onClose }: YearSheetProps): ReactEle
   const { t } = useTranslation();
   const pet = useCurrentPet();
   const today = useCurrentDate();
-  const { data: years, isError, retry } = useLiveQuery(timelineYearsQuery, { pet, today });
-  const fallback = isError ? (
-    <LoadErrorState species={pet.species} onRetry={retry} />
-  ) : (
-    <LoadingState heights={[44]} />
-  );
+  const query = useLiveQuery(timelineYearsQuery, { pet, today });
+  const years = query.data;
   const currentYear = getYear(today);
 
   function selectYear(selectedYear: number): void {
@@ -41,7 +37,7 @@ export function YearSheet({ year, onChange, onClose }: YearSheetProps): ReactEle
           onSelect={selectYear}
         />
       ) : (
-        fallback
+        <InlineQueryFallback queries={[query]} heights={[44]} species={pet.species} />
       )}
     </Sheet>
   );
