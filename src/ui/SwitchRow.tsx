@@ -6,7 +6,7 @@ import { ListRow, type ListRowProps } from './ListRow';
 import { useTheme } from './theme';
 import { RADII } from './tokens';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'tile' | 'leading'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'tile'> {
   value: boolean;
   onChange(value: boolean): void;
 }
