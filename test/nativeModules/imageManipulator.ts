@@ -22,7 +22,7 @@ async function decodeImage(uri, { maxWidth = undefined, maxHeight = undefined })
   return { saveAsync, release: jest.fn() };
 }
 
-/** Like the native function, turns the image upright and bounds it while decoding. A saved bitmap has no metadata. */
-export function manipulate(uri, loadOptions = {}) {
+/** Like the native `manipulate`, turns the image upright and bounds it while decoding. A saved bitmap has no metadata. */
+export function createImageContext(uri, loadOptions = {}) {
   return { renderAsync: () => decodeImage(uri, loadOptions), release: jest.fn() };
 }

@@ -1,6 +1,6 @@
 import { describeImageResizerContract } from '../../../test/contracts/images';
 import { nativeModules } from '../../../test/nativeModules';
-import { manipulate } from '../../../test/nativeModules/imageManipulator';
+import { createImageContext } from '../../../test/nativeModules/imageManipulator';
 import { createFileSystem } from './fileSystem';
 import { imageResizer } from './imageResizer';
 
@@ -10,7 +10,7 @@ describeImageResizerContract(async () => {
   const files = createFileSystem();
   await files.remove(files.cacheDirectory);
   await files.createDirectory(files.cacheDirectory);
-  manipulator.manipulate.mockImplementation(manipulate);
+  manipulator.manipulate.mockImplementation(createImageContext);
   return { service: imageResizer, files };
 });
 
